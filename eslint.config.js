@@ -1,0 +1,96 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.ts', 'e2e/**', 'tests/**'];
+const CORE_LAYERS = ['export', 'rendering', 'vision', 'storage', 'analytics', 'ui'];
+const BASE_LAYERS = ['services', 'domain'];
+
+/** For each directory of src, the other directories that it may import. */
+const ALLOWED_IMPORTS = {
+  app: ['features'],
+  features: ['store', ...CORE_LAYERS, ...BASE_LAYERS],
+  store: ['features', ...CORE_LAYERS, ...BASE_LAYERS],
+  export: ['storage', ...BASE_LAYERS],
+  rendering: ['vision', ...BASE_LAYERS],
+  vision: BASE_LAYERS,
+  storage: BASE_LAYERS,
+  analytics: ['storage', ...BASE_LAYERS],
+  ui: BASE_LAYERS,
+  platform: ['rendering', 'vision', ...BASE_LAYERS],
+  services: ['domain'],
+  domain: [],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowedLayers].map((name) => `./${name}`),
+  message: `src/${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
+}));
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.cache/',
+    '{,dev/}{public,ios,android}/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // tsc reports the same faults, and these rules parse every imported package.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ['./index.ts', './src', './modules', './server'],
+              from: ['./dev', './e2e', './tests', './scripts', './benchmarks'],
+              message: 'Production code never imports development code.',
+            },
+            { target: './server', from: './src', except: ['./domain/eventSchema.ts'] },
+          ],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<T> {
+  subscribe: (listener: (value: T) => void) => Unsubscribe;
+  emit: (value: T) => void;
+}
+
+export function createEmitter<T = void>(): Emitter<T> {
+  const listeners = new Set<(value: T) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}

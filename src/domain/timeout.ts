@@ -1,0 +1,15 @@
+import { AppError } from './errors';
+
+/** Settles like `promise`, or rejects with a `timeout` error after `timeoutMs`. */
+export function awaitWithTimeout<T>(
+  promise: Promise<T>,
+  timeoutMs: number,
+  operationName: string,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new AppError('timeout', `${operationName} exceeded timeoutMs (${timeoutMs})`));
+    }, timeoutMs);
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
