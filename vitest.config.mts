@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{src,dev,scripts,modules,tests}/**/*.test.ts'],
+          include: ['{src,dev,config,scripts,modules,tests}/**/*.test.ts'],
           exclude: ['**/node_modules', 'tests/media'],
         },
       },

@@ -1,0 +1,3 @@
+import { createAppConfig } from './config/createAppConfig.mts';
+
+export default createAppConfig('.');
