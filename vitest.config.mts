@@ -3,6 +3,14 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  plugins: [
+    {
+      // The counterpart of babel-plugin-inline-import.
+      name: 'inline-sql',
+      transform: (source, path) =>
+        path.endsWith('.sql') ? `export default ${JSON.stringify(source)}` : undefined,
+    },
+  ],
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     testTimeout: 60_000,

@@ -6,3 +6,9 @@ export interface AppPrefs {
   /** Whether saving a photo also saves it without effect and watermark. */
   saveOriginal: boolean;
 }
+
+export const DEFAULT_APP_PREFS: Omit<AppPrefs, 'installId'> = {
+  analyticsEnabled: true,
+  onboardingDone: false,
+  saveOriginal: false,
+};

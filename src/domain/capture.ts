@@ -21,7 +21,8 @@ export interface Capture extends Framing {
   sourceType: CaptureType;
   /** Upright size of the source, before `cropRect`. */
   sourceSize: Size;
-  thumbUri: string;
+  /** Null until the thumbnail is rendered, which follows the capture in the background. */
+  thumbUri: string | null;
   durationMs: number | null;
   hasAudio: boolean;
   /** The settings at capture time. They never change. */

@@ -1,0 +1,62 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ExportState, Speed } from '@/domain/capture';
+import type { CaptureSettings, CaptureType } from '@/domain/captureSettings';
+import type { EffectSettings } from '@/domain/effects';
+import type { Entitlement, ProductId } from '@/domain/entitlement';
+import type { CropRect, Size } from '@/domain/geometry';
+import type { Tilt, TiltSample } from '@/domain/tilt';
+import type { TrackingSnapshot } from '@/domain/trackingSnapshot';
+
+const defineJsonColumn = <T>() => text({ mode: 'json' }).$type<T>();
+const defineBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
+
+/** Records the intent before a capture's files change, so that a launch can complete the change. */
+type StorageState = 'adding' | 'stored' | 'deleting';
+
+export const captures = sqliteTable(
+  'captures',
+  {
+    id: text().primaryKey(),
+    storageState: text().$type<StorageState>().notNull(),
+    type: text().$type<CaptureType>().notNull(),
+    createdAt: text().notNull(),
+    thumbUri: text(),
+    durationMs: integer(),
+    exportState: text().$type<ExportState>().notNull(),
+    lastExportUri: text(),
+    lastExportKey: text(),
+    sourceUri: text().notNull(),
+    sourceType: text().$type<CaptureType>().notNull(),
+    sourceSize: defineJsonColumn<Size>().notNull(),
+    hasAudio: defineBooleanColumn(),
+    cropRect: defineJsonColumn<CropRect>().notNull(),
+    isMirrored: defineBooleanColumn(),
+    settings: defineJsonColumn<CaptureSettings>().notNull(),
+    editedEffect: defineJsonColumn<EffectSettings>(),
+    editedTilt: defineJsonColumn<Tilt>(),
+    trimStartMs: integer().notNull(),
+    trimEndMs: integer().notNull(),
+    speed: real().$type<Speed>().notNull(),
+    animationStartMs: real().notNull(),
+    randomSeed: integer().notNull(),
+    // The two large columns come last: SQLite reads a row's overflow pages in column order.
+    tiltSamples: defineJsonColumn<TiltSample[]>().notNull(),
+    trackingSnapshot: defineJsonColumn<TrackingSnapshot>(),
+  },
+  (table) => [
+    index('captures_by_creation').on(table.storageState, table.createdAt, table.id),
+    index('captures_by_export_state').on(table.exportState),
+  ],
+);
+
+/** Has exactly one row. */
+export const appPrefs = sqliteTable('app_prefs', {
+  installId: text().primaryKey(),
+  analyticsEnabled: defineBooleanColumn(),
+  onboardingDone: defineBooleanColumn(),
+  saveOriginal: defineBooleanColumn(),
+  captureSettings: defineJsonColumn<CaptureSettings>().notNull(),
+  entitlement: defineJsonColumn<Entitlement>().notNull(),
+  reportedProductId: text().$type<ProductId>(),
+});

@@ -1,0 +1,60 @@
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  background: '#070709',
+  surface: '#141418',
+  surfaceRaised: '#232329',
+  /** Over the picture. White text on it keeps a contrast ratio above 4.5 on a white picture. */
+  overlay: 'rgba(12, 12, 16, 0.64)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+  border: 'rgba(255, 255, 255, 0.14)',
+  track: 'rgba(255, 255, 255, 0.28)',
+  text: '#FFFFFF',
+  textSecondary: '#B3B3BF',
+  textOnAccent: '#0B0B10',
+  danger: '#FF7A80',
+  recording: '#FF3B4E',
+} as const;
+
+/** The only accent: shutter ring, selection and Pro. */
+export const IRIDESCENT_STOPS = ['#7DEBFF', '#A7A6FF', '#FF9BE2', '#FFD98E'] as const;
+
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { sm: 8, md: 14, lg: 20, xl: 28, pill: 999 } as const;
+
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  icon: 22,
+  iconSmall: 16,
+  iconStroke: 1.75,
+  /** Width limit of a column of controls or text in a wide window. */
+  contentWidth: 480,
+} as const;
+
+export const fontFamilies = {
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+} as const;
+
+export const typography = {
+  display: { fontFamily: fontFamilies.semibold, fontSize: 30, lineHeight: 35, letterSpacing: -0.8 },
+  title: { fontFamily: fontFamilies.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
+  headline: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    lineHeight: 22,
+    letterSpacing: -0.2,
+  },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 18 },
+  footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14, letterSpacing: 0.1 },
+} as const satisfies Record<string, TextStyle>;
+
+export const motion = {
+  spring: { damping: 34, stiffness: 380, mass: 1 },
+  fadeDurationMs: 160,
+} as const;
