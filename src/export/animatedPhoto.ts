@@ -1,0 +1,42 @@
+import { getCaptureEffect, getCaptureTilt, type Capture } from '@/domain/capture';
+import type { Tilt } from '@/domain/tilt';
+
+export const ANIMATED_PHOTO_DURATION_MS = 4000;
+
+const SWEEP_ROLL_DEGREES = 28;
+const SWEEP_PITCH_DEGREES = 8;
+
+export function isAnimatedPhoto(capture: Capture): boolean {
+  return capture.type === 'video' && capture.sourceType === 'photo';
+}
+
+/** A figure of eight that starts at `centerTilt`: it closes smoothly and the light never stops. */
+export function computeSweepTilt(centerTilt: Tilt, sourceTimeMs: number): Tilt {
+  const phaseRadians = (2 * Math.PI * sourceTimeMs) / ANIMATED_PHOTO_DURATION_MS;
+  return {
+    pitchDegrees: centerTilt.pitchDegrees + SWEEP_PITCH_DEGREES * Math.sin(2 * phaseRadians),
+    rollDegrees: centerTilt.rollDegrees + SWEEP_ROLL_DEGREES * Math.sin(phaseRadians),
+  };
+}
+
+/**
+ * The edits of `photo` become the clip's own settings, to which Reset returns. To store the clip,
+ * give it its own id and copy of the source.
+ */
+export function createAnimatedPhoto(photo: Capture): Capture {
+  return {
+    ...photo,
+    type: 'video',
+    durationMs: ANIMATED_PHOTO_DURATION_MS,
+    settings: { ...photo.settings, ...getCaptureEffect(photo), mode: 'video' },
+    editedEffect: null,
+    editedTilt: null,
+    tiltSamples: [{ ...getCaptureTilt(photo, 0), timeMs: 0 }],
+    trimStartMs: 0,
+    trimEndMs: ANIMATED_PHOTO_DURATION_MS,
+    speed: 1,
+    lastExportUri: null,
+    lastExportKey: null,
+    exportState: 'none',
+  };
+}

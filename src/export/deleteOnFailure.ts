@@ -1,0 +1,15 @@
+import type { FileService } from '@/services/FileService';
+
+/** Runs `writeContent`, and deletes what it has written to `outputPath` if it rejects. */
+export async function deleteOnFailure(
+  files: FileService,
+  outputPath: string,
+  writeContent: () => Promise<void>,
+): Promise<void> {
+  try {
+    await writeContent();
+  } catch (error) {
+    await files.deletePath(outputPath);
+    throw error;
+  }
+}

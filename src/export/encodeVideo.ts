@@ -1,0 +1,82 @@
+import type { Capture } from '@/domain/capture';
+import type { PcmAudio, VideoReader, VideoWriter } from '@/services/MediaService';
+import type { RenderSession } from '@/services/RenderService';
+
+import { withReaderAndSession } from './captureSource';
+import {
+  createPlannedRequest,
+  OUTPUT_FRAMES_PER_SECOND,
+  type VideoExportPlan,
+} from './createExportPlan';
+import type { ExportServices } from './exportServices';
+import { stretchAudio } from './stretchAudio';
+
+export interface ExportOptions {
+  /** An unused `FileService` path. */
+  outputPath: string;
+  signal?: AbortSignal;
+  /** Called once per frame with an increasing fraction, and with 1 when the file is in place. */
+  onProgress?: (fraction: number) => void;
+}
+
+interface Pipeline {
+  reader: VideoReader;
+  session: RenderSession;
+  writer: VideoWriter;
+}
+
+async function prepareAudio(
+  { files, media }: ExportServices,
+  capture: Capture,
+  signal: AbortSignal | undefined,
+): Promise<PcmAudio | null> {
+  if (!capture.hasAudio) return null;
+  const uri = await files.getFileUri(capture.sourceUri);
+  const audio = await media.decodeAudio(uri, capture.trimStartMs, capture.trimEndMs);
+  return audio && stretchAudio(audio, capture.speed, signal);
+}
+
+/** Decodes each frame while the previous one is encoded. */
+async function transferFrames(
+  { reader, session, writer }: Pipeline,
+  plan: VideoExportPlan,
+  { signal, onProgress }: ExportOptions,
+): Promise<void> {
+  let pendingWrite = Promise.resolve();
+  for (const [frameIndex, timing] of plan.frameTimings.entries()) {
+    const pendingRead = reader.readFrame(timing.readTimeMs);
+    // Both must be idle before a failure of either closes them.
+    await Promise.allSettled([pendingRead, pendingWrite]);
+    const [frame] = await Promise.all([pendingRead, pendingWrite]);
+    signal?.throwIfAborted();
+    onProgress?.(frameIndex / plan.frameTimings.length);
+
+    const { sourceTimeMs, outputTimeMs } = timing;
+    const request = createPlannedRequest(plan, { frame, cropRect: reader.cropRect, sourceTimeMs });
+    const renderedFrame = await session.renderVideoFrame(request, plan.outputSize);
+    pendingWrite = writer.writeFrame(renderedFrame, outputTimeMs);
+  }
+  await pendingWrite;
+}
+
+export async function encodeVideo(
+  services: ExportServices,
+  plan: VideoExportPlan,
+  options: ExportOptions,
+): Promise<void> {
+  await withReaderAndSession(services, plan, async (reader, session) => {
+    const writer = await services.media.openVideoWriter({
+      outputPath: options.outputPath,
+      size: plan.outputSize,
+      framesPerSecond: OUTPUT_FRAMES_PER_SECOND,
+      audio: await prepareAudio(services, plan.capture, options.signal),
+    });
+    try {
+      await transferFrames({ reader, session, writer }, plan, options);
+      await writer.finish();
+    } catch (error) {
+      await writer.cancel();
+      throw error;
+    }
+  });
+}
