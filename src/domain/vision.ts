@@ -18,12 +18,14 @@ export interface PersonMask extends Size {
   values: Uint8Array<ArrayBuffer>;
 }
 
-/** A temporally filtered landmark mesh. All faces share one triangle list. */
+/** A temporally filtered landmark mesh. `src/vision/faceTopology.ts` names its vertices. */
 export interface FaceMesh {
   /** x and y per vertex, in fractions of the input picture. */
   positions: Float32Array<ArrayBuffer>;
   /** A smooth unit normal per vertex: x right, y down, z toward the viewer. */
   normals: Float32Array<ArrayBuffer>;
+  /** The triangles that face the viewer, from back to front. */
+  triangleIndices: Uint16Array<ArrayBuffer>;
   /** 0 to 1: rises after the face appears and falls after it is lost. 1 on a session's first frame. */
   opacity: number;
 }

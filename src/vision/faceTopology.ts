@@ -1,0 +1,47 @@
+// Landmark indices of MediaPipe Face Mesh. Left and right are sides of the picture.
+
+export const LANDMARK_COUNT = 468;
+
+export const LANDMARKS = {
+  forehead: 10,
+  chin: 152,
+  leftCheek: 234,
+  rightCheek: 454,
+  leftEyeOuterCorner: 33,
+  rightEyeOuterCorner: 263,
+};
+
+/** Clockwise from the middle of the forehead. */
+export const OUTLINE_LANDMARKS = [
+  10, 338, 297, 332, 284, 251, 389, 356, 454, 323, 361, 288, 397, 365, 379, 378, 400, 377, 152, 148,
+  176, 149, 150, 136, 172, 58, 132, 93, 234, 127, 162, 21, 54, 103, 67, 109,
+];
+
+/** The edges of the eyelids of both eyes. */
+export const EYE_LANDMARKS = [
+  33, 7, 163, 144, 145, 153, 154, 155, 133, 173, 157, 158, 159, 160, 161, 246, 263, 249, 390, 373,
+  374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466,
+];
+
+/** The rings around `EYE_LANDMARKS`, which the lashes reach. */
+export const EYELASH_LANDMARKS = [
+  130, 25, 110, 24, 23, 22, 26, 112, 243, 190, 56, 28, 27, 29, 30, 247, 359, 255, 339, 254, 253,
+  252, 256, 341, 463, 414, 286, 258, 257, 259, 260, 467,
+];
+
+/** The inner edge of the lips. */
+export const MOUTH_LANDMARKS = [
+  78, 95, 88, 178, 87, 14, 317, 402, 318, 324, 308, 415, 310, 311, 312, 13, 82, 81, 80, 191,
+];
+
+/**
+ * The landmarks end in the middle of the forehead. Rings of vertices around the outline continue
+ * the surface to the hairline and fade it out. Offsets are in face heights.
+ */
+export const BORDER_RINGS = [
+  { offset: 0.015, foreheadOffset: 0.13, coverage: 1 },
+  { offset: 0.06, foreheadOffset: 0.28, coverage: 0 },
+];
+
+/** The vertices of a `FaceMesh` are the landmarks, then each of `BORDER_RINGS`. */
+export const VERTEX_COUNT = LANDMARK_COUNT + BORDER_RINGS.length * OUTLINE_LANDMARKS.length;

@@ -1,0 +1,100 @@
+import { detectFaces, isSameFace, type FaceBox } from './faceDetection';
+import { locateLandmarks, type FaceLandmarks } from './faceLandmarks';
+import type { TensorSource } from './inputTensor';
+import { filterJitter } from './jitterFilter';
+import type { ModelTask } from './models';
+
+export interface FaceTrack extends FaceLandmarks {
+  opacity: number;
+  /** Time since the face was last found. */
+  missingMs: number;
+}
+
+export interface FaceTracking {
+  tracks: FaceTrack[];
+  timeSinceDetectionMs: number;
+}
+
+const MAXIMUM_FACE_COUNT = 3;
+/** Limits the landmark model calls that false detections can cause in one frame. */
+const MAXIMUM_CANDIDATE_COUNT = 5;
+const DETECTION_INTERVAL_WITHOUT_FACES_MS = 200;
+const DETECTION_INTERVAL_WITH_FACES_MS = 1000;
+const FADE_DURATION_MS = 250;
+/** A lost face keeps its opacity for this long, which bridges a missed frame. */
+const HOLD_DURATION_MS = 150;
+
+function* findNewFaces(source: TensorSource, known: FaceLandmarks[]): ModelTask<FaceLandmarks[]> {
+  'worklet';
+  const faces = known.slice();
+  const isKnown = (box: FaceBox) => faces.some((face) => isSameFace(face.box, box));
+  const candidates = yield* detectFaces(source);
+  for (const box of candidates.slice(0, MAXIMUM_CANDIDATE_COUNT)) {
+    if (faces.length === MAXIMUM_FACE_COUNT || isKnown(box)) continue;
+    const estimate = yield* locateLandmarks(source, box);
+    // The second fit sees the crop that tracking would use, so a photo matches its preview.
+    const face = estimate && (yield* locateLandmarks(source, estimate.box));
+    if (face && !isKnown(face.box)) faces.push(face);
+  }
+  return faces.slice(known.length);
+}
+
+function advanceTrack(track: FaceTrack, face: FaceLandmarks | null, elapsedMs: number): FaceTrack {
+  'worklet';
+  // However slow inference is, one miss does not fade a face.
+  const stepMs = Math.min(elapsedMs, HOLD_DURATION_MS);
+  const fadeStep = stepMs / FADE_DURATION_MS;
+  if (!face) {
+    const missingMs = track.missingMs + stepMs;
+    const opacity = track.opacity - (missingMs > HOLD_DURATION_MS ? fadeStep : 0);
+    return { points: track.points, box: track.box, opacity, missingMs };
+  }
+  return {
+    points: filterJitter(track.points, face.points, face.box.size, elapsedMs),
+    box: face.box,
+    opacity: Math.min(1, track.opacity + fadeStep),
+    missingMs: 0,
+  };
+}
+
+function isDetectionDue(faceCount: number, timeSinceDetectionMs: number): boolean {
+  'worklet';
+  if (faceCount === 0) return timeSinceDetectionMs >= DETECTION_INTERVAL_WITHOUT_FACES_MS;
+  return faceCount < MAXIMUM_FACE_COUNT && timeSinceDetectionMs >= DETECTION_INTERVAL_WITH_FACES_MS;
+}
+
+/**
+ * Follows each face from its previous landmarks. The detector runs only when a face is lost, and
+ * at intervals to find new ones. `previous` is null on a stream's first frame, whose faces do not
+ * fade in.
+ */
+export function* trackFaces(
+  previous: FaceTracking | null,
+  source: TensorSource,
+  elapsedMs: number,
+): ModelTask<FaceTracking> {
+  'worklet';
+  const previousTracks = previous?.tracks ?? [];
+  const matches: (FaceLandmarks | null)[] = [];
+  for (const track of previousTracks) {
+    const face = yield* locateLandmarks(source, track.box);
+    const isDuplicate = face && matches.some((match) => match && isSameFace(match.box, face.box));
+    matches.push(isDuplicate ? null : face);
+  }
+
+  const known = matches.filter((match) => match !== null);
+  const timeSinceDetectionMs = (previous?.timeSinceDetectionMs ?? Infinity) + elapsedMs;
+  const needsDetection =
+    known.length < previousTracks.length || isDetectionDue(known.length, timeSinceDetectionMs);
+  const newFaces = needsDetection ? yield* findNewFaces(source, known) : [];
+
+  // A face that is detected while another is lost has moved out of its crop: it keeps its track.
+  const tracks = previousTracks
+    .map((track, index) =>
+      advanceTrack(track, matches[index] ?? newFaces.shift() ?? null, elapsedMs),
+    )
+    .filter((track) => track.opacity > 0 || track.missingMs === 0);
+  const opacity = previous ? Math.min(1, elapsedMs / FADE_DURATION_MS) : 1;
+  for (const { points, box } of newFaces) tracks.push({ points, box, opacity, missingMs: 0 });
+  return { tracks, timeSinceDetectionMs: needsDetection ? 0 : timeSinceDetectionMs };
+}
