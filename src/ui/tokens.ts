@@ -58,3 +58,13 @@ export const motion = {
   spring: { damping: 34, stiffness: 380, mass: 1 },
   fadeDurationMs: 160,
 } as const;
+
+const SCRIM_STOPS =
+  'rgba(0, 0, 0, 0.78), rgba(0, 0, 0, 0.6) 50%, rgba(0, 0, 0, 0.22) 80%, rgba(0, 0, 0, 0)';
+
+/** Values for the `backgroundImage` style. */
+export const gradients = {
+  iridescent: `linear-gradient(110deg, ${IRIDESCENT_STOPS.join(', ')})`,
+  topScrim: `linear-gradient(to bottom, ${SCRIM_STOPS})`,
+  bottomScrim: `linear-gradient(to top, ${SCRIM_STOPS})`,
+} as const;

@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_CAPTURE_SETTINGS, type CaptureSettings } from '@/domain/captureSettings';
+import { appLaunched } from '@/features/shell/lifecycleSlice';
+
+export const captureSettingsSlice = createSlice({
+  name: 'captureSettings',
+  initialState: DEFAULT_CAPTURE_SETTINGS,
+  reducers: {
+    captureSettingsChanged(state, action: PayloadAction<Partial<CaptureSettings>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(appLaunched, (_state, action) => {
+      const { captureSettings } = action.payload.storedPrefs;
+      return { ...captureSettings, studioLight: { ...captureSettings.studioLight, on: false } };
+    });
+  },
+  selectors: { selectCaptureSettings: (state) => state },
+});
+
+export const { captureSettingsChanged } = captureSettingsSlice.actions;
+export const { selectCaptureSettings } = captureSettingsSlice.selectors;

@@ -1,0 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { ExportPolicy } from '@/domain/exportLock';
+import { selectIsBackgroundOnlyEnabled } from '@/features/gates/gatesSlice';
+
+import { selectTier } from './entitlementSlice';
+
+export const selectExportPolicy = createSelector(
+  [selectTier, selectIsBackgroundOnlyEnabled],
+  (tier, isBackgroundOnlyEnabled): ExportPolicy => ({ tier, isBackgroundOnlyEnabled }),
+);

@@ -1,0 +1,50 @@
+import { recordClockReading, resolveEntitlement, type Entitlement } from '@/domain/entitlement';
+import { awaitWithTimeout } from '@/domain/timeout';
+import type { Services } from '@/services/Services';
+import type { AppThunk } from '@/store/types';
+
+import { entitlementChanged, selectEntitlement } from './entitlementSlice';
+import { pendingPurchaseChecked } from './purchaseSlice';
+
+export const STORE_TIMEOUT_MS = 20_000;
+
+/** Applies `entitlement` at once, and resolves when it is persisted. */
+export function saveEntitlement(entitlement: Entitlement): AppThunk<Promise<void>> {
+  return (dispatch, getState, { prefsRepository }) => {
+    dispatch(entitlementChanged(entitlement));
+    const { reportedProductId } = getState().purchase;
+    return prefsRepository.updatePrefs({ entitlement, reportedProductId });
+  };
+}
+
+/** Returns null on an error, and offline, where a store answers from its own cache. */
+async function queryStore({ network, purchases }: Services) {
+  try {
+    if (!(await network.isOnline())) return null;
+    return await awaitWithTimeout(purchases.queryPurchases(), STORE_TIMEOUT_MS, 'queryPurchases');
+  } catch {
+    return null;
+  }
+}
+
+/** Applies the passage of time, then asks the store. Resolves to whether the store answered. */
+export function verifyEntitlement(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services }) => {
+    // A failed write must not stop verification: the next one writes again.
+    const applyEntitlement = (entitlement: Entitlement) =>
+      dispatch(saveEntitlement(entitlement)).catch(console.error);
+
+    const previous = selectEntitlement(getState());
+    await applyEntitlement(recordClockReading(previous, services.clock.getEpochMs()));
+    const result = await queryStore(services);
+    if (!result) return false;
+
+    // A purchase that completed during the query is newer than the query's result.
+    const current = selectEntitlement(getState());
+    if (current.source === previous.source && current.expiresAt === previous.expiresAt) {
+      await applyEntitlement(resolveEntitlement(result.owned, services.clock.getEpochMs()));
+      dispatch(pendingPurchaseChecked(result.hasPendingPurchase));
+    }
+    return true;
+  };
+}

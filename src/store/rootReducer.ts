@@ -1,0 +1,21 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { captureSettingsSlice } from '@/features/camera/captureSettingsSlice';
+import { capturesApi } from '@/features/captures/capturesApi';
+import { entitlementSlice } from '@/features/entitlement/entitlementSlice';
+import { purchaseSlice } from '@/features/entitlement/purchaseSlice';
+import { gatesSlice } from '@/features/gates/gatesSlice';
+import { prefsSlice } from '@/features/prefs/prefsSlice';
+import { lifecycleSlice } from '@/features/shell/lifecycleSlice';
+import { toastSlice } from '@/features/toast/toastSlice';
+
+export const rootReducer = combineSlices(
+  capturesApi,
+  captureSettingsSlice,
+  entitlementSlice,
+  gatesSlice,
+  lifecycleSlice,
+  prefsSlice,
+  purchaseSlice,
+  toastSlice,
+);

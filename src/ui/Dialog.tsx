@@ -1,0 +1,64 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { strings } from './strings';
+import { Text } from './Text';
+import { colors, radii, spacing } from './tokens';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  dismissLabel?: string;
+  onDismiss: () => void;
+}
+
+/** A modal question, shown while it is mounted. `children` are its action buttons. */
+export function Dialog(props: PropsWithChildren<DialogProps>) {
+  const { title, message, dismissLabel = strings.common.cancel, onDismiss, children } = props;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
+        <View style={styles.card}>
+          <Text role="heading" variant="title" style={styles.text}>
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.text}>
+            {message}
+          </Text>
+          {/* The harmless button is first in focus order and last on screen. */}
+          <View style={styles.buttons}>
+            <Button variant="plain" label={dismissLabel} onPress={onDismiss} />
+            <View style={styles.actions}>{children}</View>
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  card: {
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.sm,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  text: { textAlign: 'center' },
+  buttons: { flexDirection: 'column-reverse', gap: spacing.xs, paddingTop: spacing.md },
+  actions: { gap: spacing.sm },
+});
