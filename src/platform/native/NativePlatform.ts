@@ -1,0 +1,1 @@
+export type NativePlatform = { os: 'ios' } | { os: 'android'; apiLevel: number };

@@ -1,0 +1,182 @@
+import type { CameraController, CameraVideoOutput } from 'react-native-vision-camera';
+
+import { createEmitter, type Unsubscribe } from '@/domain/emitter';
+import { AppError } from '@/domain/errors';
+import { clampValue } from '@/domain/math';
+import { createTaskQueue } from '@/domain/taskQueue';
+import { awaitWithTimeout } from '@/domain/timeout';
+import type {
+  CameraConfiguration,
+  CameraInfo,
+  CameraService,
+  Recording,
+} from '@/services/CameraService';
+
+import type { NativeFileService } from '../createNativeFileService';
+import type { NativePlatform } from '../NativePlatform';
+import { createCameraOutputs, createConnection } from './cameraOutputs';
+import { startRecorder, writePhoto } from './captureFiles';
+import type { FrameSink } from './FrameSink';
+import {
+  isMicrophoneInterruption,
+  startSession,
+  subscribeToFailures,
+  toCameraError,
+} from './sessionLifecycle';
+import type { VisionCameraLibrary } from './VisionCameraLibrary';
+
+interface CameraDependencies {
+  visionCamera: VisionCameraLibrary;
+  platform: NativePlatform;
+  files: NativeFileService;
+  frameSink: FrameSink;
+}
+
+interface ActiveCamera {
+  controller: CameraController;
+  maxZoom: number;
+  /** Null in photo mode. */
+  videoOutput: CameraVideoOutput | null;
+  unsubscribeFromFailures: Unsubscribe;
+}
+
+/** iPhones offer digital zoom above 100x, which leaves no usable picture. */
+const MAX_ZOOM = 8;
+const CAPTURE_TIMEOUT_MS = 10_000;
+const FINALIZE_TIMEOUT_MS = 3000;
+
+async function loadCameraResources({ visionCamera, platform, frameSink }: CameraDependencies) {
+  const [session, devices] = await Promise.all([
+    visionCamera.createCameraSession(false),
+    visionCamera.createDeviceFactory(),
+  ]);
+  const outputs = createCameraOutputs(visionCamera, platform);
+  for (const output of new Set(Object.values(outputs.frames))) frameSink.attachOutput(output);
+  return { session, devices, outputs };
+}
+
+export function createNativeCameraService(dependencies: CameraDependencies): CameraService {
+  const { visionCamera, files, frameSink } = dependencies;
+  const errors = createEmitter<AppError>();
+  const enqueueTask = createTaskQueue();
+  let resources: Awaited<ReturnType<typeof loadCameraResources>> | null = null;
+  let activeCamera: ActiveCamera | null = null;
+  let recording: Recording | null = null;
+  let wasMicrophoneInterrupted = false;
+
+  /** Captures share the queue, so that the session is never reconfigured under one. */
+  const runCameraTask = <T>(task: () => Promise<T>) =>
+    enqueueTask(task).catch((error: unknown) => Promise.reject(toCameraError(error)));
+
+  function handleFailure(error: AppError) {
+    wasMicrophoneInterrupted = isMicrophoneInterruption(error);
+    recording?.stop();
+    errors.emit(error);
+  }
+
+  async function finishRecording() {
+    if (!recording) return;
+    const { stop, finished } = recording;
+    recording = null;
+    stop();
+    // A recorder that does not respond must not keep the camera open.
+    await awaitWithTimeout(finished, FINALIZE_TIMEOUT_MS, 'finishRecording').catch(() => {});
+  }
+
+  async function releaseCamera() {
+    activeCamera?.unsubscribeFromFailures();
+    activeCamera = null;
+    await Promise.all([finishRecording(), frameSink.stopStream()]);
+  }
+
+  async function closeCamera() {
+    await releaseCamera();
+    await resources?.session.stop();
+  }
+
+  async function connectCamera({ facing, mode }: CameraConfiguration, hasAudio: boolean) {
+    resources ??= await loadCameraResources(dependencies);
+    const { session, devices, outputs } = resources;
+    const frontDevice = devices.getDefaultCamera('front');
+    const rearDevice = devices.getDefaultCamera('back');
+    const device = (facing === 'front' ? frontDevice : rearDevice) ?? frontDevice ?? rearDevice;
+    if (!device) throw new AppError('camera-missing', 'The device has no front or rear camera');
+
+    const recorderOutput = hasAudio ? outputs.videoWithAudio : outputs.silentVideo;
+    const videoOutput = mode === 'video' ? recorderOutput : null;
+    const connection = createConnection(device, videoOutput ?? outputs.photo, outputs.frames[mode]);
+    const [controller] = await session.configure([connection], {
+      allowHapticsAndSystemSoundsPlayback: true,
+    });
+    const isMirrored = device === frontDevice;
+    frameSink.startStream({ isMirrored });
+    await startSession(session);
+
+    const maxZoom = clampValue(controller.maxZoom, 1, MAX_ZOOM);
+    const unsubscribeFromFailures = subscribeToFailures(session, handleFailure);
+    activeCamera = { controller, maxZoom, videoOutput, unsubscribeFromFailures };
+    // `initialZoom` has no effect on iOS when the device stays the same.
+    setZoom(1);
+    return { isMirrored, maxZoom, canSwitchFacing: Boolean(frontDevice && rearDevice) };
+  }
+
+  async function openCamera(configuration: CameraConfiguration): Promise<CameraInfo> {
+    const { cameraPermissionStatus, microphonePermissionStatus } = visionCamera;
+    if (cameraPermissionStatus !== 'authorized') {
+      throw new AppError('camera-denied', `cameraPermissionStatus is ${cameraPermissionStatus}`);
+    }
+    await releaseCamera();
+    const needsAudio = configuration.mode === 'video' && configuration.isAudioEnabled;
+    const canUseAudio = microphonePermissionStatus === 'authorized' && !wasMicrophoneInterrupted;
+    wasMicrophoneInterrupted = false;
+    if (needsAudio && canUseAudio) {
+      try {
+        return { ...(await connectCamera(configuration, true)), isMicrophoneUnavailable: false };
+      } catch (error) {
+        // On iOS, `configure` rejects without a microphone, and a busy one interrupts the session.
+        if (error instanceof AppError && !isMicrophoneInterruption(error)) throw error;
+        await closeCamera();
+      }
+    }
+    return { ...(await connectCamera(configuration, false)), isMicrophoneUnavailable: needsAudio };
+  }
+
+  function setZoom(zoomFactor: number) {
+    // Android rejects each call that a newer one supersedes.
+    activeCamera?.controller
+      .setZoom(clampValue(zoomFactor, 1, activeCamera.maxZoom))
+      .catch(() => {});
+  }
+
+  return {
+    startCamera: (configuration) =>
+      runCameraTask(async () => {
+        try {
+          return await openCamera(configuration);
+        } catch (error) {
+          await closeCamera();
+          throw error;
+        }
+      }),
+    stopCamera: () => runCameraTask(closeCamera),
+    setZoom,
+    capturePhoto: (outputPath) =>
+      runCameraTask(async () => {
+        if (!resources || !activeCamera || activeCamera.videoOutput) {
+          throw new Error('capturePhoto needs a camera that runs in photo mode');
+        }
+        const size = writePhoto(resources.outputs.photo, files, outputPath);
+        return awaitWithTimeout(size, CAPTURE_TIMEOUT_MS, 'capturePhoto');
+      }),
+    startRecording: (options) =>
+      runCameraTask(async () => {
+        const videoOutput = activeCamera?.videoOutput;
+        if (!videoOutput) throw new Error('startRecording needs a camera that runs in video mode');
+        await finishRecording();
+        const started = startRecorder(videoOutput, files, options);
+        recording = await awaitWithTimeout(started, CAPTURE_TIMEOUT_MS, 'startRecording');
+        return recording;
+      }),
+    subscribeToErrors: errors.subscribe,
+  };
+}

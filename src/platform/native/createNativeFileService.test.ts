@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+
+import {
+  APP_DIRECTORY_URI,
+  createFileFixture,
+} from '../../../tests/support/native/createFakeFileSystem';
+import { createNativeFileService } from './createNativeFileService';
+
+test('writeFile and copyFile reject with storage-full whatever the system language', async () => {
+  const { fileSystem, files } = createFileFixture();
+  await files.writeFile('source', new Uint8Array(100));
+  fileSystem.Paths.availableDiskSpace = 99;
+  const expected = { code: 'storage-full' };
+  await expect(files.writeFile('other', new Uint8Array(100))).rejects.toMatchObject(expected);
+  await expect(files.copyFile('source', 'other')).rejects.toMatchObject(expected);
+});
+
+test('shared copies are deleted at the next launch', async () => {
+  const { fileSystem, files } = createFileFixture();
+  await files.writeFile('export.jpg', Uint8Array.of(1));
+  const copy = new fileSystem.File(await files.createSharedCopy('export.jpg', 'photo.jpg'));
+  expect(copy.exists).toBe(true);
+  createNativeFileService(fileSystem, APP_DIRECTORY_URI);
+  expect(copy.exists).toBe(false);
+  expect(await files.hasFile('export.jpg')).toBe(true);
+});
