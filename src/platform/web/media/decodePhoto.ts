@@ -1,0 +1,90 @@
+import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
+
+import { limitSize, type Size } from '@/domain/geometry';
+import {
+  assertPhotoDimensions,
+  assertPhotoFileSize,
+  MAX_PHOTO_DIMENSION_PX,
+} from '@/domain/photoLimits';
+import type { DecodedPhoto } from '@/services/MediaService';
+
+import { fetchBlob } from './fetchBlob';
+import { runDecoder } from './mediaErrors';
+import { createCanvasContext } from '../camera/createCanvasContext';
+
+const HEADER_LENGTH_BYTES = 1 << 20;
+
+/** `createImageBitmap` holds the whole image in memory before it scales it. */
+const MAX_BITMAP_PIXEL_COUNT = MAX_PHOTO_DIMENSION_PX ** 2;
+
+/** A photo within the import limits, of which only the header has been parsed. */
+interface PhotoFile {
+  blob: Blob;
+  element: HTMLImageElement;
+  uprightSize: Size;
+  isOpaque: boolean;
+}
+
+export async function readImageHeader(
+  blob: Blob,
+): Promise<(Size & { type: ImageType }) | undefined> {
+  const headerBytes = await blob.slice(0, HEADER_LENGTH_BYTES).arrayBuffer();
+  return imageDimensionsFromData(new Uint8Array(headerBytes));
+}
+
+/** `load` needs only the header, whereas `decode()` would decode at full size. */
+function loadImageElement(uri: string): Promise<HTMLImageElement> {
+  return new Promise((resolve, reject) => {
+    const element = new Image();
+    element.onload = () => resolve(element);
+    element.onerror = () => reject(new Error('no image decoder accepts its header'));
+    element.src = uri;
+  });
+}
+
+export function openPhotoFile(uri: string): Promise<PhotoFile> {
+  return runDecoder(async () => {
+    const blob = await fetchBlob(uri);
+    assertPhotoFileSize(blob.size);
+    // The browser reports an image far above the limit as damaged, so the header is checked first.
+    const header = await readImageHeader(blob);
+    if (header) assertPhotoDimensions(header);
+    const element = await loadImageElement(uri);
+    const uprightSize = { width: element.naturalWidth, height: element.naturalHeight };
+    assertPhotoDimensions(uprightSize);
+    return { blob, element, uprightSize, isOpaque: header?.type === 'jpeg' };
+  });
+}
+
+function drawOverBlack(source: CanvasImageSource, size: Size): ImageBitmap {
+  const context = createCanvasContext(size);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, size.width, size.height);
+  return context.canvas.transferToImageBitmap();
+}
+
+async function decodeBitmap(file: PhotoFile, size: Size): Promise<ImageBitmap> {
+  const { blob, element, uprightSize, isOpaque } = file;
+  // Drawing an element blocks the thread, but lets the decoder work at the reduced size.
+  if (uprightSize.width * uprightSize.height > MAX_BITMAP_PIXEL_COUNT) {
+    return drawOverBlack(element, size);
+  }
+  const bitmap = await createImageBitmap(blob, {
+    resizeWidth: size.width,
+    resizeHeight: size.height,
+    resizeQuality: 'high',
+  });
+  if (isOpaque) return bitmap;
+  try {
+    return drawOverBlack(bitmap, size);
+  } finally {
+    bitmap.close();
+  }
+}
+
+export async function decodePhoto(uri: string, maxDimensionPx: number): Promise<DecodedPhoto> {
+  const file = await openPhotoFile(uri);
+  const size = limitSize(file.uprightSize, { width: maxDimensionPx, height: maxDimensionPx });
+  const bitmap = await runDecoder(() => decodeBitmap(file, size));
+  return { ...size, payload: bitmap, release: () => bitmap.close() };
+}

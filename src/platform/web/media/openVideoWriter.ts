@@ -1,0 +1,77 @@
+import {
+  AudioSample,
+  AudioSampleSource,
+  BufferTarget,
+  canEncodeAudio,
+  Mp4OutputFormat,
+  Output,
+  Quality,
+  VideoSample,
+  VideoSampleSource,
+} from 'mediabunny';
+
+import type { FileService } from '@/services/FileService';
+import type { PcmAudio, VideoWriter, VideoWriterOptions } from '@/services/MediaService';
+
+const VIDEO_QUALITY = new Quality({ quality: 'very-high', preferBitrate: true });
+const AUDIO_QUALITY = new Quality({ bitrate: 128_000 });
+const MAX_CHANNEL_COUNT = 2;
+
+async function createAudioSource({ sampleRate, channelCount }: PcmAudio) {
+  const numberOfChannels = Math.min(channelCount, MAX_CHANNEL_COUNT);
+  // Chromium on Linux and Firefox have no AAC encoder.
+  if (!(await canEncodeAudio('aac', { sampleRate, numberOfChannels, quality: AUDIO_QUALITY }))) {
+    (await import('@mediabunny/aac-encoder')).registerAacEncoder();
+  }
+  return new AudioSampleSource({
+    codec: 'aac',
+    quality: AUDIO_QUALITY,
+    transform: { numberOfChannels },
+  });
+}
+
+async function encodeAudio(source: AudioSampleSource, audio: PcmAudio): Promise<void> {
+  const { sampleRate, channelCount, samples } = audio;
+  const samplesPerSecond = sampleRate * channelCount;
+  for (let timestamp = 0; timestamp * samplesPerSecond < samples.length; timestamp++) {
+    const data = samples.slice(timestamp * samplesPerSecond, (timestamp + 1) * samplesPerSecond);
+    const sample = new AudioSample({
+      data,
+      format: 'f32',
+      numberOfChannels: channelCount,
+      sampleRate,
+      timestamp,
+    });
+    await source.add(sample).finally(() => sample.close());
+  }
+}
+
+export async function openVideoWriter(
+  files: FileService,
+  { outputPath, framesPerSecond, audio }: VideoWriterOptions,
+): Promise<VideoWriter> {
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  const videoSource = new VideoSampleSource({ codec: 'avc', quality: VIDEO_QUALITY });
+  output.addVideoTrack(videoSource, { frameRate: framesPerSecond });
+  const audioSource = audio && (await createAudioSource(audio));
+  if (audioSource) output.addAudioTrack(audioSource);
+  await output.start();
+
+  // Audio encodes on its own thread while frames are rendered. `finish` reports its failure.
+  const audioEncoding = audioSource && encodeAudio(audioSource, audio);
+  audioEncoding?.catch(() => undefined);
+
+  return {
+    async writeFrame(frame, timeMs) {
+      const timing = { timestamp: timeMs / 1000, duration: 1 / framesPerSecond };
+      const sample = new VideoSample(frame.payload as CanvasImageSource, timing);
+      await videoSource.add(sample).finally(() => sample.close());
+    },
+    async finish() {
+      await audioEncoding;
+      await output.finalize();
+      await files.writeFile(outputPath, new Uint8Array(output.target.buffer!));
+    },
+    cancel: () => output.cancel(),
+  };
+}
