@@ -17,6 +17,17 @@ const VIDEO_QUALITY = new Quality({ quality: 'very-high', preferBitrate: true })
 const AUDIO_QUALITY = new Quality({ bitrate: 128_000 });
 const MAX_CHANNEL_COUNT = 2;
 
+/** The encoder converts to and tags the frame's colour space, which a canvas fixes to sRGB. */
+function createVideoFrame({ payload, width, height }: FrameHandle): VideoFrame {
+  return new VideoFrame(payload as Uint8Array, {
+    format: 'RGBX',
+    codedWidth: width,
+    codedHeight: height,
+    timestamp: 0,
+    colorSpace: { primaries: 'bt709', transfer: 'bt709', matrix: 'bt709', fullRange: false },
+  });
+}
+
 async function createAudioSource({ sampleRate, channelCount }: PcmAudio) {
   const numberOfChannels = Math.min(channelCount, MAX_CHANNEL_COUNT);
   // Chromium on Linux and Firefox have no AAC encoder.
@@ -63,8 +74,10 @@ export async function openVideoWriter(
 
   return {
     async writeFrame(frame, timeMs) {
-      const timing = { timestamp: timeMs / 1000, duration: 1 / framesPerSecond };
-      const sample = new VideoSample(frame.payload as CanvasImageSource, timing);
+      const sample = new VideoSample(createVideoFrame(frame), {
+        timestamp: timeMs / 1000,
+        duration: 1 / framesPerSecond,
+      });
       await videoSource.add(sample).finally(() => sample.close());
     },
     async finish() {

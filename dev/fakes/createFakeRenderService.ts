@@ -1,0 +1,75 @@
+import type { Size } from '@/domain/geometry';
+import { UPRIGHT_TILT } from '@/domain/tilt';
+import type {
+  LivePreview,
+  RenderOutput,
+  RenderRequest,
+  RenderService,
+  RenderSessionOptions,
+  RenderStatus,
+} from '@/services/RenderService';
+
+/** What a fake frame or image holds instead of pixels. */
+export interface FakeRendering extends RenderRequest {
+  outputSize: Size;
+}
+
+export interface FakeRenderSession {
+  options: RenderSessionOptions;
+  requests: RenderRequest[];
+  isClosed: boolean;
+}
+
+export interface FakeRenderService extends RenderService {
+  sessions: FakeRenderSession[];
+}
+
+const STATUS: RenderStatus = {
+  hasFrame: true,
+  isPersonMissing: false,
+  isBackgroundOnlyAvailable: true,
+  error: null,
+};
+
+const OUTPUT: RenderOutput = { getStatus: () => STATUS, subscribeToStatus: () => () => undefined };
+
+function createFakePreview(): LivePreview {
+  let tilt = UPRIGHT_TILT;
+  return {
+    ...OUTPUT,
+    setParameters: () => undefined,
+    setTilt: (value) => void (tilt = value),
+    getSnapshot: async () => ({ timeMs: 0, tilt, randomSeed: 0, trackingSnapshot: null }),
+  };
+}
+
+/** Records its requests. An encoded image is a `FakeRendering` as JSON. */
+export function createFakeRenderService(): FakeRenderService {
+  const sessions: FakeRenderSession[] = [];
+  return {
+    sessions,
+    preview: createFakePreview(),
+    openSession(options) {
+      const session: FakeRenderSession = { options, requests: [], isClosed: false };
+      sessions.push(session);
+
+      function renderFrame(request: RenderRequest, outputSize: Size): FakeRendering {
+        if (session.isClosed) throw new Error('render session is closed');
+        session.requests.push(request);
+        return { ...request, outputSize };
+      }
+
+      return {
+        ...OUTPUT,
+        presentFrame: async (request) => void renderFrame(request, request.frame),
+        renderVideoFrame: async (request, size) => ({
+          ...size,
+          payload: renderFrame(request, size),
+        }),
+        encodeImage: async (request, size) =>
+          new TextEncoder().encode(JSON.stringify(renderFrame(request, size))),
+        close: async () => void (session.isClosed = true),
+      };
+    },
+  };
+}
