@@ -65,6 +65,7 @@ const SCRIM_STOPS =
 /** Values for the `backgroundImage` style. */
 export const gradients = {
   iridescent: `linear-gradient(110deg, ${IRIDESCENT_STOPS.join(', ')})`,
+  backgroundFade: `linear-gradient(to bottom, ${colors.background}00 65%, ${colors.background} 99%)`,
   topScrim: `linear-gradient(to bottom, ${SCRIM_STOPS})`,
   bottomScrim: `linear-gradient(to top, ${SCRIM_STOPS})`,
 } as const;

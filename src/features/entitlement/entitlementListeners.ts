@@ -4,6 +4,7 @@ import type { StartListening } from '@/store/types';
 import { strings } from '@/ui/strings';
 
 import { selectEntitlementStatus } from './entitlementSlice';
+import { productPurchased } from './purchaseSlice';
 import { applyPurchaseUpdate } from './purchaseThunks';
 import { verifyEntitlement } from './verificationThunks';
 
@@ -17,6 +18,14 @@ export function addEntitlementListeners(startListening: StartListening): void {
       services.network.subscribeToConnectivity((isOnline) => {
         if (isOnline) void dispatch(verifyEntitlement());
       });
+    },
+  });
+
+  startListening({
+    actionCreator: productPurchased,
+    effect(_action, { dispatch, extra: { services } }) {
+      services.haptics.playHaptic('success');
+      dispatch(toastShown(strings.paywall.welcome));
     },
   });
 

@@ -1,12 +1,9 @@
 import { recordClockReading, resolveEntitlement, type Entitlement } from '@/domain/entitlement';
-import { awaitWithTimeout } from '@/domain/timeout';
-import type { Services } from '@/services/Services';
 import type { AppThunk } from '@/store/types';
 
 import { entitlementChanged, selectEntitlement } from './entitlementSlice';
 import { pendingPurchaseChecked } from './purchaseSlice';
-
-export const STORE_TIMEOUT_MS = 20_000;
+import { queryStore } from './queryStore';
 
 /** Applies `entitlement` at once, and resolves when it is persisted. */
 export function saveEntitlement(entitlement: Entitlement): AppThunk<Promise<void>> {
@@ -15,16 +12,6 @@ export function saveEntitlement(entitlement: Entitlement): AppThunk<Promise<void
     const { reportedProductId } = getState().purchase;
     return prefsRepository.updatePrefs({ entitlement, reportedProductId });
   };
-}
-
-/** Returns null on an error, and offline, where a store answers from its own cache. */
-async function queryStore({ network, purchases }: Services) {
-  try {
-    if (!(await network.isOnline())) return null;
-    return await awaitWithTimeout(purchases.queryPurchases(), STORE_TIMEOUT_MS, 'queryPurchases');
-  } catch {
-    return null;
-  }
 }
 
 /** Applies the passage of time, then asks the store. Resolves to whether the store answered. */
@@ -36,7 +23,7 @@ export function verifyEntitlement(): AppThunk<Promise<boolean>> {
 
     const previous = selectEntitlement(getState());
     await applyEntitlement(recordClockReading(previous, services.clock.getEpochMs()));
-    const result = await queryStore(services);
+    const result = await queryStore(services.network, () => services.purchases.queryPurchases());
     if (!result) return false;
 
     // A purchase that completed during the query is newer than the query's result.

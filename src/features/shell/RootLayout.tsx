@@ -18,6 +18,7 @@ export function RootLayout() {
         unstable_screenErrorBoundary={RouteErrorBoundary}
       >
         <Stack.Screen name="index" />
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <Toast />
     </ThemeProvider>

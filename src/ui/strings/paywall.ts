@@ -42,6 +42,7 @@ export const paywall = {
   restore: 'Restore',
   restoreResults: { pro: 'Pro is restored.', free: 'No purchases to restore.' },
   manageSubscription: 'Manage subscription',
+  linkFailed: 'That page cannot be opened right now.',
   terms: 'Terms',
   privacy: 'Privacy',
   welcome: 'Pro is unlocked. Enjoy every look.',

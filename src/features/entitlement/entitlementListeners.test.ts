@@ -1,0 +1,124 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { describe, expect, it } from 'vitest';
+
+import { selectToast, toastExpired } from '@/features/toast/toastSlice';
+import { strings } from '@/ui/strings';
+
+import { selectEntitlementStatus, selectTier } from './entitlementSlice';
+import { selectPurchaseStatus } from './purchaseSlice';
+import { purchaseProduct, restorePurchases } from './purchaseThunks';
+import { verifyEntitlement } from './verificationThunks';
+import { launchTestStore } from '../../../tests/support/launchTestStore';
+
+const DAY_MS = 86_400_000;
+
+async function launchAndPurchase(productId, outcome = 'purchased') {
+  const app = await launchTestStore();
+  await flushPromises();
+  app.services.purchases.updateState({ outcome });
+  await app.store.dispatch(purchaseProduct(productId));
+  await flushPromises();
+  return app;
+}
+
+async function selectAfterForeground({ services, store }, selector) {
+  services.appState.setAppState('active');
+  await flushPromises();
+  return selector(store.getState());
+}
+
+describe('purchase', () => {
+  it.each(['cancelled', 'failed', 'unavailable', 'pending'])(
+    'stays free after outcome %s',
+    async (outcome) => {
+      const { store } = await launchAndPurchase('yearly', outcome);
+      expect(selectTier(store.getState())).toBe('free');
+      expect(selectPurchaseStatus(store.getState())).toBe(outcome);
+    },
+  );
+
+  it.each([
+    [true, 'pro'],
+    [false, 'free'],
+  ])(
+    'stays pending over a relaunch, then isApproved=%s gives %s',
+    async (isApproved, expectedTier) => {
+      const app = await (await launchAndPurchase('yearly', 'pending')).relaunchStore();
+      expect(await selectAfterForeground(app, selectPurchaseStatus)).toBe('pending');
+      app.services.purchases.resolvePendingPurchase(isApproved);
+      expect(await selectAfterForeground(app, selectTier)).toBe(expectedTier);
+      expect(selectPurchaseStatus(app.store.getState())).not.toBe('pending');
+    },
+  );
+
+  it('finishes an unfinished transaction at launch without counting it again', async () => {
+    const { services, store, relaunchStore } = await launchTestStore();
+    services.purchases.finishTransaction = () => new Promise(() => {});
+    await store.dispatch(purchaseProduct('lifetime'));
+    await flushPromises();
+    expect(selectToast(store.getState()).message).toBe(strings.paywall.welcome);
+    expect(services.purchases.getState().unfinishedTransactionIds).toHaveLength(1);
+
+    const app = await relaunchStore();
+    expect(await selectAfterForeground(app, selectTier)).toBe('pro');
+    expect(app.services.purchases.getState().unfinishedTransactionIds).toEqual([]);
+    expect(selectToast(app.store.getState())).toBeNull();
+  });
+
+  it('is not undone by a store query that started before it', async () => {
+    const { services, store } = await launchTestStore();
+    const query = Promise.withResolvers();
+    services.purchases.queryPurchases = () => query.promise;
+    const verification = store.dispatch(verifyEntitlement());
+    await flushPromises();
+    await store.dispatch(purchaseProduct('monthly'));
+    query.resolve({ owned: [], hasPendingPurchase: false });
+    await verification;
+    expect(selectTier(store.getState())).toBe('pro');
+  });
+});
+
+describe('verification', () => {
+  it('falls back to free on foreground after expiry', async () => {
+    const app = await launchAndPurchase('monthly');
+    app.services.clock.offsetMs = 31 * DAY_MS;
+    expect(await selectAfterForeground(app, selectEntitlementStatus)).toBe('free');
+  });
+
+  it('falls back to free on foreground after a refund', async () => {
+    const app = await launchAndPurchase('lifetime');
+    app.services.purchases.updateState({ transactions: [] });
+    expect(await selectAfterForeground(app, selectEntitlementStatus)).toBe('free');
+  });
+
+  it('ignores cached store answers offline, and confirms Pro on reconnection', async () => {
+    const app = await launchAndPurchase('lifetime');
+    const cachedResult = await app.services.purchases.queryPurchases();
+    app.services.purchases.queryPurchases = async () => cachedResult;
+    app.services.network.setOnline(false);
+    app.services.clock.offsetMs = 6 * DAY_MS;
+    expect(await selectAfterForeground(app, selectTier)).toBe('pro');
+    app.services.clock.offsetMs = 8 * DAY_MS;
+    expect(await selectAfterForeground(app, selectTier)).toBe('free');
+    expect(selectToast(app.store.getState()).message).toBe('Connect once to confirm Pro');
+    app.services.network.setOnline(true);
+    await flushPromises();
+    expect(selectTier(app.store.getState())).toBe('pro');
+  });
+
+  it('restores a purchase, and keeps it when a later restore fails', async () => {
+    const { services, store } = await launchTestStore();
+    await flushPromises();
+    services.purchases.addOwnedPurchase('yearly');
+    await store.dispatch(restorePurchases());
+    expect(selectTier(store.getState())).toBe('pro');
+
+    store.dispatch(toastExpired());
+    services.purchases.updateState({ outcome: 'unavailable' });
+    await store.dispatch(restorePurchases());
+    await store.dispatch(verifyEntitlement());
+    expect(selectTier(store.getState())).toBe('pro');
+    expect(selectToast(store.getState()).message).toBe('Store unavailable, try again');
+  });
+});

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
+import { GLOWS } from '@/rendering/glows';
+import { LOOKS } from '@/rendering/looks';
+import { useServices } from '@/services/ServicesContext';
+import { strings } from '@/ui/strings';
+import { Text } from '@/ui/Text';
+import { colors, gradients, radii, spacing } from '@/ui/tokens';
+
+import { SHOWCASE_SCENE, useShowcaseSession } from './useShowcaseSession';
+
+const SLIDE_DURATION_MS = 2800;
+
+const PRO_GLOWS = GLOWS.filter((glow) => !glow.isFree);
+const SLIDES = LOOKS.filter((look) => !look.isFree).map((look, index) => {
+  const glow = PRO_GLOWS[index % PRO_GLOWS.length];
+  return {
+    name: strings.paywall.effectName(look.name, glow.name),
+    effect: { ...DEFAULT_EFFECT_SETTINGS, intensity: 90, lookId: look.id, glowId: glow.id },
+  };
+});
+
+/** Cycles through the Pro looks and glows, rendered live on the bundled scene. */
+export function EffectShowcase() {
+  const { PreviewView } = useServices().views;
+  const isAnimated = !useReducedMotion();
+  const [slideIndex, setSlideIndex] = useState(0);
+  const slide = SLIDES[slideIndex] ?? { name: 'Chrome', effect: DEFAULT_EFFECT_SETTINGS };
+  const session = useShowcaseSession(slide.effect, isAnimated);
+
+  useEffect(() => {
+    if (!isAnimated) return undefined;
+    const timer = setInterval(
+      () => setSlideIndex((index) => (index + 1) % SLIDES.length),
+      SLIDE_DURATION_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isAnimated]);
+
+  return (
+    <View accessible role="img" aria-label={strings.paywall.showcase} style={styles.showcase}>
+      <Image source={SHOWCASE_SCENE} resizeMode="cover" style={styles.picture} />
+      {session && <PreviewView output={session} testID="effect-showcase" style={styles.picture} />}
+      <View style={[styles.picture, styles.fade]} />
+      <View style={styles.caption}>
+        <Text variant="caption">{slide.name}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  showcase: { flexGrow: 1, minHeight: 170, alignItems: 'center', justifyContent: 'flex-end' },
+  picture: { position: 'absolute', width: '100%', height: '100%' },
+  fade: { backgroundImage: gradients.backgroundFade },
+  caption: {
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.overlay,
+  },
+});

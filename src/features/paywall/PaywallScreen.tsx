@@ -1,0 +1,81 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { selectTier } from '@/features/entitlement/entitlementSlice';
+import { paywallViewed, selectPurchaseStatus } from '@/features/entitlement/purchaseSlice';
+import { restorePurchases } from '@/features/entitlement/purchaseThunks';
+import { navigateBack } from '@/features/shell/navigation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { strings } from '@/ui/strings';
+import { Text } from '@/ui/Text';
+import { colors, sizes, spacing } from '@/ui/tokens';
+
+import { ActivePlanNotice } from './ActivePlanNotice';
+import { BenefitList } from './BenefitList';
+import { EffectShowcase } from './EffectShowcase';
+import { PaywallLinks } from './PaywallLinks';
+import { PurchaseForm } from './PurchaseForm';
+
+export function PaywallScreen() {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isPro = useAppSelector(selectTier) === 'pro';
+  const isRestoring = useAppSelector(selectPurchaseStatus) === 'restoring';
+  const [wasOpenedAsPro] = useState(isPro);
+
+  useEffect(() => void dispatch(paywallViewed()), [dispatch]);
+
+  useEffect(() => {
+    if (isFocused && isPro && !wasOpenedAsPro) navigateBack();
+  }, [isFocused, isPro, wasOpenedAsPro]);
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { top: insets.top }]}>
+        <IconButton icon={X} label={strings.common.close} onPress={navigateBack} />
+        <Button
+          isCompact
+          label={strings.paywall.restore}
+          isBusy={isRestoring}
+          onPress={() => dispatch(restorePurchases())}
+          style={styles.restoreButton}
+        />
+      </View>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+        <EffectShowcase />
+        <View style={styles.body}>
+          <Text role="heading" variant="display" style={styles.title}>
+            {isPro ? strings.paywall.proTitle : strings.paywall.title}
+          </Text>
+          <BenefitList />
+          {isPro ? <ActivePlanNotice /> : <PurchaseForm />}
+        </View>
+        <PaywallLinks />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth },
+  header: {
+    position: 'absolute',
+    zIndex: 1,
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  restoreButton: { backgroundColor: colors.overlay },
+  content: { flexGrow: 1 },
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  title: { textAlign: 'center' },
+});

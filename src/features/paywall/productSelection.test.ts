@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+
+import { computeYearlySavingPercent, getPreselectedProductId } from './productSelection';
+
+it('getPreselectedProductId treats an unknown variant as variant a', () => {
+  expect(['a', 'b', 'unknown'].map(getPreselectedProductId)).toEqual([
+    'yearly',
+    'lifetime',
+    'yearly',
+  ]);
+});
+
+it.each([
+  [3.99, 19.99, 58],
+  [1, 12, null],
+  [null, 12, null],
+])(
+  'computeYearlySavingPercent for monthly %s and yearly %s is %s',
+  (monthlyPrice, yearlyPrice, expected) => {
+    const products = [
+      { id: 'monthly', price: monthlyPrice },
+      { id: 'yearly', price: yearlyPrice },
+    ];
+    expect(computeYearlySavingPercent(products)).toBe(expected);
+  },
+);
