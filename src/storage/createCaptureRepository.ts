@@ -5,22 +5,12 @@ import { createEmitter, type Unsubscribe } from '@/domain/emitter';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { FileService } from '@/services/FileService';
 
-import { getCaptureDirectory, getSourcePath, TEMPORARY_DIRECTORY } from './capturePaths';
+import { getCaptureDirectory, TEMPORARY_DIRECTORY } from './capturePaths';
+import { initializeCapture, type NewCapture } from './initializeCapture';
 import type { Database } from './openDatabase';
 import { captures } from './schema';
 
-const INITIAL_FIELDS = {
-  thumbUri: null,
-  editedEffect: null,
-  editedTilt: null,
-  trimStartMs: 0,
-  speed: 1,
-  lastExportUri: null,
-  lastExportKey: null,
-  exportState: 'none',
-} as const;
-
-export type NewCapture = Omit<Capture, keyof typeof INITIAL_FIELDS | 'sourceUri' | 'trimEndMs'>;
+export type { NewCapture };
 
 export type CaptureSummary = Pick<Capture, 'id' | 'type' | 'createdAt' | 'thumbUri' | 'durationMs'>;
 
@@ -73,12 +63,7 @@ export function createCaptureRepository(database: Database, files: FileService):
   }
 
   async function addCapture(newCapture: NewCapture, temporaryPath: string) {
-    const capture: Capture = {
-      ...newCapture,
-      ...INITIAL_FIELDS,
-      sourceUri: getSourcePath(newCapture.id, newCapture.sourceType),
-      trimEndMs: newCapture.durationMs ?? 0,
-    };
+    const capture = initializeCapture(newCapture);
     await database.insert(captures).values({ ...capture, storageState: 'adding' });
     await files.moveFile(temporaryPath, capture.sourceUri);
     await updateRow(capture.id, { storageState: 'stored' });

@@ -39,6 +39,8 @@ export async function openDatabase(databaseService: DatabaseService): Promise<Da
         const rows = await connection.executeQuery(sql, parameters);
         return { rows: method === 'get' ? rows[0] : rows };
       },
+      // No batch callback. drizzle reads `casing` only from its third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   } catch (error) {
