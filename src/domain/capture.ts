@@ -46,7 +46,9 @@ export interface Capture extends Framing {
   trackingSnapshot: TrackingSnapshot | null;
 }
 
-export function getCaptureEffect(capture: Capture): EffectSettings {
+export function getCaptureEffect(
+  capture: Pick<Capture, 'editedEffect' | 'settings'>,
+): EffectSettings {
   return capture.editedEffect ?? pickEffectSettings(capture.settings);
 }
 

@@ -12,7 +12,7 @@ function getLongerSide({ width, height }: Size): number {
 }
 
 /** A photo reads as a clip of one frame, so its analysis and inference run once. */
-async function openSourceReader(
+export async function openSourceReader(
   { files, media }: ExportServices,
   { sourceType, sourceUri, sourceSize, cropRect }: Capture,
   outputSize: Size,

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Capture } from '@/domain/capture';
 import { createEmitter, type Unsubscribe } from '@/domain/emitter';
@@ -12,7 +12,7 @@ import { captures } from './schema';
 
 export type { NewCapture };
 
-export type CaptureSummary = Pick<Capture, 'id' | 'type' | 'createdAt' | 'thumbUri' | 'durationMs'>;
+export type CaptureSummary = Pick<Capture, keyof typeof summaryColumns>;
 
 export type CaptureCursor = Pick<Capture, 'id' | 'createdAt'>;
 
@@ -20,7 +20,7 @@ export type CaptureChanges = Partial<
   Pick<
     Capture,
     'editedEffect' | 'editedTilt' | 'trimStartMs' | 'trimEndMs' | 'speed' | 'exportState'
-  >
+  > & { thumbUri: null }
 >;
 
 /** Keeps records and files consistent: at no instant does a visible record name a missing file. */
@@ -28,6 +28,8 @@ export interface CaptureRepository {
   getCapture(id: string): Promise<Capture | null>;
   /** Newest first, starting after `cursor`. */
   listCaptures(limit: number, cursor?: CaptureCursor): Promise<CaptureSummary[]>;
+  /** Newest first. */
+  listIdsWithoutThumbnail(): Promise<string[]>;
   /** Moves the complete file at `temporaryPath` into the capture's directory as its source. */
   addCapture(newCapture: NewCapture, temporaryPath: string): Promise<Capture>;
   updateCapture(id: string, changes: CaptureChanges): Promise<void>;
@@ -44,6 +46,17 @@ export interface CaptureRepository {
 }
 
 const { storageState, ...captureColumns } = getTableColumns(captures);
+const summaryColumns = {
+  id: captures.id,
+  type: captures.type,
+  createdAt: captures.createdAt,
+  thumbUri: captures.thumbUri,
+  settings: captures.settings,
+  editedEffect: captures.editedEffect,
+  trimStartMs: captures.trimStartMs,
+  trimEndMs: captures.trimEndMs,
+  speed: captures.speed,
+};
 const isStored = eq(storageState, 'stored');
 
 export function createCaptureRepository(database: Database, files: FileService): CaptureRepository {
@@ -130,16 +143,24 @@ export function createCaptureRepository(database: Database, files: FileService):
   return {
     getCapture,
     listCaptures(limit, cursor) {
-      const { id, type, createdAt, thumbUri, durationMs } = captureColumns;
+      const { id, createdAt } = captures;
       const isAfterCursor =
         cursor && sql`(${createdAt}, ${id}) < (${cursor.createdAt}, ${cursor.id})`;
       return database
-        .select({ id, type, createdAt, thumbUri, durationMs })
+        .select(summaryColumns)
         .from(captures)
         .where(and(isStored, isAfterCursor))
         .orderBy(desc(createdAt), desc(id))
         .limit(limit)
         .all();
+    },
+    async listIdsWithoutThumbnail() {
+      const rows = await database
+        .select({ id: captures.id })
+        .from(captures)
+        .where(and(isStored, isNull(captures.thumbUri)))
+        .orderBy(desc(captures.createdAt));
+      return rows.map(({ id }) => id);
     },
     addCapture: (newCapture, temporaryPath) =>
       runChange(newCapture.id, () => addCapture(newCapture, temporaryPath)),

@@ -2,7 +2,9 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { capturesApi } from '@/features/captures/capturesApi';
 import { addCapturesListeners } from '@/features/captures/capturesListeners';
+import { addThumbnailListeners } from '@/features/captures/thumbnailListeners';
 import { addEntitlementListeners } from '@/features/entitlement/entitlementListeners';
+import { addExportQueueListeners } from '@/features/exportQueue/exportQueueListeners';
 import { addPrefsListeners } from '@/features/prefs/prefsListeners';
 import { appLaunched, appStateChanged } from '@/features/shell/lifecycleSlice';
 import type { Services } from '@/services/Services';
@@ -13,7 +15,13 @@ import { openDatabase } from '@/storage/openDatabase';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppStore, Dependencies, RootState } from './types';
 
-const LISTENER_REGISTRATIONS = [addCapturesListeners, addEntitlementListeners, addPrefsListeners];
+const LISTENER_REGISTRATIONS = [
+  addCapturesListeners,
+  addEntitlementListeners,
+  addExportQueueListeners,
+  addPrefsListeners,
+  addThumbnailListeners,
+];
 
 function createStore(dependencies: Dependencies): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({

@@ -1,18 +1,22 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { captureSettingsSlice } from '@/features/camera/captureSettingsSlice';
+import { captureEditsSlice } from '@/features/captures/captureEditsSlice';
 import { capturesApi } from '@/features/captures/capturesApi';
 import { entitlementSlice } from '@/features/entitlement/entitlementSlice';
 import { purchaseSlice } from '@/features/entitlement/purchaseSlice';
+import { exportQueueSlice } from '@/features/exportQueue/exportQueueSlice';
 import { gatesSlice } from '@/features/gates/gatesSlice';
 import { prefsSlice } from '@/features/prefs/prefsSlice';
 import { lifecycleSlice } from '@/features/shell/lifecycleSlice';
 import { toastSlice } from '@/features/toast/toastSlice';
 
 export const rootReducer = combineSlices(
+  captureEditsSlice,
   capturesApi,
   captureSettingsSlice,
   entitlementSlice,
+  exportQueueSlice,
   gatesSlice,
   lifecycleSlice,
   prefsSlice,

@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import type { Capture } from '@/domain/capture';
@@ -18,6 +19,9 @@ const queryRepository: BaseQueryFn<RepositoryQuery, unknown, string> = (runQuery
     (data) => ({ data }),
     (error) => ({ error: getErrorMessage(error) }),
   );
+
+/** A record was added, updated or deleted. The payload is its id, or null for every record. */
+export const captureRecordChanged = createAction<string | null>('captures/recordChanged');
 
 /** The read cache of `CaptureRepository`. Writes go to the repository, which invalidates it. */
 export const capturesApi = createApi({

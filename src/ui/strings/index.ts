@@ -1,12 +1,22 @@
+import { camera } from './camera';
+import { captures } from './captures';
 import { common } from './common';
+import { effects } from './effects';
 import { errors } from './errors';
+import { exporting } from './exporting';
 import { paywall } from './paywall';
+import { permissions } from './permissions';
 import { settings } from './settings';
 
 /** Every text that users see or hear, by feature. */
 export const strings = {
+  camera,
+  captures,
   common,
+  effects,
   errors,
+  exporting,
   paywall,
+  permissions,
   settings,
 };

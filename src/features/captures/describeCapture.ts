@@ -1,0 +1,33 @@
+import { getCaptureEffect } from '@/domain/capture';
+import type { GlowId } from '@/domain/effects';
+import { computeOutputDurationMs } from '@/domain/trim';
+import { findGlow } from '@/rendering/glows';
+import { findLook } from '@/rendering/looks';
+import type { CaptureSummary } from '@/storage/createCaptureRepository';
+import { strings } from '@/ui/strings';
+
+export function getLookName(lookId: string): string {
+  return findLook(lookId)?.name ?? strings.captures.unknownLook;
+}
+
+export function getGlowName(glowId: GlowId): string {
+  return findGlow(glowId)?.name ?? strings.captures.unknownGlow;
+}
+
+export function describeEffect(capture: CaptureSummary): string {
+  const { lookId, glowId } = getCaptureEffect(capture);
+  const lookName = getLookName(lookId);
+  return glowId === null ? lookName : strings.paywall.effectName(lookName, getGlowName(glowId));
+}
+
+/** Gives the type and, for a clip, the duration that it exports with. */
+export function describeMedia(capture: CaptureSummary): string {
+  if (capture.type === 'photo') return strings.captures.photo;
+  return strings.captures.clip(computeOutputDurationMs(capture, capture.speed));
+}
+
+export function describeCreationTime({ createdAt }: CaptureSummary, nowMs: number): string {
+  const date = new Date(createdAt);
+  const isToday = date.toDateString() === new Date(nowMs).toDateString();
+  return isToday ? strings.captures.todayAt(date) : strings.captures.dateAndTime(date);
+}

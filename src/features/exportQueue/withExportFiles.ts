@@ -1,0 +1,100 @@
+import type { Capture } from '@/domain/capture';
+import type { ExportPlan } from '@/export/createExportPlan';
+import { executeExportPlan } from '@/export/executeExportPlan';
+import { writeOriginalPhoto } from '@/export/stillImages';
+import { selectPrefs } from '@/features/prefs/prefsSlice';
+import type { MediaFile } from '@/services/SharingServices';
+import { getTemporaryPath } from '@/storage/capturePaths';
+import type { AppThunk } from '@/store/types';
+
+import {
+  jobAdvanced,
+  jobProgressed,
+  selectExportProgressPercent,
+  type ExportTarget,
+} from './exportQueueSlice';
+
+export interface ExportFiles {
+  rendered: MediaFile;
+  /** The unprocessed photo, if "Save original" applies. */
+  original?: MediaFile;
+}
+
+function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The export was aborted');
+}
+
+/** Names the file after the capture time, as in `holographic-20270107-221530.jpg`. */
+function describeFile({ createdAt, type }: Capture, path: string, nameSuffix = ''): MediaFile {
+  const timestamp = createdAt.replace(/[-:]|\..*/g, '').replace('T', '-');
+  const extension = path.slice(path.lastIndexOf('.'));
+  return {
+    path,
+    fileName: `holographic-${timestamp}${nameSuffix}${extension}`,
+    mimeType: type === 'photo' ? 'image/jpeg' : 'video/mp4',
+  };
+}
+
+function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { services, captureRepository }) => {
+    const captureId = plan.capture.id;
+    dispatch(jobAdvanced({ captureId, status: 'rendering' }));
+    await captureRepository.updateCapture(captureId, { exportState: 'exporting' });
+
+    const outputPath = getTemporaryPath(services.ids.createId(), plan.type);
+    const outcome = await executeExportPlan(services, plan, {
+      outputPath,
+      signal,
+      onProgress(fraction) {
+        const percent = Math.floor(fraction * 100);
+        if (percent !== selectExportProgressPercent(getState())) dispatch(jobProgressed(percent));
+      },
+    });
+    if (outcome === 'cancelled') assertNotAborted(signal);
+    const path = await captureRepository.attachExport(captureId, outputPath, plan.key);
+    if (path === null) throw new Error(`captureId (${captureId}) was deleted during its export`);
+    return path;
+  };
+}
+
+function reuseOrRenderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { services, captureRepository }) => {
+    const { id, exportState, lastExportKey, lastExportUri } = plan.capture;
+    const isReusable = lastExportUri !== null && lastExportKey === plan.key;
+    if (!isReusable || !(await services.files.hasFile(lastExportUri))) {
+      return dispatch(renderExport(plan, signal));
+    }
+    if (exportState !== 'done') await captureRepository.updateCapture(id, { exportState: 'done' });
+    return lastExportUri;
+  };
+}
+
+/** Produces the files that `target` receives, and calls `runTask`. Rejects if `signal` aborts first. */
+export function withExportFiles<T>(
+  plan: ExportPlan,
+  target: ExportTarget,
+  signal: AbortSignal,
+  runTask: (files: ExportFiles) => Promise<T>,
+): AppThunk<Promise<T>> {
+  return async (dispatch, getState, { services }) => {
+    const { capture } = plan;
+    const rendered = describeFile(capture, await dispatch(reuseOrRenderExport(plan, signal)));
+    assertNotAborted(signal);
+    if (target !== 'library' || plan.type !== 'photo' || !selectPrefs(getState()).saveOriginal) {
+      return runTask({ rendered });
+    }
+
+    // Both files exist before either is saved, so a retry after a failed write saves no duplicate.
+    const originalPath = getTemporaryPath(services.ids.createId(), 'photo');
+    try {
+      await writeOriginalPhoto(services, capture, originalPath);
+      assertNotAborted(signal);
+      return await runTask({
+        rendered,
+        original: describeFile(capture, originalPath, '-original'),
+      });
+    } finally {
+      await services.files.deletePath(originalPath);
+    }
+  };
+}

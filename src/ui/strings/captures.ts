@@ -1,0 +1,14 @@
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
+
+export const captures = {
+  photo: 'Photo',
+  clip: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} s clip`,
+  todayAt: (date: Date) => `Today, ${TIME_FORMAT.format(date)}`,
+  dateAndTime: (date: Date) => `${DATE_FORMAT.format(date)}, ${TIME_FORMAT.format(date)}`,
+  unknownLook: 'Unknown look',
+  unknownGlow: 'Unknown glow',
+  deleteMessage: 'It is removed from this app. Copies that you saved or shared stay.',
+  notDeleted: 'That could not be deleted. Try again.',
+  editNotSaved: 'Your edit could not be saved. Free up some space and try again.',
+};
