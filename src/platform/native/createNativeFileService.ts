@@ -17,8 +17,8 @@ export interface LibraryFile extends LibraryEntry {
   readonly parentDirectory: LibraryDirectory;
   bytes(): Promise<Uint8Array>;
   write(bytes: Uint8Array): Promise<void>;
-  copy(destination: LibraryFile, options: { overwrite: boolean }): Promise<void>;
-  move(destination: LibraryFile, options: { overwrite: boolean }): Promise<void>;
+  copy(destination: LibraryEntry, options: { overwrite: boolean }): Promise<void>;
+  move(destination: LibraryEntry, options: { overwrite: boolean }): Promise<void>;
 }
 
 /** The part of expo-file-system that the app uses. */

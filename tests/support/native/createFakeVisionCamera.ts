@@ -40,6 +40,7 @@ export interface FakeVisionCamera {
   isRecorderResponsive: boolean;
   isRunning: boolean;
   zoom: number;
+  lastPhotoZoom: number | null;
   connection: CameraSessionConnection | null;
   outputOptions: Map<CameraOutput, OutputOptions>;
   activeRecording: { settings: RecorderSettings; finish(error?: Error): void } | null;
@@ -190,6 +191,7 @@ export function createFakeVisionCamera(
       const output = registerOutput<CameraPhotoOutput>(options, {
         async capturePhotoToFile() {
           assertBound(output);
+          fake.lastPhotoZoom = fake.zoom;
           const filePath = '/tmp/Vision Camera.jpg';
           fileSystem.contents.set(filePath, SENSOR_JPEG);
           return { filePath };
@@ -221,6 +223,7 @@ export function createFakeVisionCamera(
     isRecorderResponsive: true,
     isRunning: false,
     zoom: 1,
+    lastPhotoZoom: null,
     connection: null,
     outputOptions: new Map(),
     activeRecording: null,

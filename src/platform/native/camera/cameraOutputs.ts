@@ -44,10 +44,12 @@ export function createCameraOutputs(
       targetResolution,
       // Skia imports both without a copy. iOS's native format can be compressed, which it rejects.
       pixelFormat: platform.os === 'ios' ? 'yuv' : 'native',
+      // iOS rotates in hardware. Its metadata names the device's pose, which leaves the direction of
+      // rotation open for an unmirrored front camera.
+      enablePhysicalBufferRotation: platform.os === 'ios',
       dropFramesWhileBusy: true,
       allowDeferredStart: false,
       enableCameraMatrixDelivery: false,
-      enablePhysicalBufferRotation: false,
       enablePreviewSizedOutputBuffers: false,
     });
   // Android's recorder offers HD in 16:9 only, so the preview takes that field of view as well.

@@ -75,6 +75,16 @@ describe.each(PLATFORMS)('on $os', (platform) => {
     expect(visionCamera.zoom).toBe(1);
   });
 
+  test('a still in video mode keeps the zoom, and the next clip has sound', async () => {
+    const { camera, visionCamera } = createCameraFixture(platform);
+    await camera.startCamera(VIDEO_MODE);
+    camera.setZoom(2);
+    await camera.capturePhoto('photo.jpg');
+    const [{ output }] = visionCamera.connection!.outputs;
+    expect(visionCamera.outputOptions.get(output)?.enableAudio).toBe(true);
+    expect([visionCamera.lastPhotoZoom, visionCamera.zoom]).toEqual([2, 2]);
+  });
+
   test('records silently without the microphone permission', async () => {
     const { camera, visionCamera } = createCameraFixture(platform);
     visionCamera.permissions.microphone = 'denied';

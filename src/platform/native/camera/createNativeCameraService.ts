@@ -1,5 +1,6 @@
 import type { CameraController, CameraVideoOutput } from 'react-native-vision-camera';
 
+import type { CaptureType } from '@/domain/captureSettings';
 import { createEmitter, type Unsubscribe } from '@/domain/emitter';
 import { AppError } from '@/domain/errors';
 import { clampValue } from '@/domain/math';
@@ -33,7 +34,9 @@ interface CameraDependencies {
 }
 
 interface ActiveCamera {
+  configuration: CameraConfiguration;
   controller: CameraController;
+  zoomFactor: number;
   maxZoom: number;
   /** Null in photo mode. */
   videoOutput: CameraVideoOutput | null;
@@ -94,7 +97,8 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     await resources?.session.stop();
   }
 
-  async function connectCamera({ facing, mode }: CameraConfiguration, hasAudio: boolean) {
+  async function connectCamera(configuration: CameraConfiguration, hasAudio: boolean) {
+    const { facing, mode } = configuration;
     resources ??= await loadCameraResources(dependencies);
     const { session, devices, outputs } = resources;
     const frontDevice = devices.getDefaultCamera('front');
@@ -113,10 +117,16 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     await startSession(session);
 
     const maxZoom = clampValue(controller.maxZoom, 1, MAX_ZOOM);
-    const unsubscribeFromFailures = subscribeToFailures(session, handleFailure);
-    activeCamera = { controller, maxZoom, videoOutput, unsubscribeFromFailures };
+    activeCamera = {
+      configuration,
+      controller,
+      zoomFactor: 1,
+      maxZoom,
+      videoOutput,
+      unsubscribeFromFailures: subscribeToFailures(session, handleFailure),
+    };
     // `initialZoom` has no effect on iOS when the device stays the same.
-    setZoom(1);
+    void applyZoom(1);
     return { isMirrored, maxZoom, canSwitchFacing: Boolean(frontDevice && rearDevice) };
   }
 
@@ -141,33 +151,51 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     return { ...(await connectCamera(configuration, false)), isMicrophoneUnavailable: needsAudio };
   }
 
-  function setZoom(zoomFactor: number) {
+  async function startCamera(configuration: CameraConfiguration) {
+    try {
+      return await openCamera(configuration);
+    } catch (error) {
+      await closeCamera();
+      throw toCameraError(error);
+    }
+  }
+
+  async function applyZoom(zoomFactor: number) {
+    if (!activeCamera) return;
+    activeCamera.zoomFactor = clampValue(zoomFactor, 1, activeCamera.maxZoom);
     // Android rejects each call that a newer one supersedes.
-    activeCamera?.controller
-      .setZoom(clampValue(zoomFactor, 1, activeCamera.maxZoom))
-      .catch(() => {});
+    await activeCamera.controller.setZoom(activeCamera.zoomFactor).catch(() => {});
+  }
+
+  async function capturePhoto(outputPath: string) {
+    if (!resources || !activeCamera) throw new Error('capturePhoto needs a running camera');
+    const { configuration, zoomFactor } = activeCamera;
+    const photoOutput = resources.outputs.photo;
+    const captureStill = () =>
+      awaitWithTimeout(
+        writePhoto(photoOutput, files, outputPath),
+        CAPTURE_TIMEOUT_MS,
+        'capturePhoto',
+      );
+    if (configuration.mode === 'photo') return captureStill();
+
+    async function switchMode(mode: CaptureType) {
+      await startCamera({ ...configuration, mode });
+      await awaitWithTimeout(applyZoom(zoomFactor), CAPTURE_TIMEOUT_MS, 'setZoom');
+    }
+    try {
+      await switchMode('photo');
+      return await captureStill();
+    } finally {
+      await switchMode('video').catch(errors.emit);
+    }
   }
 
   return {
-    startCamera: (configuration) =>
-      runCameraTask(async () => {
-        try {
-          return await openCamera(configuration);
-        } catch (error) {
-          await closeCamera();
-          throw error;
-        }
-      }),
+    startCamera: (configuration) => runCameraTask(() => startCamera(configuration)),
     stopCamera: () => runCameraTask(closeCamera),
-    setZoom,
-    capturePhoto: (outputPath) =>
-      runCameraTask(async () => {
-        if (!resources || !activeCamera || activeCamera.videoOutput) {
-          throw new Error('capturePhoto needs a camera that runs in photo mode');
-        }
-        const size = writePhoto(resources.outputs.photo, files, outputPath);
-        return awaitWithTimeout(size, CAPTURE_TIMEOUT_MS, 'capturePhoto');
-      }),
+    setZoom: (zoomFactor) => void applyZoom(zoomFactor),
+    capturePhoto: (outputPath) => runCameraTask(() => capturePhoto(outputPath)),
     startRecording: (options) =>
       runCameraTask(async () => {
         const videoOutput = activeCamera?.videoOutput;
