@@ -1,0 +1,47 @@
+import { readMediaFile } from '@/platform/web/readMediaFile';
+import type { FileService } from '@/services/FileService';
+import type { Services } from '@/services/Services';
+import type { MediaFile } from '@/services/SharingServices';
+
+import type { FakeStateStore } from './createFakeStateStore';
+import type { OutputTarget } from './fakeState';
+
+/** The capabilities that a phone has and a browser lacks. */
+export function createFakePhoneServices(
+  files: FileService,
+  { getState, updateState }: FakeStateStore,
+): Pick<Services, 'brightness' | 'photoLibrary' | 'share'> {
+  async function addOutputFile(target: OutputTarget, file: MediaFile): Promise<void> {
+    const { fileName, mimeType } = file;
+    const copy = await readMediaFile(files, file);
+    const uri = URL.createObjectURL(copy);
+    const outputFile = { target, fileName, mimeType, uri, byteCount: copy.size };
+    updateState({ outputFiles: [...getState().outputFiles, outputFile] });
+  }
+
+  const setBrightness = async (brightnessLevel: number) => updateState({ brightnessLevel });
+
+  return {
+    brightness: {
+      getBrightness: async () => getState().brightnessLevel,
+      setBrightness,
+      restoreBrightness: setBrightness,
+    },
+    photoLibrary: {
+      async saveFile(file) {
+        if (getState().libraryPermission === 'denied') return 'denied';
+        await addOutputFile('library', file);
+        return 'saved';
+      },
+    },
+    share: {
+      async shareFile(file) {
+        const { shareOutcome } = getState();
+        if (shareOutcome === 'shared') await addOutputFile('share-sheet', file);
+        return shareOutcome;
+      },
+      getStoriesAvailability: async () => getState().storiesAvailability,
+      shareToStories: (file) => addOutputFile('stories', file),
+    },
+  };
+}

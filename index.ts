@@ -1,0 +1,4 @@
+import { loadPlatformServices } from '@/platform/loadPlatformServices';
+import { startApp } from '@/startApp';
+
+startApp(loadPlatformServices);
