@@ -1,0 +1,13 @@
+import { serveDirectory } from '../../scripts/browser/serveDirectory';
+import { exportWebBuild } from './exportWebBuild';
+
+/**
+ * Playwright's global setup: serves a production-mode build of the dev entry point. Set `APP_URL`
+ * to test a running server instead, such as that of `npm run dev`.
+ */
+export default async function serveApp(): Promise<(() => PromiseLike<void>) | undefined> {
+  if (process.env.APP_URL) return undefined;
+  const server = await serveDirectory(await exportWebBuild('dev'));
+  process.env.APP_URL = server.url;
+  return () => server[Symbol.asyncDispose]();
+}
