@@ -1,5 +1,6 @@
 import { getCaptureEffect, getCaptureTilt, type Capture } from '@/domain/capture';
 import type { Tilt } from '@/domain/tilt';
+import { initializeCapture } from '@/storage/initializeCapture';
 
 export const ANIMATED_PHOTO_DURATION_MS = 4000;
 
@@ -24,19 +25,11 @@ export function computeSweepTilt(centerTilt: Tilt, sourceTimeMs: number): Tilt {
  * give it its own id and copy of the source.
  */
 export function createAnimatedPhoto(photo: Capture): Capture {
-  return {
+  return initializeCapture({
     ...photo,
     type: 'video',
     durationMs: ANIMATED_PHOTO_DURATION_MS,
     settings: { ...photo.settings, ...getCaptureEffect(photo), mode: 'video' },
-    editedEffect: null,
-    editedTilt: null,
     tiltSamples: [{ ...getCaptureTilt(photo, 0), timeMs: 0 }],
-    trimStartMs: 0,
-    trimEndMs: ANIMATED_PHOTO_DURATION_MS,
-    speed: 1,
-    lastExportUri: null,
-    lastExportKey: null,
-    exportState: 'none',
-  };
+  });
 }

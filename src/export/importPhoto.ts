@@ -1,6 +1,6 @@
 import type { CaptureSettings } from '@/domain/captureSettings';
 import { FULL_FRAMING, type Size } from '@/domain/geometry';
-import type { NewCapture } from '@/storage/createCaptureRepository';
+import type { NewCapture } from '@/storage/initializeCapture';
 
 import type { ExportServices } from './exportServices';
 import { transcodePhoto } from './stillImages';

@@ -12,6 +12,7 @@ import {
 
 import type { FileService } from '@/services/FileService';
 import type { PcmAudio, VideoWriter, VideoWriterOptions } from '@/services/MediaService';
+import type { FrameHandle } from '@/services/RenderService';
 
 const VIDEO_QUALITY = new Quality({ quality: 'very-high', preferBitrate: true });
 const AUDIO_QUALITY = new Quality({ bitrate: 128_000 });
