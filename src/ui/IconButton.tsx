@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { colors, gradients, radii, sizes } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
   /** `overlay` over the picture, `surface` over an opaque background. */
   variant?: 'overlay' | 'surface' | 'plain';

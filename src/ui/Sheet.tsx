@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -28,11 +28,13 @@ interface SheetProps {
   title: string;
   /** Called after the closing animation. The caller then unmounts the sheet. */
   onClosed: () => void;
+  /** Whether the sheet is the content of a `transparentModal` route. */
+  isRoute?: boolean;
   children: (closeSheet: () => void) => ReactNode;
 }
 
 /** A bottom sheet that leaves the picture undimmed. Content that can overflow brings its own ScrollView. */
-export function Sheet({ title, onClosed, children }: SheetProps) {
+export function Sheet({ title, onClosed, isRoute, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheetHeight = useSharedValue(useWindowDimensions().height);
   const hiddenFraction = useSharedValue(1);
@@ -66,6 +68,41 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
     transform: [{ translateY: Math.max(0, hiddenFraction.get()) * sheetHeight.get() }],
   }));
 
+  const content = (
+    <GestureHandlerRootView
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeSheet}
+      style={[styles.root, { paddingTop: insets.top + spacing.xl }]}
+    >
+      <Animated.View
+        onLayout={(event) => sheetHeight.set(event.nativeEvent.layout.height)}
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                variant="surface"
+                label={strings.common.close}
+                onPress={closeSheet}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        {children(closeSheet)}
+      </Animated.View>
+      {/* After the sheet in document order, so that the sheet receives the initial focus. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
+    </GestureHandlerRootView>
+  );
+
+  // On phones the navigator presents the route modally. In a browser only Modal traps the focus.
+  if (isRoute && Platform.OS !== 'web') return content;
   return (
     <Modal
       transparent
@@ -74,32 +111,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
       aria-label={title}
       onRequestClose={closeSheet}
     >
-      <GestureHandlerRootView style={[styles.root, { paddingTop: insets.top + spacing.xl }]}>
-        <Animated.View
-          onLayout={(event) => sheetHeight.set(event.nativeEvent.layout.height)}
-          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <View style={styles.titleRow}>
-                <Text role="heading" variant="title" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  variant="surface"
-                  label={strings.common.close}
-                  onPress={closeSheet}
-                />
-              </View>
-            </View>
-          </GestureDetector>
-          {children(closeSheet)}
-        </Animated.View>
-        {/* After the sheet in document order, so that the sheet receives the initial focus. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }

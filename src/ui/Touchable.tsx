@@ -1,9 +1,11 @@
+import type { ComponentRef, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -11,6 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   /** What a screen reader announces. */
   label: string;
   onPress?: () => void;
+  ref?: Ref<ComponentRef<typeof View>>;
   style?: StyleProp<ViewStyle>;
 }
 

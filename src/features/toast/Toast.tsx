@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { Text } from '@/ui/Text';
 import { colors, motion, radii, sizes, spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { selectToast, toastExpired } from './toastSlice';
 
@@ -17,11 +18,10 @@ export function Toast() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const { top } = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
     const timer = setTimeout(() => dispatch(toastExpired()), durationMs);
     return () => clearTimeout(timer);

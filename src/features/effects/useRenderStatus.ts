@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { RenderOutput, RenderStatus } from '@/services/RenderService';
+
+export function useRenderStatus(output: RenderOutput): RenderStatus {
+  return useSyncExternalStore(output.subscribeToStatus, output.getStatus);
+}

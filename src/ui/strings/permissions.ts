@@ -1,0 +1,32 @@
+export const permissions = {
+  headings: {
+    welcome: {
+      title: 'See yourself in a new light',
+      message:
+        'Live holographic looks for photos and clips. They never leave your device unless you share them.',
+    },
+    cameraDenied: {
+      title: 'Camera access is off',
+      message: 'The app cannot work without the camera. Turn it on in your settings.',
+    },
+    microphoneMissing: {
+      title: 'Add sound to your clips',
+      message: 'Without the microphone you can still record, but your clips will be silent.',
+    },
+  },
+  camera: { name: 'Camera', reason: 'To show looks live and capture them' },
+  microphone: { name: 'Microphone', reason: 'To record sound with your clips' },
+  statusNames: { granted: 'Allowed', denied: 'Off' },
+  analytics: 'Usage analytics',
+  analyticsDescription: 'Anonymous, and never your pictures',
+  allowAccess: 'Allow access',
+  askAgain: 'Ask again',
+  continue: 'Continue',
+  continueWithoutSound: 'Continue without sound',
+  browserInstructions: {
+    title: 'Allow access in your browser',
+    message:
+      'Select the icon beside the web address, allow the camera and microphone, then choose Ask again.',
+  },
+  requestFailed: 'Access could not be requested. Try again.',
+};
