@@ -11,6 +11,7 @@ import { serveDirectory } from './serveDirectory';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url).href);
 const INFERENCE_WORKER_PATH = 'src/platform/web/inference/inference.worker.ts';
+const CANVASKIT_PATH = 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm';
 const PAGE_HTML =
   '<!doctype html><link rel="icon" href="data:,"><body><script src="page.js"></script>';
 
@@ -22,11 +23,15 @@ export interface BundledSite extends AsyncDisposable {
 async function buildSite(entryPath: string, outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_DIRECTORY,
-    entryPoints: { page: entryPath, 'inference.worker': INFERENCE_WORKER_PATH },
+    entryPoints: {
+      page: entryPath,
+      'inference.worker': INFERENCE_WORKER_PATH,
+      canvaskit: CANVASKIT_PATH,
+    },
     outdir: outputDirectory,
     bundle: true,
     format: 'iife',
-    loader: { '.wasm': 'file' },
+    loader: { '.wasm': 'copy' },
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
     // Metro resolves and defines the same for the browser.
     alias: { 'react-native': 'react-native-web' },
