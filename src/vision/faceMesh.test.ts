@@ -14,8 +14,8 @@ describe('createFaceMesh', () => {
     for (let vertex = 0; vertex < VERTEX_COUNT; vertex++) {
       expect(computeLength(getVector(mesh.normals, vertex))).toBeCloseTo(1);
     }
-    expect(getVector(mesh.normals, LANDMARKS.leftCheek)[0]).toBeLessThan(-0.8);
-    expect(getVector(mesh.normals, LANDMARKS.rightCheek)[0]).toBeGreaterThan(0.8);
+    expect(getVector(mesh.normals, LANDMARKS.leftEar)[0]).toBeLessThan(-0.8);
+    expect(getVector(mesh.normals, LANDMARKS.rightEar)[0]).toBeGreaterThan(0.8);
     expect(getVector(mesh.normals, LANDMARKS.chin)[1]).toBeGreaterThan(0.5);
     expect(getVector(mesh.normals, LANDMARKS.forehead)[2]).toBeGreaterThan(0.8);
   });
@@ -36,7 +36,7 @@ describe('createFaceMesh', () => {
     const farCheekLandmark = 366;
     expect(mesh.triangleIndices).toContain(farCheekLandmark);
     expect(triangleIndices).not.toContain(farCheekLandmark);
-    expect(triangleIndices).toContain(LANDMARKS.leftCheek);
+    expect(triangleIndices).toContain(LANDMARKS.leftEar);
   });
 
   it('stays finite when all landmarks coincide', () => {

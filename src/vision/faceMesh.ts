@@ -55,7 +55,7 @@ function extendSurface(points: Float32Array, normals: Float32Array): void {
   const verticalAxis = getAxis(LANDMARKS.chin, LANDMARKS.forehead);
   const faceHeight = computeLength(verticalAxis);
   const up = normalizeVector(verticalAxis);
-  const right = normalizeVector(getAxis(LANDMARKS.leftCheek, LANDMARKS.rightCheek));
+  const right = normalizeVector(getAxis(LANDMARKS.leftEar, LANDMARKS.rightEar));
   const backward = computeCrossProduct(right, up);
 
   OUTLINE_LANDMARKS.forEach((landmark, position) => {

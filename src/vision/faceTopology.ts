@@ -5,8 +5,10 @@ export const LANDMARK_COUNT = 468;
 export const LANDMARKS = {
   forehead: 10,
   chin: 152,
-  leftCheek: 234,
-  rightCheek: 454,
+  leftEar: 234,
+  rightEar: 454,
+  leftCheek: 50,
+  rightCheek: 280,
   leftEyeOuterCorner: 33,
   rightEyeOuterCorner: 263,
 };
@@ -18,19 +20,19 @@ export const OUTLINE_LANDMARKS = [
 ];
 
 /** The edges of the eyelids of both eyes. */
-export const EYE_LANDMARKS = [
+const EYE_LANDMARKS = [
   33, 7, 163, 144, 145, 153, 154, 155, 133, 173, 157, 158, 159, 160, 161, 246, 263, 249, 390, 373,
   374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466,
 ];
 
 /** The rings around `EYE_LANDMARKS`, which the lashes reach. */
-export const EYELASH_LANDMARKS = [
+const EYELASH_LANDMARKS = [
   130, 25, 110, 24, 23, 22, 26, 112, 243, 190, 56, 28, 27, 29, 30, 247, 359, 255, 339, 254, 253,
   252, 256, 341, 463, 414, 286, 258, 257, 259, 260, 467,
 ];
 
 /** The inner edge of the lips. */
-export const MOUTH_LANDMARKS = [
+const MOUTH_LANDMARKS = [
   78, 95, 88, 178, 87, 14, 317, 402, 318, 324, 308, 415, 310, 311, 312, 13, 82, 81, 80, 191,
 ];
 
@@ -39,9 +41,23 @@ export const MOUTH_LANDMARKS = [
  * the surface to the hairline and fade it out. Offsets are in face heights.
  */
 export const BORDER_RINGS = [
-  { offset: 0.015, foreheadOffset: 0.13, coverage: 1 },
-  { offset: 0.06, foreheadOffset: 0.28, coverage: 0 },
+  { region: 'border', offset: 0.02, foreheadOffset: 0.14 },
+  { region: 'outside', offset: 0.07, foreheadOffset: 0.28 },
+] as const;
+
+export type FaceRegion = 'outside' | 'border' | 'outline' | 'skin' | 'eyelashes' | 'eye' | 'mouth';
+
+function getLandmarkRegion(landmark: number): FaceRegion {
+  if (EYE_LANDMARKS.includes(landmark)) return 'eye';
+  if (EYELASH_LANDMARKS.includes(landmark)) return 'eyelashes';
+  if (MOUTH_LANDMARKS.includes(landmark)) return 'mouth';
+  return OUTLINE_LANDMARKS.includes(landmark) ? 'outline' : 'skin';
+}
+
+/** The region of each vertex of a `FaceMesh`: the landmarks, then each of `BORDER_RINGS`. */
+export const VERTEX_REGIONS: FaceRegion[] = [
+  ...Array.from({ length: LANDMARK_COUNT }, (_, landmark) => getLandmarkRegion(landmark)),
+  ...BORDER_RINGS.flatMap(({ region }) => OUTLINE_LANDMARKS.map(() => region)),
 ];
 
-/** The vertices of a `FaceMesh` are the landmarks, then each of `BORDER_RINGS`. */
-export const VERTEX_COUNT = LANDMARK_COUNT + BORDER_RINGS.length * OUTLINE_LANDMARKS.length;
+export const VERTEX_COUNT = VERTEX_REGIONS.length;

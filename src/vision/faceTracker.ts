@@ -1,3 +1,5 @@
+import { MAXIMUM_FACE_COUNT } from '@/domain/vision';
+
 import { detectFaces, isSameFace, type FaceBox } from './faceDetection';
 import { locateLandmarks, type FaceLandmarks } from './faceLandmarks';
 import type { TensorSource } from './inputTensor';
@@ -15,7 +17,6 @@ export interface FaceTracking {
   timeSinceDetectionMs: number;
 }
 
-const MAXIMUM_FACE_COUNT = 3;
 /** Limits the landmark model calls that false detections can cause in one frame. */
 const MAXIMUM_CANDIDATE_COUNT = 5;
 const DETECTION_INTERVAL_WITHOUT_FACES_MS = 200;

@@ -31,13 +31,9 @@ declare global {
   };
 }
 
-function initializeRuntime(): void {
-  'worklet';
-  globalThis.inferenceState = { analyzer: createFrameAnalyzer(), models: {} };
-}
-
 function installModel(modelName: ModelName, model: NativeModel): void {
   'worklet';
+  globalThis.inferenceState ??= { analyzer: createFrameAnalyzer(), models: {} };
   globalThis.inferenceState.models[modelName] = model;
 }
 
@@ -74,10 +70,7 @@ export function createNativeInferenceService({
     worklet: (...args: Args) => Result,
     ...args: Args
   ): Promise<Result> {
-    runtime ??= worklets.createWorkletRuntime({
-      name: 'inference',
-      initializer: initializeRuntime,
-    });
+    runtime ??= worklets.createWorkletRuntime({ name: 'inference' });
     return worklets.runOnRuntimeAsync(runtime, worklet, ...args);
   }
 
