@@ -1,0 +1,84 @@
+import type { SkImage } from '@shopify/react-native-skia';
+// The package root needs a global CanvasKit at import, and gives each surface its own context.
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import { JsiSkImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImage';
+import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
+import type { CanvasKit } from 'canvaskit-wasm';
+
+import type { Size } from '@/domain/geometry';
+import type { DrawCallback, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
+import { describePixels } from '@/rendering/graphics/graphicsContext';
+
+import { createCanvasContext } from '../camera/createCanvasContext';
+import type { WebGlDevice } from './createWebGlDevice';
+
+const JPEG_QUALITY = 0.93;
+
+function resizeCanvas(canvas: HTMLCanvasElement, { width, height }: Size): void {
+  // Assigning even the same size clears a canvas.
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+}
+
+export function createWebRenderHost(
+  canvasKit: CanvasKit,
+  device: WebGlDevice,
+  viewCanvases: ReadonlyMap<number, HTMLCanvasElement>,
+): RenderHost {
+  function renderBitmap(size: Size, draw: DrawCallback): ImageBitmap {
+    const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(size));
+    draw(surface.getCanvas());
+    surface.flush();
+    return device.canvas.transferToImageBitmap();
+  }
+
+  function presentView({ size, regions: [{ viewId }] }: ViewLayout, draw: DrawCallback): void {
+    const canvas = viewCanvases.get(viewId);
+    if (!canvas) return;
+    const bitmap = renderBitmap(size, draw);
+    resizeCanvas(canvas, size);
+    canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
+  }
+
+  function presentTiles({ size, regions }: ViewLayout, draw: DrawCallback): void {
+    // Where the atlas fits, the drawing buffer keeps the view's size and is not reallocated.
+    const isFitting = size.width <= device.canvas.width && size.height <= device.canvas.height;
+    const atlas = renderBitmap(isFitting ? device.canvas : size, draw);
+    for (const { viewId, rect } of regions) {
+      const canvas = viewCanvases.get(viewId);
+      if (!canvas) continue;
+      const { x, y, width, height } = rect;
+      resizeCanvas(canvas, rect);
+      canvas.getContext('2d')?.drawImage(atlas, x, y, width, height, 0, 0, width, height);
+    }
+    atlas.close();
+  }
+
+  return {
+    // The package declares its types twice, and TypeScript compares their enums by identity.
+    Skia: JsiSkApi(canvasKit) as unknown as RenderHost['Skia'],
+    createSurface(width, height) {
+      const surface = device.createSurface(width, height);
+      return surface && new JsiSkSurface(canvasKit, surface);
+    },
+    loadFrame: (frame): SkImage =>
+      new JsiSkImage(canvasKit, device.uploadFrame(frame.payload as TexImageSource, frame)),
+    presentViews: (layout, draw) =>
+      (layout.type === 'view' ? presentView : presentTiles)(layout, draw),
+    createVideoPayload(size, draw) {
+      const canvas = new JsiSkSurface(canvasKit, device.getOutputSurface(size)).getCanvas();
+      draw(canvas);
+      return canvas.readPixels(0, 0, describePixels(size));
+    },
+    async encodePixels(pixels, size, format) {
+      // A context that was lost during the readback has returned black pixels.
+      device.assertAvailable();
+      const context = createCanvasContext(size);
+      context.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer), size.width), 0, 0);
+      const blob = await context.canvas.convertToBlob({
+        type: `image/${format}`,
+        quality: JPEG_QUALITY,
+      });
+      return new Uint8Array(await blob.arrayBuffer());
+    },
+  };
+}

@@ -1,0 +1,119 @@
+'worklet';
+
+import {
+  MAX_SURFACE_DIMENSION_PX,
+  releaseTargets,
+  validateSize,
+  type GraphicsContext,
+} from '../graphics/graphicsContext';
+import { createSource } from '../source';
+import {
+  PREVIEW_STREAM_ID,
+  type RenderCommands,
+  type RenderEngine,
+  type RenderHost,
+} from './engineTypes';
+import { presentViews } from './presentViews';
+import { createPreviewEngine } from './previewEngine';
+import { readPixelsInBlocks, readVisionPicture } from './readPictures';
+import {
+  createStream,
+  getSource,
+  renderStream,
+  setSource,
+  setVisionResult,
+  type Stream,
+} from './stream';
+
+const MAX_IMAGE_DIMENSION_PX = 16_384;
+const MAX_BLOCK_LENGTH_PX = 2048;
+
+function releaseSource(stream: Stream): void {
+  stream.source?.image.dispose();
+  setSource(stream, null);
+}
+
+function releaseStream(stream: Stream): void {
+  releaseSource(stream);
+  releaseTargets(stream.graphics);
+}
+
+/** Creates the synchronous half of `RenderService`. It must stay on the thread that created it. */
+export function createRenderEngine(host: RenderHost, previewRandomSeed: number): RenderEngine {
+  const shared: GraphicsContext = {
+    Skia: host.Skia,
+    createSurface: (width, height) => host.createSurface(width, height),
+    programs: new Map(),
+    images: new Map(),
+    targets: new Map(),
+  };
+  const previewStream = createStream(shared, {
+    randomSeed: previewRandomSeed,
+    trackingSnapshot: null,
+    startTimeMs: 0,
+    loopDurationMs: null,
+  });
+  const preview = createPreviewEngine(host, previewStream);
+  const streams = new Map([[PREVIEW_STREAM_ID, previewStream]]);
+
+  const getStream = (streamId: number): Stream => {
+    const stream = streams.get(streamId);
+    if (!stream) throw new Error(`streamId (${streamId}) is not open`);
+    return stream;
+  };
+
+  const commands: RenderCommands = {
+    ...preview.commands,
+    openStream(streamId, options) {
+      streams.set(streamId, createStream(shared, options));
+    },
+    closeStream(streamId) {
+      releaseStream(getStream(streamId));
+      streams.delete(streamId);
+    },
+    setViews(streamId, views) {
+      getStream(streamId).views = views.filter(({ width, height }) => width >= 1 && height >= 1);
+    },
+    setFrame(streamId, frame, framing) {
+      const stream = getStream(streamId);
+      if (frame) {
+        validateSize('frame', frame, MAX_IMAGE_DIMENSION_PX);
+        releaseSource(stream);
+      }
+      const image = frame ? host.loadFrame(frame) : getSource(stream).image;
+      try {
+        setSource(stream, createSource(image, 0, framing));
+      } finally {
+        if (!stream.source) image.dispose();
+      }
+    },
+    readVisionPicture: (streamId) => readVisionPicture(getStream(streamId)),
+    setVisionResult: (streamId, result) => setVisionResult(getStream(streamId), result),
+    presentFrame: (streamId, parameters) =>
+      presentViews(host, getStream(streamId), parameters, true),
+    renderVideoFrame(streamId, parameters, outputSize) {
+      validateSize('outputSize', outputSize, MAX_SURFACE_DIMENSION_PX);
+      const draw = renderStream(getStream(streamId), parameters, outputSize);
+      return { ...outputSize, payload: host.createVideoPayload(outputSize, draw) };
+    },
+    encodeImage(streamId, parameters, outputSize, format) {
+      validateSize('outputSize', outputSize, MAX_IMAGE_DIMENSION_PX);
+      const stream = getStream(streamId);
+      const draw = renderStream(stream, parameters, outputSize);
+      const pixels = readPixelsInBlocks(stream.graphics, draw, outputSize, MAX_BLOCK_LENGTH_PX);
+      return host.encodePixels(pixels, outputSize, format);
+    },
+  };
+
+  return {
+    commands,
+    renderPreviewFrame: preview.renderPreviewFrame,
+    releaseResources() {
+      streams.forEach(releaseStream);
+      for (const cache of [shared.programs, shared.images]) {
+        cache.forEach((object) => object.dispose());
+        cache.clear();
+      }
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { EffectSettings } from '@/domain/effects';
+import type { Framing, Size } from '@/domain/geometry';
+import type { Tilt } from '@/domain/tilt';
+import type { VisionInput, VisionResult } from '@/domain/vision';
+import type {
+  FrameHandle,
+  PreviewSnapshot,
+  RenderRequest,
+  RenderSessionOptions,
+} from '@/services/RenderService';
+
+import type { DrawCallback, GraphicsHost } from '../graphics/graphicsContext';
+import type { Rect } from '../graphics/pictureSpace';
+
+export const PREVIEW_STREAM_ID = 0;
+
+export type ImageFormat = 'jpeg' | 'png';
+export type EncodedImage = Uint8Array<ArrayBuffer>;
+export type { DrawCallback };
+export type FrameParameters = Omit<RenderRequest, 'frame' | 'framing'>;
+export type VisionPicture = Omit<VisionInput, 'timeMs' | 'needsPersonMask'>;
+
+/** A view on screen. `width` and `height` are in device pixels. */
+export interface ViewDescription extends Size {
+  viewId: number;
+  /** The effect of a tile. Null for a view that shows the stream's own effect. */
+  tileEffect: EffectSettings | null;
+}
+
+/** One picture for the screen: a single full view, or an atlas of tiles. */
+export interface ViewLayout {
+  type: 'view' | 'tiles';
+  size: Size;
+  regions: { viewId: number; rect: Rect }[];
+}
+
+/** The platform's part of the engine. `draw` paints from the canvas origin, and is called once. */
+export interface RenderHost extends GraphicsHost {
+  /** The engine disposes the result. */
+  loadFrame(frame: FrameHandle): SkImage;
+  presentViews(layout: ViewLayout, draw: DrawCallback): void;
+  /** Returns a `FrameHandle.payload` for `VideoWriter`. */
+  createVideoPayload(size: Size, draw: DrawCallback): unknown;
+  /** `pixels` is opaque, tightly packed RGBA. */
+  encodePixels(
+    pixels: Uint8Array<ArrayBuffer>,
+    size: Size,
+    format: ImageFormat,
+  ): EncodedImage | Promise<EncodedImage>;
+}
+
+export interface FrameReport {
+  isPersonMissing: boolean;
+  /** True if a tile was deferred to spread shader compilation over several frames. */
+  hasPendingTiles: boolean;
+}
+
+export interface PreviewReport extends FrameReport {
+  /** Set once after each `requestPreviewVisionInput`. */
+  visionInput: VisionInput | null;
+}
+
+export interface CameraFrame {
+  /** Read only during the call. The caller disposes it. */
+  image: SkImage;
+  /** The rotation that makes `image` upright: 0, 90, 180 or 270. */
+  clockwiseDegrees: number;
+  /** Mirrors the upright picture. */
+  isMirrored: boolean;
+  /** Digital zoom. 1 if the camera zooms by itself. */
+  zoomFactor: number;
+  /** From any monotonic clock. */
+  timeMs: number;
+}
+
+/** Arguments and results are plain data, so that a call can cross threads. */
+export interface RenderCommands {
+  openStream(streamId: number, options: RenderSessionOptions): void;
+  closeStream(streamId: number): void;
+  setViews(streamId: number, views: ViewDescription[]): void;
+  /** A null `frame` keeps the current one. */
+  setFrame(streamId: number, frame: FrameHandle | null, framing: Framing): void;
+  readVisionPicture(streamId: number): VisionPicture;
+  setVisionResult(streamId: number, result: VisionResult | null): void;
+  presentFrame(streamId: number, parameters: FrameParameters): FrameReport;
+  renderVideoFrame(streamId: number, parameters: FrameParameters, outputSize: Size): FrameHandle;
+  encodeImage(
+    streamId: number,
+    parameters: FrameParameters,
+    outputSize: Size,
+    format: ImageFormat,
+  ): EncodedImage | Promise<EncodedImage>;
+  setPreviewParameters(effect: EffectSettings, aspectRatio: number): void;
+  setPreviewTilt(tilt: Tilt): void;
+  requestPreviewVisionInput(): void;
+  getPreviewSnapshot(): PreviewSnapshot;
+  resetPreview(): void;
+}
+
+export interface RenderEngine {
+  commands: RenderCommands;
+  renderPreviewFrame(frame: CameraFrame): PreviewReport;
+  /** Disposes every Skia object. Streams stay open, and need `setFrame` again. */
+  releaseResources(): void;
+}
+
+/** Runs `engine.commands[name](...commandArguments)` on the render thread, in call order. */
+export type ExecuteCommand = <Name extends keyof RenderCommands>(
+  name: Name,
+  ...commandArguments: Parameters<RenderCommands[Name]>
+) => Promise<Awaited<ReturnType<RenderCommands[Name]>>>;

@@ -1,0 +1,92 @@
+'worklet';
+
+import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
+import { computeCropRect } from '@/domain/geometry';
+import { UPRIGHT_TILT } from '@/domain/tilt';
+import type { VisionInput } from '@/domain/vision';
+
+import { getImageSize } from '../graphics/graphicsContext';
+import { isEffectVisible } from '../renderFrame';
+import { computeUprightSize, createSource, type Source } from '../source';
+import { createTrackingSnapshot } from '../tracking/trackingState';
+import type { CameraFrame, RenderCommands, RenderEngine, RenderHost } from './engineTypes';
+import { presentViews } from './presentViews';
+import { readVisionPicture } from './readPictures';
+import { setSource, setVisionResult, type Stream } from './stream';
+
+/** Tiles show every second frame of a 30 fps camera. */
+export const MIN_TILE_INTERVAL_MS = 55;
+
+type PreviewCommandName = Extract<keyof RenderCommands, `${string}Preview${string}`>;
+
+export interface PreviewEngine extends Pick<RenderEngine, 'renderPreviewFrame'> {
+  commands: Pick<RenderCommands, PreviewCommandName>;
+}
+
+/** A null `aspectRatio` shows the whole frame. */
+function createCameraSource(frame: CameraFrame, aspectRatio: number | null): Source {
+  const { image, clockwiseDegrees, isMirrored, zoomFactor } = frame;
+  const size = computeUprightSize(getImageSize(image), clockwiseDegrees);
+  const unzoomedRect = computeCropRect(size, aspectRatio ?? size.width / size.height);
+  const width = unzoomedRect.width / zoomFactor;
+  const height = unzoomedRect.height / zoomFactor;
+  const cropRect = { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
+  return createSource(image, clockwiseDegrees, { cropRect, isMirrored });
+}
+
+export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEngine {
+  let effect = DEFAULT_EFFECT_SETTINGS;
+  let aspectRatio: number | null = null;
+  let tilt = UPRIGHT_TILT;
+  let presented = { timeMs: 0, tilt };
+  let firstFrameTimeMs: number | null = null;
+  let tileTimeMs = -Infinity;
+  let isVisionInputRequested = true;
+
+  const takeVisionInput = (timeMs: number): VisionInput | null => {
+    if (!isVisionInputRequested || !isEffectVisible(effect)) return null;
+    const picture = readVisionPicture(stream);
+    isVisionInputRequested = false;
+    return { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };
+  };
+
+  return {
+    renderPreviewFrame(frame) {
+      firstFrameTimeMs ??= frame.timeMs;
+      const timeMs = frame.timeMs - firstFrameTimeMs;
+      const includesTiles = Math.abs(timeMs - tileTimeMs) >= MIN_TILE_INTERVAL_MS;
+      if (includesTiles) tileTimeMs = timeMs;
+      try {
+        setSource(stream, createCameraSource(frame, aspectRatio));
+        const parameters = { effect, timeMs, tilt, hasWatermark: false };
+        const report = presentViews(host, stream, parameters, includesTiles);
+        presented = { timeMs, tilt };
+        return { ...report, visionInput: takeVisionInput(timeMs) };
+      } finally {
+        setSource(stream, null);
+      }
+    },
+    commands: {
+      setPreviewParameters(nextEffect, nextAspectRatio) {
+        effect = nextEffect;
+        aspectRatio = nextAspectRatio;
+      },
+      setPreviewTilt(nextTilt) {
+        tilt = nextTilt;
+      },
+      requestPreviewVisionInput() {
+        isVisionInputRequested = true;
+      },
+      getPreviewSnapshot: () => ({
+        ...presented,
+        randomSeed: stream.options.randomSeed,
+        trackingSnapshot: stream.tracking && createTrackingSnapshot(stream.tracking),
+      }),
+      resetPreview() {
+        setVisionResult(stream, null);
+        stream.tracking = null;
+        stream.tileParticleFields.clear();
+      },
+    },
+  };
+}

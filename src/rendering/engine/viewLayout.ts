@@ -1,0 +1,48 @@
+'worklet';
+
+import { limitSize, type Size } from '@/domain/geometry';
+
+import { createFullRect, scaleSize } from '../graphics/pictureSpace';
+import type { ViewDescription, ViewLayout } from './engineTypes';
+
+const MAX_VIEW_SIZE = { width: 2048, height: 2048 };
+/** A smaller source is scaled up to this, so that sprites and patterns stay sharp. */
+const MIN_DETAIL_DIMENSION_PX = 1280;
+const MAX_TILE_SIZE = { width: 200, height: 200 };
+const ATLAS_COLUMN_COUNT = 4;
+
+/** Returns `pictureSize` scaled to just cover `bounds`. */
+export function computeCoverSize(pictureSize: Size, bounds: Size): Size {
+  const scale = Math.max(bounds.width / pictureSize.width, bounds.height / pictureSize.height);
+  return scaleSize(pictureSize, scale);
+}
+
+/** Lays out the whole picture, with no more pixels than the view shows or the source provides. */
+export function createViewLayout(view: ViewDescription, sourceSize: Size): ViewLayout {
+  const detailPx = Math.max(sourceSize.width, sourceSize.height, MIN_DETAIL_DIMENSION_PX);
+  const bounds = limitSize({ width: detailPx, height: detailPx }, MAX_VIEW_SIZE);
+  const size = limitSize(computeCoverSize(sourceSize, view), bounds);
+  return { type: 'view', size, regions: [{ viewId: view.viewId, rect: createFullRect(size) }] };
+}
+
+/** Lays out one region per tile, in order, each with the aspect ratio of its view. */
+export function createTileLayout(tiles: ViewDescription[]): ViewLayout {
+  const sizes = tiles.map((tile) => limitSize(tile, MAX_TILE_SIZE));
+  const cellWidth = sizes.reduce((maximum, { width }) => Math.max(maximum, width), 1);
+  const cellHeight = sizes.reduce((maximum, { height }) => Math.max(maximum, height), 1);
+  return {
+    type: 'tiles',
+    size: {
+      width: cellWidth * Math.min(tiles.length, ATLAS_COLUMN_COUNT),
+      height: cellHeight * Math.ceil(tiles.length / ATLAS_COLUMN_COUNT),
+    },
+    regions: tiles.map(({ viewId }, index) => ({
+      viewId,
+      rect: {
+        x: cellWidth * (index % ATLAS_COLUMN_COUNT),
+        y: cellHeight * Math.floor(index / ATLAS_COLUMN_COUNT),
+        ...sizes[index],
+      },
+    })),
+  };
+}

@@ -1,0 +1,155 @@
+'worklet';
+
+import type { SkColor, SkPoint } from '@shopify/react-native-skia';
+
+import type { Size } from '@/domain/geometry';
+import { clampValue, interpolateLinear } from '@/domain/math';
+import type { Particle, ParticleField } from '@/domain/trackingSnapshot';
+
+import { getGlowDefinition } from './glows';
+import type { GlowDefinition, Sprite } from './glows/glowDefinition';
+import {
+  createTextureShader,
+  renderProgram,
+  runWithDisposal,
+  type Texture,
+} from './graphics/drawProgram';
+import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
+import { getPixelsPerUnit } from './graphics/pictureSpace';
+import { BLEND_MODULATE, BLEND_SCREEN, VERTEX_TRIANGLES } from './graphics/skiaConstants';
+import { wrapPhase, type AnimationLoop, type Lighting } from './lighting';
+import { MATH_SKSL } from './shaders/math';
+import { NOISE_SKSL } from './shaders/noise';
+import { OPTICS_SKSL } from './shaders/optics';
+import { getSpectralMap } from './spectralMap';
+import { PARTICLE_INTERVAL_MS } from './tracking/particleField';
+
+const SPRITE_SIZE_PX = 256;
+const QUAD_CORNERS = [
+  { x: -1, y: -1 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
+
+export interface GlowFrame {
+  particleField: ParticleField;
+  timeMs: number;
+  loop: AnimationLoop | null;
+  lighting: Lighting;
+  /** An integer that enlarges the sprites, and thins them out to match. */
+  spriteScale: number;
+}
+
+interface SpriteMesh {
+  positions: SkPoint[];
+  textureCoordinates: SkPoint[];
+  colors: SkColor[];
+  indices: number[];
+}
+
+/** Variant `n` occupies the unit square from (n, 0). */
+function renderSpriteAtlas(graphics: GraphicsContext, glow: GlowDefinition): Texture {
+  const { id, variantCount } = glow;
+  const main = `
+    float4 main(float2 position) {
+      float x = position.x + 0.5 * float(${variantCount});
+      float2 point = 2.0 * float2(fract(x) - 0.5, position.y);
+      // A black border keeps filtering from mixing neighbouring variants.
+      float border = 1.0 - smoothstep(0.96, 0.99, max(abs(point.x), abs(point.y)));
+      return float4(border * saturate(bakeSprite(point, floor(x))), 1);
+    }`;
+  const sksl = [
+    'uniform shader spectralMap;',
+    MATH_SKSL,
+    NOISE_SKSL,
+    OPTICS_SKSL,
+    glow.sprite,
+    main,
+  ];
+  const size = { width: SPRITE_SIZE_PX * variantCount, height: SPRITE_SIZE_PX };
+  const { image } = renderProgram(
+    graphics,
+    { name: `sprites/${id}`, size, contentKey: id },
+    {
+      program: { key: `sprites/${id}`, sksl },
+      extent: { width: variantCount, height: 1 },
+      uniforms: [],
+      textures: [getSpectralMap(graphics)],
+    },
+  );
+  const scale = 1 / SPRITE_SIZE_PX;
+  return { image, transform: [scale, 0, 0, 0, scale, 0], filter: 'mipmap' };
+}
+
+/** In a loop, each particle relives its life in place a whole number of times. */
+function computeAge(particle: Particle, { particleField, timeMs, loop }: GlowFrame): number {
+  const { age, lifetimeMs } = particle;
+  if (!loop) return age + (timeMs - particleField.timeMs) / lifetimeMs;
+  const startAge = age + (loop.startTimeMs - particleField.timeMs) / lifetimeMs;
+  const cycleCount = Math.max(1, Math.round(loop.durationMs / lifetimeMs));
+  return wrapPhase(startAge + (cycleCount * (timeMs - loop.startTimeMs)) / loop.durationMs);
+}
+
+function appendSprite(mesh: SpriteMesh, sprite: Sprite, anchor: SkPoint, scale: number): void {
+  const { color, opacity } = sprite;
+  const cosine = Math.cos(sprite.rotationRadians);
+  const sine = Math.sin(sprite.rotationRadians);
+  const vertexColor = new Float32Array([color[0], color[1], color[2], opacity]);
+  for (const index of QUAD_INDICES) mesh.indices.push(mesh.positions.length + index);
+  for (const corner of QUAD_CORNERS) {
+    const x = corner.x * sprite.halfWidth;
+    const y = corner.y * sprite.halfHeight;
+    mesh.positions.push({
+      x: anchor.x + scale * (sprite.offsetX + x * cosine - y * sine),
+      y: anchor.y + scale * (sprite.offsetY + x * sine + y * cosine),
+    });
+    mesh.textureCoordinates.push({
+      x: sprite.variantIndex + (corner.x + 1) / 2,
+      y: (corner.y + 1) / 2,
+    });
+    mesh.colors.push(vertexColor);
+  }
+}
+
+function createSpriteMesh(glow: GlowDefinition, frame: GlowFrame, size: Size): SpriteMesh {
+  const { particleField, spriteScale } = frame;
+  const mesh: SpriteMesh = { positions: [], textureCoordinates: [], colors: [], indices: [] };
+  const fraction = clampValue((frame.timeMs - particleField.timeMs) / PARTICLE_INTERVAL_MS, 0, 1);
+  const scale = spriteScale * getPixelsPerUnit(size);
+  for (const particle of particleField.particles) {
+    const age = computeAge(particle, frame);
+    if (age <= 0 || age >= 1 || particle.randomSeed % spriteScale !== 0) continue;
+    const anchor = {
+      x: size.width * interpolateLinear(particle.previousX, particle.x, fraction),
+      y: size.height * interpolateLinear(particle.previousY, particle.y, fraction),
+    };
+    const fade = interpolateLinear(particle.previousOpacity, particle.opacity, fraction);
+    for (const sprite of glow.createSprites({ ...particle, age }, frame.lighting)) {
+      const opacity = Math.min(1, sprite.opacity) * fade;
+      if (opacity > 0) appendSprite(mesh, { ...sprite, opacity }, anchor, scale);
+    }
+  }
+  return mesh;
+}
+
+/** Returns a function that draws all sprites in one batch, over a picture of `size` pixels. */
+export function prepareGlow(graphics: GraphicsContext, frame: GlowFrame, size: Size): DrawCallback {
+  const { Skia } = graphics;
+  const glow = getGlowDefinition(frame.particleField.glowId);
+  const atlas = renderSpriteAtlas(graphics, glow);
+  const { positions, textureCoordinates, colors, indices } = createSpriteMesh(glow, frame, size);
+  return (canvas) => {
+    if (positions.length === 0) return;
+    runWithDisposal((track) => {
+      const paint = track(Skia.Paint());
+      paint.setShader(createTextureShader(Skia, atlas, track));
+      paint.setBlendMode(BLEND_SCREEN);
+      const vertices = track(
+        Skia.MakeVertices(VERTEX_TRIANGLES, positions, textureCoordinates, colors, indices),
+      );
+      canvas.drawVertices(vertices, BLEND_MODULATE, paint);
+    });
+  };
+}

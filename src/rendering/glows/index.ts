@@ -1,0 +1,28 @@
+import { isGlowFree, type GlowEffect } from '@/domain/effects';
+
+import type { GlowDefinition } from './glowDefinition';
+import { sparkles } from './sparkles';
+
+/** In display order. */
+// prettier-ignore
+const GLOW_DEFINITIONS: readonly GlowDefinition[] = [
+  sparkles,
+];
+
+export const GLOWS: readonly GlowEffect[] = GLOW_DEFINITIONS.map(({ id, name }) => ({
+  id,
+  name,
+  isFree: isGlowFree(id),
+}));
+
+export function findGlow(glowId: string | null): GlowEffect | undefined {
+  return GLOWS.find((glow) => glow.id === glowId);
+}
+
+export function getGlowDefinition(glowId: string): GlowDefinition {
+  'worklet';
+  const definition = GLOW_DEFINITIONS.find((glow) => glow.id === glowId);
+  if (definition) return definition;
+  const glowIds = GLOW_DEFINITIONS.map((glow) => glow.id).join(', ');
+  throw new Error(`glowId (${glowId}) must be one of: ${glowIds}`);
+}

@@ -1,0 +1,134 @@
+'worklet';
+
+import type { SkCanvas, SkImage, SkRuntimeEffect, SkShader } from '@shopify/react-native-skia';
+
+import type { Size } from '@/domain/geometry';
+
+import {
+  getImageSize,
+  renderPass,
+  type GraphicsContext,
+  type PassTarget,
+  type SkiaApi,
+} from './graphicsContext';
+import { computeCoverTransform, type AffineTransform, type Rect } from './pictureSpace';
+import {
+  BLEND_SOURCE,
+  CLIP_INTERSECT,
+  FILTER_LINEAR,
+  FILTER_NEAREST,
+  MIPMAP_LINEAR,
+  MIPMAP_NONE,
+  TILE_CLAMP,
+  TILE_REPEAT,
+} from './skiaConstants';
+
+export interface Program {
+  /** Identifies `sksl`, which is compiled on first use. */
+  key: string;
+  /** The source, or its parts in order. */
+  sksl: string | string[];
+}
+
+export interface Texture {
+  image: SkImage;
+  /** From pixels of `image` to the coordinates that the shader passes to `eval`. */
+  transform: AffineTransform;
+  filter: 'nearest' | 'linear' | 'mipmap';
+  isRepeated?: boolean;
+}
+
+export interface ProgramCall {
+  program: Program;
+  /** The size of the picture in picture space. */
+  extent: Size;
+  /** In order of declaration. */
+  uniforms: number[];
+  /** In order of declaration. */
+  textures: Texture[];
+}
+
+export type TrackObject = <T extends { dispose(): void }>(object: T) => T;
+
+/** Disposes every object that `operation` passes to `track`, also when it throws. */
+export function runWithDisposal(operation: (track: TrackObject) => void): void {
+  const objects: { dispose(): void }[] = [];
+  try {
+    operation((object) => {
+      objects.push(object);
+      return object;
+    });
+  } finally {
+    for (const object of objects) object.dispose();
+  }
+}
+
+/** Describes an image that covers the whole picture. */
+export function createPictureTexture(image: SkImage, extent: Size): Texture {
+  return { image, transform: computeCoverTransform(getImageSize(image), extent), filter: 'linear' };
+}
+
+export function createTextureShader(skia: SkiaApi, texture: Texture, track: TrackObject): SkShader {
+  const tileMode = texture.isRepeated ? TILE_REPEAT : TILE_CLAMP;
+  return track(
+    texture.image.makeShaderOptions(
+      tileMode,
+      tileMode,
+      texture.filter === 'nearest' ? FILTER_NEAREST : FILTER_LINEAR,
+      texture.filter === 'mipmap' ? MIPMAP_LINEAR : MIPMAP_NONE,
+      track(skia.Matrix(texture.transform.concat(0, 0, 1))),
+    ),
+  );
+}
+
+export function clipToRect(skia: SkiaApi, canvas: SkCanvas, rect: Rect): void {
+  runWithDisposal((track) => {
+    const bounds = track(skia.XYWHRect(rect.x, rect.y, rect.width, rect.height));
+    canvas.clipRect(bounds, CLIP_INTERSECT, false);
+  });
+}
+
+function compileProgram(graphics: GraphicsContext, { key, sksl }: Program): SkRuntimeEffect {
+  const effect =
+    graphics.programs.get(key) ?? graphics.Skia.RuntimeEffect.Make([sksl].flat().join('\n'));
+  if (!effect) throw new Error(`Compiling SkSL program ${key} failed`);
+  graphics.programs.set(key, effect);
+  return effect;
+}
+
+/**
+ * Replaces all four channels inside the canvas's clip. `main` receives positions in picture space,
+ * for a picture of `size` pixels at the canvas origin.
+ */
+export function drawProgram(
+  graphics: GraphicsContext,
+  canvas: SkCanvas,
+  size: Size,
+  { program, extent, uniforms, textures }: ProgramCall,
+): void {
+  const effect = compileProgram(graphics, program);
+  runWithDisposal((track) => {
+    const children = textures.map((texture) => createTextureShader(graphics.Skia, texture, track));
+    const paint = track(graphics.Skia.Paint());
+    paint.setShader(track(effect.makeShaderWithChildren(uniforms, children)));
+    paint.setBlendMode(BLEND_SOURCE);
+    paint.setAntiAlias(false);
+    canvas.save();
+    canvas.translate(size.width / 2, size.height / 2);
+    canvas.scale(size.width / extent.width, size.height / extent.height);
+    canvas.drawPaint(paint);
+    canvas.restore();
+  });
+}
+
+/** Runs a program over a whole offscreen target. See `renderPass` for the result's lifetime. */
+export function renderProgram(
+  graphics: GraphicsContext,
+  target: PassTarget,
+  call: ProgramCall,
+): Texture {
+  const image = renderPass(graphics, target, (canvas) => {
+    drawProgram(graphics, canvas, target.size, call);
+  });
+  return createPictureTexture(image, call.extent);
+}

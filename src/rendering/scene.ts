@@ -1,0 +1,9 @@
+import type { FrameAnalysis } from './frameAnalysis';
+import type { Source } from './source';
+import type { SubjectMaps } from './subjectMaps';
+
+/** Everything that is derived from one frame, and that all effects on that frame share. */
+export interface Scene extends SubjectMaps {
+  source: Source;
+  analysis: FrameAnalysis;
+}

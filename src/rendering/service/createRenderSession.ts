@@ -1,0 +1,108 @@
+import { pickEffectSettings } from '@/domain/effects';
+import { createTaskQueue } from '@/domain/taskQueue';
+import type { InferenceService } from '@/services/InferenceService';
+import type { RenderRequest, RenderSession, RenderSessionOptions } from '@/services/RenderService';
+
+import type { ExecuteCommand, FrameParameters } from '../engine/engineTypes';
+import { createOutputState, type OutputState } from './createOutputState';
+import { createSessionFrames } from './createSessionFrames';
+
+/** Longer than a video frame, so that playback supersedes a redraw instead of adding to it. */
+const REDRAW_DELAY_MS = 40;
+
+export interface SessionController {
+  session: RenderSession;
+  attachView: OutputState['attachView'];
+  /** Uploads and presents the last frame again. */
+  restoreFrame(): void;
+}
+
+interface SessionDependencies {
+  execute: ExecuteCommand;
+  inference: InferenceService;
+  streamId: number;
+  onClose(): void;
+}
+
+function pickFrameParameters(request: RenderRequest): FrameParameters {
+  const { effect, timeMs, tilt, hasWatermark } = request;
+  return { effect: pickEffectSettings(effect), timeMs, tilt, hasWatermark };
+}
+
+export function createRenderSession(
+  { execute, inference, streamId, onClose }: SessionDependencies,
+  options: RenderSessionOptions,
+): SessionController {
+  const enqueueTask = createTaskQueue();
+  let presentedRequest: RenderRequest | null = null;
+  let redrawTimer: ReturnType<typeof setTimeout> | undefined;
+  let closing: Promise<void> | null = null;
+
+  const state: OutputState = createOutputState((views) => {
+    if (!closing) execute('setViews', streamId, views).then(scheduleRedraw, state.reportError);
+  });
+  const frames = createSessionFrames(execute, inference, streamId, () => {
+    state.updateStatus({ isBackgroundOnlyAvailable: false });
+  });
+  execute('openStream', streamId, options).catch(state.reportError);
+
+  /** A photo is presented once, but its views and its inference result can arrive later. */
+  function scheduleRedraw(): void {
+    clearTimeout(redrawTimer);
+    if (closing) return;
+    redrawTimer = setTimeout(() => {
+      enqueueTask(async () => {
+        if (presentedRequest) await presentFrame(presentedRequest);
+      }).catch(state.reportError);
+    }, REDRAW_DELAY_MS);
+  }
+
+  async function presentFrame(request: RenderRequest): Promise<void> {
+    clearTimeout(redrawTimer);
+    presentedRequest = request;
+    await frames.loadFrame(request);
+    const report = await execute('presentFrame', streamId, pickFrameParameters(request));
+    state.reportFrame(report);
+    if (report.hasPendingTiles) scheduleRedraw();
+    frames.startInference(request)?.then(scheduleRedraw, state.reportError);
+  }
+
+  async function prepareExport(request: RenderRequest): Promise<FrameParameters> {
+    await frames.loadFrame(request);
+    await frames.completeInference(request);
+    return pickFrameParameters(request);
+  }
+
+  return {
+    attachView: state.attachView,
+    restoreFrame() {
+      frames.invalidateFrame();
+      scheduleRedraw();
+    },
+    session: {
+      ...state.output,
+      presentFrame: (request) =>
+        enqueueTask(() => presentFrame(request)).catch((error: unknown) => {
+          state.reportError(error);
+          throw error;
+        }),
+      renderVideoFrame: (request, { width, height }) =>
+        enqueueTask(async () =>
+          execute('renderVideoFrame', streamId, await prepareExport(request), { width, height }),
+        ),
+      encodeImage: (request, { width, height }, format) =>
+        enqueueTask(async () =>
+          execute('encodeImage', streamId, await prepareExport(request), { width, height }, format),
+        ),
+      close() {
+        clearTimeout(redrawTimer);
+        closing ??= enqueueTask(() => {
+          frames.close();
+          onClose();
+          return execute('closeStream', streamId);
+        });
+        return closing;
+      },
+    },
+  };
+}

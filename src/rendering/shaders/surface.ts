@@ -1,0 +1,64 @@
+/** Turns the frame analysis into the `Surface` that a look shades. */
+export const SURFACE_SKSL = `
+  uniform shader colorMap;
+  uniform shader surfaceMap;
+
+  struct Surface {
+    float2 position;
+    float3 color;
+    float luminance;
+    float tone;
+    float smoothTone;
+    float highlight;
+    float3 normal;
+    float2 gradient;
+    float edge;
+    float skinWeight;
+    float faceWeight;
+    float featureWeight;
+  };
+
+  const float IMAGE_RELIEF = 1.5;
+
+  // Normalises exposure, then compresses so that dark and light subjects are shaded alike.
+  // Reinhard et al., "Photographic Tone Reproduction for Digital Images" (2002).
+  float computeTone(float luminance) {
+    float exposed = luminance * exposureGain;
+    return min(1.5 * exposed / (exposed + 0.55), 1.0);
+  }
+
+  float3 sampleColor(float2 position) {
+    return colorMap.eval(position).rgb;
+  }
+
+  float computeToneStep(float2 position, float2 offset) {
+    return computeTone(computeLuminance(sampleColor(position + offset)))
+      - computeTone(computeLuminance(sampleColor(position - offset)));
+  }
+
+  // The GPU compiler removes the work for each field that a look does not read.
+  Surface sampleSurface(float2 position) {
+    float4 texel = surfaceMap.eval(position);
+    Face face = sampleFace(position);
+    // Brighter is taken as nearer, so the normal points down the luminance slope.
+    float3 imageNormal = normalize(float3(2.0 * IMAGE_RELIEF * (128.0 / 255.0 - texel.rg), 1));
+    float2 normal = mix(imageNormal.xy, face.normal + 0.2 * imageNormal.xy, face.faceWeight);
+
+    Surface surface;
+    surface.position = position;
+    surface.color = sampleColor(position);
+    surface.luminance = computeLuminance(surface.color);
+    surface.tone = computeTone(surface.luminance);
+    surface.smoothTone = computeTone(texel.b * texel.b);
+    surface.highlight = smoothstep(-0.03, 0.14, surface.tone - surface.smoothTone);
+    surface.normal = normalize(float3(normal, sqrt(max(1.0 - dot(normal, normal), 0.01))));
+    surface.gradient = float2(
+      computeToneStep(position, float2(texelSize.x, 0)),
+      computeToneStep(position, float2(0, texelSize.y)));
+    surface.edge = smoothstep(0.04, 0.4, length(surface.gradient));
+    surface.skinWeight = max(texel.a, face.faceWeight);
+    surface.faceWeight = face.faceWeight;
+    surface.featureWeight = face.featureWeight;
+    return surface;
+  }
+`;
