@@ -2,9 +2,11 @@
 
 import type { VisionResult } from '@/domain/vision';
 
+import { renderFaceMap } from './faceMap';
 import type { FrameAnalysis } from './frameAnalysis';
 import type { Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
+import { renderPersonMatte } from './personMatte';
 import type { Source } from './source';
 
 /** The inference result as textures, which `SUBJECT_SKSL` decodes. */
@@ -13,11 +15,19 @@ export interface SubjectMaps {
   personMatte: Texture | null;
 }
 
+/** `resultKey` identifies `visionResult`, which several frames can share. */
 export function renderSubjectMaps(
   graphics: GraphicsContext,
-  source: Source,
+  { extent }: Source,
   analysis: FrameAnalysis,
   visionResult: VisionResult | null,
+  resultKey: string,
 ): SubjectMaps {
-  return { faceMap: null, personMatte: null };
+  if (!visionResult) return { faceMap: null, personMatte: null };
+  const { faces, personMask: mask } = visionResult;
+  const faceMap =
+    faces.length > 0 ? renderFaceMap(graphics, analysis, extent, faces, resultKey) : null;
+  const personMatte =
+    mask && renderPersonMatte(graphics, { analysis, extent, mask, resultKey, faceMap });
+  return { faceMap, personMatte };
 }

@@ -35,6 +35,8 @@ export interface Stream {
   /** Increases with every change of `source`. */
   sourceRevision: number;
   visionResult: VisionResult | null;
+  /** Increases with every change of `visionResult`. */
+  visionRevision: number;
   // Each of these three is computed on first use, and dropped when its inputs change.
   analysis: FrameAnalysis | null;
   scene: Scene | null;
@@ -52,6 +54,7 @@ export function createStream(shared: GraphicsContext, options: RenderSessionOpti
     source: null,
     sourceRevision: 0,
     visionResult: null,
+    visionRevision: 0,
     analysis: null,
     scene: null,
     edgeMap: null,
@@ -62,6 +65,7 @@ export function createStream(shared: GraphicsContext, options: RenderSessionOpti
 
 export function setVisionResult(stream: Stream, visionResult: VisionResult | null): void {
   stream.visionResult = visionResult;
+  stream.visionRevision++;
   stream.scene = null;
   stream.edgeMap = null;
 }
@@ -84,7 +88,13 @@ export function getScene(stream: Stream): Scene {
   const source = getSource(stream);
   const analysis = stream.analysis ?? analyzeFrame(stream.graphics, source);
   stream.analysis = analysis;
-  const subjectMaps = renderSubjectMaps(stream.graphics, source, analysis, stream.visionResult);
+  const subjectMaps = renderSubjectMaps(
+    stream.graphics,
+    source,
+    analysis,
+    stream.visionResult,
+    `${stream.visionRevision}`,
+  );
   stream.scene = { source, analysis, ...subjectMaps };
   return stream.scene;
 }

@@ -1,0 +1,121 @@
+'worklet';
+
+import type { Size } from '@/domain/geometry';
+import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
+import { LANDMARKS } from '@/vision/faceTopology';
+
+import { rasterizeFaces, REGION_LEVELS } from './faceRaster';
+import type { FrameAnalysis } from './frameAnalysis';
+import { unrollDiscSamples } from './graphics/discSamples';
+import {
+  clipToRect,
+  createPictureTexture,
+  drawProgram,
+  type Program,
+  type Texture,
+} from './graphics/drawProgram';
+import { renderPass, type GraphicsContext } from './graphics/graphicsContext';
+import type { Rect } from './graphics/pictureSpace';
+
+/** In face heights. */
+const SMOOTHING_RADIUS = 0.04;
+const SMOOTHING_SAMPLE_COUNT = 8;
+
+const FACE_MAP_PROGRAM: Program = {
+  key: 'face/map',
+  sksl: `
+    uniform shader raster;
+    uniform shader colorMap;
+    // Two entries for each face: both cheeks, then the forehead and the face's height.
+    uniform float4 faces[${MAXIMUM_FACE_COUNT * 2}];
+    const float SKIN_LEVEL = ${REGION_LEVELS.skin};
+
+    // Tolerates shading more than a change of hue.
+    float measureSimilarity(float3 color, float3 skinColor) {
+      float3 stops = log2((color + 0.03) / (skinColor + 0.03));
+      float shading = dot(stops, float3(1.0 / 3.0));
+      return exp2(-0.5 * shading * shading - 4.0 * dot(stops - shading, stops - shading));
+    }
+
+    float4 main(float2 position) {
+      float4 cheeks = faces[0];
+      float4 forehead = faces[1];
+      for (int index = 2; index < ${MAXIMUM_FACE_COUNT * 2}; index += 2) {
+        float nearestDistance = distance(cheeks, position.xyxy) * faces[index + 1].z;
+        if (distance(faces[index], position.xyxy) * forehead.z < nearestDistance) {
+          cheeks = faces[index];
+          forehead = faces[index + 1];
+        }
+      }
+
+      // Interpolated normals have a kink at each triangle edge, which a mirror finish would show.
+      float radius = ${SMOOTHING_RADIUS} * forehead.z;
+      float4 center = raster.eval(position);
+      float4 sum = center + 1e-4 * float4(0.5, 0.5, 0, 1);
+      ${unrollDiscSamples(SMOOTHING_SAMPLE_COUNT, (point) => `sum += raster.eval(position + radius * ${point});`)}
+      float3 smoothed = sum.rgb / sum.a;
+      float coverage = smoothstep(0.0, ${SMOOTHING_SAMPLE_COUNT + 1}.0, sum.a);
+
+      // Around the outline, the face continues only where the picture has its colour.
+      float4 skinSum = colorMap.eval(cheeks.xy) + colorMap.eval(cheeks.zw) + colorMap.eval(forehead.xy);
+      float similarity = measureSimilarity(colorMap.eval(position).rgb, skinSum.rgb / 3.0);
+      float faceWeight = coverage * mix(similarity, 1.0, smoothstep(0.0, SKIN_LEVEL, smoothed.b));
+      float featureWeight = center.a * smoothstep(SKIN_LEVEL + 0.02, 0.95, center.b / (center.a + 1e-4));
+      return float4(smoothed.rg, faceWeight, featureWeight);
+    }`,
+};
+
+function listFaceUniforms({ positions }: FaceMesh, extent: Size): number[] {
+  const locateLandmark = (landmark: number) => [
+    (positions[landmark * 2] - 0.5) * extent.width,
+    (positions[landmark * 2 + 1] - 0.5) * extent.height,
+  ];
+  const cheeks = locateLandmark(LANDMARKS.leftCheek).concat(locateLandmark(LANDMARKS.rightCheek));
+  const forehead = locateLandmark(LANDMARKS.forehead);
+  const chin = locateLandmark(LANDMARKS.chin);
+  return cheeks.concat(forehead, Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]), 0);
+}
+
+/** Returns the pixels of a map of `size` that the smoothed faces reach. */
+function computeFaceBounds(faces: FaceMesh[], size: Size): Rect {
+  const minimum = [Infinity, Infinity];
+  const maximum = [-Infinity, -Infinity];
+  for (const { positions } of faces) {
+    for (let index = 0; index < positions.length; index++) {
+      const axis = index % 2;
+      const coordinate = positions[index] * (axis === 0 ? size.width : size.height);
+      if (coordinate < minimum[axis]) minimum[axis] = coordinate;
+      if (coordinate > maximum[axis]) maximum[axis] = coordinate;
+    }
+  }
+  const width = maximum[0] - minimum[0];
+  const height = maximum[1] - minimum[1];
+  const margin = 1 + SMOOTHING_RADIUS * Math.min(width, height);
+  return {
+    x: minimum[0] - margin,
+    y: minimum[1] - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+}
+
+/** Returns the texture that `decodeFace` reads. The meshes are drawn once for each `resultKey`. */
+export function renderFaceMap(
+  graphics: GraphicsContext,
+  { size, colorMap }: FrameAnalysis,
+  extent: Size,
+  faces: FaceMesh[],
+  resultKey: string,
+): Texture {
+  const rasterTarget = { name: 'face/raster', size, contentKey: resultKey };
+  const textures = [rasterizeFaces(graphics, rasterTarget, extent, faces), colorMap];
+  const uniforms = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) =>
+    listFaceUniforms(faces[index] ?? faces[0], extent),
+  ).flat();
+  const image = renderPass(graphics, { name: 'face/map', size }, (canvas) => {
+    canvas.clear(new Float32Array(4));
+    clipToRect(graphics.Skia, canvas, computeFaceBounds(faces, size));
+    drawProgram(graphics, canvas, size, { program: FACE_MAP_PROGRAM, extent, uniforms, textures });
+  });
+  return createPictureTexture(image, extent);
+}
