@@ -1,3 +1,5 @@
+import { limitSize } from '@/domain/geometry';
+
 import type {
   DecodedAudio,
   MediaCodecModule,
@@ -5,7 +7,6 @@ import type {
   ReaderGeometry,
   WriterFormat,
 } from '../../../modules/media-codec/MediaCodecModule';
-import { limitSize } from '@/domain/geometry';
 
 export interface FakeClip {
   width: number;
