@@ -1,12 +1,42 @@
+// Node loads this directory without a bundler, so it uses .mts files and imports only types from src.
 import type { ExpoConfig } from 'expo/config';
 
 import type { AppConfigExtra } from '@/services/BuildSettings';
 
-import { parseBuildEnvironment } from './buildEnvironment.mts';
+import { type BuildEnvironment, parseBuildEnvironment } from './buildEnvironment.mts';
+import { PRIVACY_MANIFEST } from './privacyManifest.mts';
 
-export function createAppConfig(rootDirectory: string): ExpoConfig {
-  const environment = parseBuildEnvironment(process.env);
-  const extra: AppConfigExtra = {
+/** `colors.background` of the design tokens. */
+const BACKGROUND_COLOR = '#070709';
+
+const IOS_USAGE_DESCRIPTIONS = {
+  NSCameraUsageDescription: 'The camera shows each look live and takes your photos and clips.',
+  NSMicrophoneUsageDescription: 'The microphone adds sound to your clips.',
+  NSPhotoLibraryAddUsageDescription: 'Photos and clips that you save are added to your library.',
+  // The app never shows these two prompts, but App Review requires a text for each linked API.
+  NSPhotoLibraryUsageDescription: 'Only the photo that you choose is opened, to give it a look.',
+  NSMotionUsageDescription: 'Tilting your phone shifts the colours.',
+};
+
+const ANDROID_PERMISSIONS = [
+  'android.permission.CAMERA',
+  'android.permission.RECORD_AUDIO',
+  // Without it, expo-sensors samples at 5 Hz on Android 12 and later.
+  'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+];
+
+/** Libraries declare these for features that the app does not use. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_SETTINGS',
+];
+
+function createExtra(environment: BuildEnvironment): AppConfigExtra {
+  return {
     backendUrl: environment.BACKEND_URL,
     termsUrl: environment.TERMS_URL,
     privacyUrl: environment.PRIVACY_URL,
@@ -17,16 +47,63 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     },
     metaAppId: environment.META_APP_ID,
   };
+}
+
+/** `rootDirectory` is the repository's root, relative to the entry point's project directory. */
+export function createAppConfig(
+  rootDirectory: string,
+  variables: Record<string, string | undefined> = process.env,
+): ExpoConfig {
+  const environment = parseBuildEnvironment(variables);
+  const getIconPath = (name: string) => `${rootDirectory}/assets/icons/${name}.png`;
   return {
     name: 'Holographic Camera',
     slug: 'holographic-camera',
     scheme: 'holographic-camera',
     version: '1.0.0',
+    platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
-    platforms: ['ios', 'android', 'web'],
-    web: { output: 'single' },
-    plugins: [['expo-router', { asyncRoutes: false }]],
-    extra,
+    backgroundColor: BACKGROUND_COLOR,
+    icon: getIconPath('icon'),
+    ios: {
+      bundleIdentifier: environment.IOS_BUNDLE_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        ...IOS_USAGE_DESCRIPTIONS,
+        // The full name is truncated under the icon.
+        CFBundleDisplayName: 'Holographic',
+        LSApplicationQueriesSchemes: ['instagram-stories'],
+      },
+      privacyManifests: PRIVACY_MANIFEST,
+    },
+    android: {
+      package: environment.ANDROID_PACKAGE,
+      allowBackup: false,
+      permissions: ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: getIconPath('adaptive-icon'),
+        monochromeImage: getIconPath('monochrome-icon'),
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    },
+    web: { output: 'single', favicon: getIconPath('favicon'), themeColor: BACKGROUND_COLOR },
+    plugins: [
+      ['expo-router', { asyncRoutes: false }],
+      'expo-iap',
+      ['expo-media-library', { granularPermissions: [] }],
+      [
+        'expo-splash-screen',
+        { image: getIconPath('splash'), imageWidth: 96, backgroundColor: BACKGROUND_COLOR },
+      ],
+      [
+        'expo-build-properties',
+        { android: { minSdkVersion: 29, manifestQueries: { package: ['com.instagram.android'] } } },
+      ],
+      `${rootDirectory}/plugins/withDataExtractionRules`,
+      `${rootDirectory}/plugins/withSharedNamespaces`,
+    ],
+    extra: { ...createExtra(environment), eas: { projectId: environment.EAS_PROJECT_ID } },
   };
 }
