@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { runCommand, withTemporaryDirectory } from './commands';
+
+const PLATFORMS = ['ios', 'android'];
+const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
+
+const DEVELOPMENT_MODULE = /^\/(dev|tests|e2e|scripts|benchmarks)\/|createFake|node_modules\/msw\//;
+const BROWSER_MODULE =
+  /^\/src\/platform\/web\/|\.web\.[jt]sx?$|node_modules\/(@litertjs|@?mediabunny|canvaskit-wasm|react-dom|react-native-web)\//;
+const REQUIRED_MODULES = [
+  '/src/platform/loadPlatformServices.native.ts',
+  '/modules/media-codec/index.ts',
+  '/src/app/index.tsx',
+];
+
+interface Bundle {
+  name: string;
+  byteCount: number;
+  /** Relative to the repository's root, with a leading slash. */
+  modulePaths: string[];
+}
+
+function exportBundles(entryName: string, projectDirectory: string): Promise<Bundle[]> {
+  return withTemporaryDirectory((outputDirectory) => {
+    const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+    const outputArgs = ['--output-dir', outputDirectory, '--source-maps'];
+    runCommand('expo', ['export', projectDirectory, ...platformArgs, ...outputArgs]);
+
+    return PLATFORMS.map((platform) => {
+      const name = `${platform} ${entryName} bundle`;
+      const [path] = globSync(join(outputDirectory, `_expo/static/js/${platform}/*.hbc`));
+      assert.ok(path, `The ${name} is missing`);
+      const bytes = readFileSync(path);
+      assert.equal(bytes.readBigUInt64LE(), HERMES_MAGIC, `The ${name} is not Hermes bytecode`);
+      const sourceMap = JSON.parse(readFileSync(`${path}.map`, 'utf8')) as { sources: string[] };
+      return { name, byteCount: bytes.length, modulePaths: sourceMap.sources };
+    });
+  });
+}
+
+function assertNoModules({ name, modulePaths }: Bundle, pattern: RegExp, kind: string): void {
+  const paths = modulePaths.filter((path) => pattern.test(path));
+  assert.ok(paths.length === 0, [`The ${name} contains ${kind} modules:`, ...paths].join('\n  '));
+}
+
+/** Bundles both entry points for both platforms, and checks which modules each bundle contains. */
+export async function checkBundles(): Promise<string> {
+  const productionBundles = await exportBundles('production', '.');
+  const devBundles = await exportBundles('dev', 'dev');
+
+  for (const bundle of productionBundles)
+    assertNoModules(bundle, DEVELOPMENT_MODULE, 'development');
+  for (const bundle of [...productionBundles, ...devBundles]) {
+    assertNoModules(bundle, BROWSER_MODULE, 'browser-only');
+    for (const path of REQUIRED_MODULES) {
+      assert.ok(bundle.modulePaths.includes(path), `The ${bundle.name} lacks ${path}`);
+    }
+  }
+  return productionBundles
+    .map(({ name, byteCount }) => `${name} ${(byteCount / 1e6).toFixed(1)} MB`)
+    .join(', ');
+}

@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { getErrorMessage } from '@/domain/errors';
+
+export const ROOT_DIRECTORY = join(__dirname, '../..');
+
+const COMMAND_TIMEOUT_MS = 15 * 60_000;
+
+/** Returns standard output. A failure throws with the command's whole output. */
+export function runCommand(command: string, args: string[], cwd = ROOT_DIRECTORY): string {
+  const { error, status, stdout, stderr } = spawnSync(command, args, {
+    cwd,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    encoding: 'utf8',
+    timeout: COMMAND_TIMEOUT_MS,
+    maxBuffer: Infinity,
+  });
+  if (error && 'code' in error && error.code === 'ENOENT') {
+    throw new Error(`${command} is not on PATH`);
+  }
+  if (status !== 0) {
+    const cause = error?.message ?? `exit status ${status}`;
+    throw new Error(`${[command, ...args].join(' ')} failed: ${cause}\n${stdout}${stderr}`);
+  }
+  return stdout;
+}
+
+export async function withTemporaryDirectory<T>(
+  task: (directory: string) => T | Promise<T>,
+): Promise<T> {
+  const directory = mkdtempSync(join(tmpdir(), 'holographic-camera-'));
+  try {
+    return await task(directory);
+  } finally {
+    rmSync(directory, { recursive: true, force: true });
+  }
+}
+
+/** Prints the summary that `check` returns, or its error and sets exit status 1. */
+export async function reportCheck(
+  name: string,
+  check: () => string | Promise<string>,
+): Promise<void> {
+  try {
+    console.log(`PASS ${name}: ${await check()}`);
+  } catch (error) {
+    console.error(`FAIL ${name}: ${getErrorMessage(error)}`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,25 @@
+// Runs at postinstall. Each patch is a fix that upstream made after the installed version.
+import { join } from 'node:path';
+
+import { applySourcePatch, type SourcePatch } from './sourcePatch';
+
+const PATCHES: SourcePatch[] = [
+  {
+    // Some Xcode 26 toolchains cannot convert a std::shared_ptr to Bool.
+    upstreamIssue: 'margelo/nitro#1585',
+    filePatterns: ['vision-camera', 'nitro-image', 'fast-tflite'].map(
+      (name) => `react-native-${name}/nitrogen/generated/ios/swift/*_cxx.swift`,
+    ),
+    search: 'Bool(fromCxx: cachedCxxPart)',
+    replacement: 'cachedCxxPart.use_count() > 0',
+  },
+  {
+    // CameraX's background work must not wait behind frame processing.
+    upstreamIssue: 'margelo/react-native-vision-camera#4218',
+    filePatterns: ['react-native-vision-camera/android/src/**/HybridFrameOutput.kt'],
+    search: 'setBackgroundExecutor(executor)',
+    replacement: '// Patched: CameraX uses its default background executor.',
+  },
+];
+
+for (const patch of PATCHES) applySourcePatch(join(__dirname, '../../node_modules'), patch);

@@ -1,0 +1,29 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { applySourcePatch } from './sourcePatch';
+
+const PATCH = { upstreamIssue: 'a/b#1', filePatterns: ['*.kt'], search: 'old', replacement: 'new' };
+
+function createPackage(source: string): string {
+  const directory = mkdtempSync(join(tmpdir(), 'source-patch-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  writeFileSync(join(directory, 'A.kt'), source);
+  return directory;
+}
+
+describe('applySourcePatch', () => {
+  it('replaces every occurrence, and changes nothing the second time', () => {
+    const directory = createPackage('old() + old()');
+    applySourcePatch(directory, PATCH);
+    applySourcePatch(directory, PATCH);
+    expect(readFileSync(join(directory, 'A.kt'), 'utf8')).toBe('new() + new()');
+  });
+
+  it('names the pattern and the upstream issue when the source no longer matches', () => {
+    expect(() => applySourcePatch(createPackage('other()'), PATCH)).toThrow(/\*\.kt.*a\/b#1/);
+  });
+});
