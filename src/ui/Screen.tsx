@@ -20,12 +20,13 @@ export function Screen({ children }: PropsWithChildren) {
 
 interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   onBack: () => void;
   /** An `IconButton` at the trailing edge. */
   accessory?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, accessory }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, accessory }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
       <IconButton
@@ -34,9 +35,16 @@ export function ScreenHeader({ title, onBack, accessory }: ScreenHeaderProps) {
         label={strings.common.back}
         onPress={onBack}
       />
-      <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.title}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={styles.accessory}>{accessory}</View>
     </View>
   );
@@ -64,7 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1, textAlign: 'center' },
+  titles: { flex: 1 },
+  title: { textAlign: 'center' },
   accessory: { minWidth: sizes.touchTarget },
   content: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,7 +1,3 @@
-function joinNames(names: string[]): string {
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-}
-
 export const exporting = {
   targets: { library: 'Save', share: 'Share', stories: 'Stories' },
   progress: 'Export progress',
@@ -21,11 +17,8 @@ export const exporting = {
     failed: 'Instagram did not open. Choose another way to share.',
   },
   locked: {
-    title: (names: string[]) => `You need Pro to export ${joinNames(names)}`,
-    summary: (names: string[]) => `Pro: ${names.join(', ')}`,
-    editHint: 'Or tap Edit to give this clip a free effect.',
-    backgroundOnly: 'Background only',
-    duration: 'more than 8 seconds',
+    title: (names: string) => `You need Pro to export ${names}`,
+    editHint: 'Or pick a free effect in Edit.',
     unlock: 'Unlock',
     changeEffect: 'Change effect',
     trim: 'Trim to 8 s',

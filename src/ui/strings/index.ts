@@ -4,8 +4,10 @@ import { common } from './common';
 import { effects } from './effects';
 import { errors } from './errors';
 import { exporting } from './exporting';
+import { gallery } from './gallery';
 import { paywall } from './paywall';
 import { permissions } from './permissions';
+import { review } from './review';
 import { settings } from './settings';
 
 /** Every text that users see or hear, by feature. */
@@ -16,7 +18,9 @@ export const strings = {
   effects,
   errors,
   exporting,
+  gallery,
   paywall,
   permissions,
+  review,
   settings,
 };

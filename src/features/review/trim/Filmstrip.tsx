@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import type { Capture } from '@/domain/capture';
+import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
+import { useServices } from '@/services/ServicesContext';
+import { useAppSelector } from '@/store/hooks';
+import { colors } from '@/ui/tokens';
+
+import { FILMSTRIP_FRAME_COUNT, renderFilmstrip } from './renderFilmstrip';
+
+/** Renders its frames once per mount. The effect panel replaces it, so an edit mounts it again. */
+export function Filmstrip({ capture }: { capture: Capture }) {
+  const services = useServices();
+  const policy = useAppSelector(selectExportPolicy);
+  const [frameUris, setFrameUris] = useState<Partial<Record<number, string>>>({});
+
+  const renderFrames = useEffectEvent((signal: AbortSignal) =>
+    renderFilmstrip(services, capture, policy, {
+      signal,
+      onFrame: (frameIndex, uri) => setFrameUris((uris) => ({ ...uris, [frameIndex]: uri })),
+    }),
+  );
+
+  useEffect(() => {
+    const controller = new AbortController();
+    // Trimming works without frames, and the player reports a damaged source.
+    renderFrames(controller.signal).catch(console.warn);
+    return () => controller.abort();
+  }, []);
+
+  return (
+    <View aria-hidden testID="filmstrip" style={styles.filmstrip}>
+      {Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, frameIndex) => {
+        const uri = frameUris[frameIndex];
+        return (
+          <View key={frameIndex} style={styles.frame}>
+            {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filmstrip: { flex: 1, flexDirection: 'row', gap: 1, pointerEvents: 'none' },
+  frame: { flex: 1, backgroundColor: colors.surfaceRaised },
+});

@@ -1,0 +1,42 @@
+export const review = {
+  pictureLabels: {
+    photo: (effectName: string) => `Your photo with ${effectName}`,
+    video: (effectName: string) => `Your clip with ${effectName}`,
+  },
+  discard: 'Discard',
+  discardTitles: { photo: 'Discard this photo?', video: 'Discard this clip?' },
+  play: 'Play',
+  pause: 'Pause',
+  trimEdges: { start: 'Trim start', end: 'Trim end' },
+  seconds: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} seconds`,
+  speed: 'Speed',
+  speedValue: (speed: number) => `${speed}x`,
+  panels: { effect: 'Edit', light: 'Light' },
+  reset: 'Reset',
+  done: 'Done',
+  background: 'Background',
+  compare: 'Compare',
+  compareLabel: 'Compare with original',
+  lightAxes: { rollDegrees: 'Light left and right', pitchDegrees: 'Light up and down' },
+  degrees: (degrees: number) => `${degrees}°`,
+  animate: 'Animate',
+  animated: 'Added to your Gallery as a new clip.',
+  notAnimated: (advice: string) => `The clip could not be made. ${advice}`,
+  hints: {
+    original: 'Original. Hold the picture to see it any time',
+    moveLight: 'Drag to move the light',
+    locked: 'Needs Pro to export',
+    wholeFrame:
+      'Background only is unavailable right now, so this exports with the effect on the whole frame',
+  },
+  deleted: {
+    title: 'This capture is gone',
+    message: 'It was deleted from this app. Copies that you saved or shared are not affected.',
+  },
+  unknownEffect: {
+    title: 'This effect is not available',
+    message:
+      'This version of the app does not have it. Your original is safe, and you can give it another look.',
+    action: (lookName: string) => `Use ${lookName}`,
+  },
+};
