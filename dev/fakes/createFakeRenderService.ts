@@ -1,3 +1,4 @@
+import { createEmitter } from '@/domain/emitter';
 import type { Size } from '@/domain/geometry';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import type {
@@ -20,7 +21,12 @@ export interface FakeRenderSession {
   isClosed: boolean;
 }
 
+export interface FakeLivePreview extends LivePreview {
+  setStatus(changes: Partial<RenderStatus>): void;
+}
+
 export interface FakeRenderService extends RenderService {
+  preview: FakeLivePreview;
   sessions: FakeRenderSession[];
 }
 
@@ -33,10 +39,17 @@ const STATUS: RenderStatus = {
 
 const OUTPUT: RenderOutput = { getStatus: () => STATUS, subscribeToStatus: () => () => undefined };
 
-function createFakePreview(): LivePreview {
+function createFakePreview(): FakeLivePreview {
+  const statusEmitter = createEmitter();
+  let status = STATUS;
   let tilt = UPRIGHT_TILT;
   return {
-    ...OUTPUT,
+    getStatus: () => status,
+    subscribeToStatus: statusEmitter.subscribe,
+    setStatus(changes) {
+      status = { ...status, ...changes };
+      statusEmitter.emit();
+    },
     setParameters: () => undefined,
     setTilt: (value) => void (tilt = value),
     getSnapshot: async () => ({ timeMs: 0, tilt, randomSeed: 0, trackingSnapshot: null }),

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { HomeScreen as default } from '@/features/camera/HomeScreen';

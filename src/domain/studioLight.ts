@@ -15,3 +15,14 @@ export const BRIGHTNESS_BY_POWER: Record<StudioLightPower, number> = {
   medium: 0.8,
   high: 1,
 };
+
+const LIT_SCREEN_FRACTION_BY_POWER: Record<StudioLightPower, number> = {
+  low: 0.35,
+  medium: 0.45,
+  high: 0.55,
+};
+
+/** Returns the factor for both sides of the preview, so that its crop is unchanged. */
+export function computePreviewScale({ on, power }: StudioLightState): number {
+  return on ? Math.sqrt(1 - LIT_SCREEN_FRACTION_BY_POWER[power]) : 1;
+}

@@ -1,10 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { addCameraListeners } from '@/features/camera/cameraListeners';
 import { capturesApi } from '@/features/captures/capturesApi';
 import { addCapturesListeners } from '@/features/captures/capturesListeners';
 import { addThumbnailListeners } from '@/features/captures/thumbnailListeners';
 import { addEntitlementListeners } from '@/features/entitlement/entitlementListeners';
 import { addExportQueueListeners } from '@/features/exportQueue/exportQueueListeners';
+import { addPermissionsListeners } from '@/features/permissions/permissionsListeners';
 import { addPrefsListeners } from '@/features/prefs/prefsListeners';
 import { appLaunched, appStateChanged } from '@/features/shell/lifecycleSlice';
 import type { Services } from '@/services/Services';
@@ -16,9 +18,11 @@ import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppStore, Dependencies, RootState } from './types';
 
 const LISTENER_REGISTRATIONS = [
+  addCameraListeners,
   addCapturesListeners,
   addEntitlementListeners,
   addExportQueueListeners,
+  addPermissionsListeners,
   addPrefsListeners,
   addThumbnailListeners,
 ];

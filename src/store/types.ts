@@ -1,4 +1,5 @@
 import type {
+  ListenerEffectAPI,
   Store,
   ThunkAction,
   ThunkDispatch,
@@ -23,4 +24,5 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Dependencies, UnknownAction>;
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Dependencies>;
 export type StartListening = TypedStartListening<RootState, AppDispatch, Dependencies>;

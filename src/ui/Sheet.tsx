@@ -24,7 +24,7 @@ import { colors, motion, radii, sizes, spacing } from './tokens';
 const CLOSE_FRACTION = 0.35;
 const PROJECTION_SECONDS = 0.15;
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   /** Called after the closing animation. The caller then unmounts the sheet. */
   onClosed: () => void;

@@ -19,6 +19,16 @@ export const colors = {
 /** The only accent: shutter ring, selection and Pro. */
 export const IRIDESCENT_STOPS = ['#7DEBFF', '#A7A6FF', '#FF9BE2', '#FFD98E'] as const;
 
+/** `fill` lights the face, and `neon` is the glow at the preview's edge. */
+export const studioLightColors = {
+  white: { fill: '#FFFFFF', neon: '#9CC4FF' },
+  warm: { fill: '#FFE0B0', neon: '#FF9A2E' },
+  pink: { fill: '#FF9AD8', neon: '#FF1FA5' },
+  violet: { fill: '#C3A2FF', neon: '#7B2BFF' },
+  cyan: { fill: '#8CF4FF', neon: '#00A8FF' },
+  lime: { fill: '#D2FF85', neon: '#3FDB00' },
+} as const;
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { sm: 8, md: 14, lg: 20, xl: 28, pill: 999 } as const;
@@ -40,6 +50,7 @@ export const fontFamilies = {
 } as const;
 
 export const typography = {
+  countdown: { fontFamily: fontFamilies.medium, fontSize: 80, lineHeight: 96, letterSpacing: -2 },
   display: { fontFamily: fontFamilies.semibold, fontSize: 30, lineHeight: 35, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   headline: {
@@ -57,6 +68,7 @@ export const typography = {
 export const motion = {
   spring: { damping: 34, stiffness: 380, mass: 1 },
   fadeDurationMs: 160,
+  resizeDurationMs: 280,
 } as const;
 
 const SCRIM_STOPS =

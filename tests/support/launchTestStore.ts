@@ -3,6 +3,7 @@ import { nanoid } from 'nanoid';
 import { launchStore } from '@/store/launchStore';
 
 import { createMemoryDatabaseService } from './createMemoryDatabaseService';
+import { createFakeCameraService } from '../../dev/fakes/createFakeCameraService';
 import {
   createFakeAppStateService,
   createFakeBrightnessService,
@@ -12,6 +13,7 @@ import {
 } from '../../dev/fakes/createFakeDeviceServices';
 import { createFakeFileService } from '../../dev/fakes/createFakeFileService';
 import { createFakeMediaService } from '../../dev/fakes/createFakeMediaService';
+import { createFakePermissionService } from '../../dev/fakes/createFakePermissionService';
 import { createFakePurchaseService } from '../../dev/fakes/createFakePurchaseService';
 import { createFakeRenderService } from '../../dev/fakes/createFakeRenderService';
 
@@ -20,6 +22,8 @@ export function createTestServices(overrides = {}) {
   const clock = overrides.clock ?? createFakeClockService();
   const network = overrides.network ?? createFakeNetworkService();
   const files = overrides.files ?? createFakeFileService();
+  const media = overrides.media ?? createFakeMediaService(files);
+  const render = overrides.render ?? createFakeRenderService();
   const outputFiles = [];
   const createOutputTarget = (target, result) => async (file) => {
     outputFiles.push({ target, ...file, bytes: files.contents.get(file.path) });
@@ -30,19 +34,21 @@ export function createTestServices(overrides = {}) {
     clock,
     network,
     files,
+    media,
+    render,
     appState: createFakeAppStateService(),
     brightness: createFakeBrightnessService(),
     buildSettings: { appVersion: '1.0.0', backendUrl: null, termsUrl: null, privacyUrl: null },
+    camera: createFakeCameraService({ files, media, render }),
     database: createMemoryDatabaseService(),
     haptics: { playHaptic() {} },
     ids: { createId: nanoid },
     keepAwake: { acquireWakeLock: () => () => {} },
-    media: createFakeMediaService(files),
     motion: createFakeMotionService(),
+    permissions: createFakePermissionService(),
     photoLibrary: { saveFile: createOutputTarget('library', 'saved') },
     photoPicker: { pickPhoto: async () => null },
     purchases: createFakePurchaseService({ clock, network }),
-    render: createFakeRenderService(),
     share: {
       shareFile: createOutputTarget('share-sheet', 'shared'),
       getStoriesAvailability: async () => 'available',

@@ -17,8 +17,11 @@ export const captureSettingsSlice = createSlice({
       return { ...captureSettings, studioLight: { ...captureSettings.studioLight, on: false } };
     });
   },
-  selectors: { selectCaptureSettings: (state) => state },
+  selectors: {
+    selectCaptureSettings: (state) => state,
+    selectStudioLight: (state) => state.studioLight,
+  },
 });
 
 export const { captureSettingsChanged } = captureSettingsSlice.actions;
-export const { selectCaptureSettings } = captureSettingsSlice.selectors;
+export const { selectCaptureSettings, selectStudioLight } = captureSettingsSlice.selectors;

@@ -1,5 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 
+import { CAMERA_SHEET_NAMES, CAMERA_SHEET_OPTIONS } from '@/features/camera/sheets/sheetRoutes';
 import { Toast } from '@/features/toast/Toast';
 import { colors } from '@/ui/tokens';
 
@@ -18,6 +19,9 @@ export function RootLayout() {
         unstable_screenErrorBoundary={RouteErrorBoundary}
       >
         <Stack.Screen name="index" />
+        {CAMERA_SHEET_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} options={CAMERA_SHEET_OPTIONS} />
+        ))}
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <Toast />

@@ -21,7 +21,7 @@ export const camera = {
   aspectRatio: 'Aspect ratio',
   aspectRatioNames: { full: 'Full', '9:16': '9:16', '3:4': '3:4', '1:1': '1:1' },
   zoom: 'Zoom',
-  formatZoom: (zoomFactor: number) => `${Number(zoomFactor.toFixed(1))}x`,
+  formatZoom: (zoomFactor: number) => `${zoomFactor}x`,
   formatOption: (name: string, value: string) => `${name}: ${value}`,
 
   formatVideoLock: (names: string) => `Exporting video with ${names} needs Pro`,

@@ -21,12 +21,12 @@ export const permissions = {
   analyticsDescription: 'Anonymous, and never your pictures',
   allowAccess: 'Allow access',
   askAgain: 'Ask again',
+  checkAgain: 'Check again',
   continue: 'Continue',
   continueWithoutSound: 'Continue without sound',
   browserInstructions: {
     title: 'Allow access in your browser',
     message:
-      'Select the icon beside the web address, allow the camera and microphone, then choose Ask again.',
+      'Select the icon beside the web address, then allow the camera and the microphone for this site.',
   },
-  requestFailed: 'Access could not be requested. Try again.',
 };

@@ -1,0 +1,1 @@
+export { GlowSheet as default } from '@/features/camera/sheets/GlowSheet';

@@ -1,0 +1,1 @@
+export { LookSheet as default } from '@/features/camera/sheets/LookSheet';

@@ -1,0 +1,1 @@
+export { StudioLightSheet as default } from '@/features/camera/sheets/StudioLightSheet';

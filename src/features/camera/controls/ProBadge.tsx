@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { selectTier } from '@/features/entitlement/entitlementSlice';
+import { useAppSelector } from '@/store/hooks';
+import { strings } from '@/ui/strings';
+import { Text } from '@/ui/Text';
+import { colors, fontFamilies, gradients, radii, sizes } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+/** Filled while it offers Pro, and only outlined once Pro is owned. */
+export function ProBadge({ disabled }: { disabled: boolean }) {
+  const isPro = useAppSelector(selectTier) === 'pro';
+  return (
+    <Touchable
+      label={strings.common.pro}
+      disabled={disabled}
+      onPress={() => router.navigate('/paywall')}
+      style={styles.badge}
+    >
+      <View style={[styles.face, isPro && styles.owned]}>
+        <Text
+          variant="label"
+          color={isPro ? 'text' : 'textOnAccent'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}
+        >
+          {strings.common.pro}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: 1.5,
+    borderRadius: radii.pill,
+    backgroundImage: gradients.iridescent,
+  },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  owned: { backgroundColor: colors.surface },
+  label: { fontFamily: fontFamilies.semibold },
+});
