@@ -12,6 +12,6 @@ const fakes = createDevFakes(localStorage);
 globalThis.devFakes = fakes;
 
 startApp(
-  () => loadDevServices(fakes),
+  async () => (globalThis.devServices = await loadDevServices(fakes)),
   () => createElement(DevPanel, { fakes }),
 );

@@ -9,11 +9,6 @@ export interface DevFakes extends FakeStateStore {
   purchases: FakePurchaseService;
 }
 
-declare global {
-  /** For browser tests and the developer console. */
-  var devFakes: DevFakes;
-}
-
 /** The fakes' state, and the fakes that need no real service. */
 export function createDevFakes(storage: Pick<Storage, 'getItem' | 'setItem'>): DevFakes {
   const stateStore = createFakeStateStore(storage);

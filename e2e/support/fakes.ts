@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type {} from '../../dev/fakes/createDevFakes';
 import { INITIAL_STORE_STATE } from '../../dev/fakes/createFakePurchaseService';
 import { FAKE_STATE_STORAGE_KEY, type FakeState } from '../../dev/fakes/fakeState';
 
