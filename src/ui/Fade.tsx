@@ -19,6 +19,6 @@ export function Fade({ isVisible, style, ...props }: ViewProps & { isVisible: bo
 }
 
 const styles = StyleSheet.create({
-  visible: { opacity: 1, pointerEvents: 'box-none' },
+  visible: { opacity: 1 },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

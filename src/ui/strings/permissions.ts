@@ -1,7 +1,7 @@
 export const permissions = {
   headings: {
     welcome: {
-      title: 'See yourself in a new light',
+      title: 'See yourself\nin a new light',
       message:
         'Live holographic looks for photos and clips. They never leave your device unless you share them.',
     },

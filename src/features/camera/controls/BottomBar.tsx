@@ -15,12 +15,13 @@ import { selectIsShutterIdle } from '../capture/recordingSlice';
 /** During a capture only the shutter and the zoom remain. */
 export function BottomBar({ isSheetOpen }: { isSheetOpen: boolean }) {
   const isIdle = useAppSelector(selectIsShutterIdle);
+  const areSettingsShown = isIdle && !isSheetOpen;
   return (
-    <Fade isVisible={!isSheetOpen} style={styles.bar}>
-      <Fade isVisible={isIdle}>
-        <LookControls isPaused={isSheetOpen || !isIdle} />
+    <View style={styles.bar}>
+      <Fade isVisible={areSettingsShown}>
+        <LookControls isPaused={!areSettingsShown} />
       </Fade>
-      <View style={styles.row}>
+      <Fade isVisible={!isSheetOpen} style={styles.row}>
         <Fade isVisible={isIdle} style={styles.side}>
           <GalleryButton disabled={!isIdle} />
         </Fade>
@@ -28,16 +29,16 @@ export function BottomBar({ isSheetOpen }: { isSheetOpen: boolean }) {
         <View style={styles.side}>
           <ZoomButton />
         </View>
-      </View>
-      <Fade isVisible={isIdle} style={styles.row}>
+      </Fade>
+      <Fade isVisible={areSettingsShown} style={styles.row}>
         <ModeBar disabled={!isIdle} />
       </Fade>
-    </Fade>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm },
+  bar: { gap: spacing.sm, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

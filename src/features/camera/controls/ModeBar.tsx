@@ -1,4 +1,4 @@
-import Ratio from 'lucide-react-native/icons/ratio';
+import Crop from 'lucide-react-native/icons/crop';
 import Timer from 'lucide-react-native/icons/timer';
 
 import {
@@ -51,7 +51,7 @@ export function ModeBar({ disabled }: { disabled: boolean }) {
         onChange={(value) => applyChanges({ mode: value })}
       />
       <OptionButton
-        icon={Ratio}
+        icon={Crop}
         name={strings.camera.aspectRatio}
         valueText={strings.camera.aspectRatioNames[aspectRatio]}
         isActive={aspectRatio !== 'full'}
