@@ -4,8 +4,7 @@ import { createNativePermissionService } from '@/platform/native/camera/createNa
 import type { NativePlatform } from '@/platform/native/NativePlatform';
 import type { PermissionService } from '@/services/PermissionService';
 
-import { createFakeCameraPermissions } from '../../dev/fakes/camera/createFakeCameraPermissions';
-import { createMemoryStateStore } from '../support/createMemoryStateStore';
+import { createFakePermissionService } from '../../dev/fakes/createFakePermissionService';
 import { createFakeFileSystem } from '../support/native/createFakeFileSystem';
 import { createFakeVisionCamera } from '../support/native/createFakeVisionCamera';
 import { listImplementations } from '../support/native/platforms';
@@ -18,11 +17,11 @@ interface Fixture {
 const PERMISSION_NAMES = ['camera', 'microphone'] as const;
 
 function createFakeFixture(): Fixture {
-  const stateStore = createMemoryStateStore();
-  return {
-    permissions: createFakeCameraPermissions(stateStore),
-    refuseRequests: () => stateStore.updateState({ cameraPermission: 'denied' }),
-  };
+  const permissions = createFakePermissionService({
+    camera: 'undetermined',
+    microphone: 'undetermined',
+  });
+  return { permissions, refuseRequests: () => void (permissions.promptAnswers.camera = 'denied') };
 }
 
 function createNativeFixture(platform: NativePlatform): Fixture {

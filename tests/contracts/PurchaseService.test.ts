@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import type { PurchaseService, PurchaseUpdate } from '@/services/PurchaseService';
-import { createNativePurchaseService } from '@/platform/native/purchases/createNativePurchaseService';
 import type { NativePlatform } from '@/platform/native/NativePlatform';
+import { createNativePurchaseService } from '@/platform/native/purchases/createNativePurchaseService';
+import type { PurchaseService, PurchaseUpdate } from '@/services/PurchaseService';
 
 import {
   createFakePurchaseService,

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { createNativeFileService } from './createNativeFileService';
 import {
   APP_DIRECTORY_URI,
   createFileFixture,
 } from '../../../tests/support/native/createFakeFileSystem';
-import { createNativeFileService } from './createNativeFileService';
 
 test('writeFile and copyFile reject with storage-full whatever the system language', async () => {
   const { fileSystem, files } = createFileFixture();

@@ -1,8 +1,8 @@
 import type { ProductOrSubscription, SubscriptionOffer } from 'expo-iap';
 
 import { createEmitter } from '@/domain/emitter';
-import type { IapLibrary } from '@/platform/native/purchases/createNativePurchaseService';
 import type { NativePlatform } from '@/platform/native/NativePlatform';
+import type { IapLibrary } from '@/platform/native/purchases/createNativePurchaseService';
 import type { StoreProductIds, StorePurchase } from '@/platform/native/purchases/storeRecords';
 import type { PurchaseUpdate } from '@/services/PurchaseService';
 

@@ -2,10 +2,14 @@ import { imageDimensionsFromData } from 'image-dimensions';
 import type { CameraPhotoOutput, CameraVideoOutput } from 'react-native-vision-camera';
 
 import type { Size } from '@/domain/geometry';
-import type { Recording } from '@/services/CameraService';
+import { awaitWithTimeout } from '@/domain/timeout';
+import type { CameraService, Recording } from '@/services/CameraService';
 
 import type { NativeFileService } from '../createNativeFileService';
 
+export type RecordingOptions = Parameters<CameraService['startRecording']>[0];
+
+const CAPTURE_TIMEOUT_MS = 10_000;
 /** The camera library takes and returns file-system paths, not URIs. */
 const FILE_URI_PREFIX = 'file://';
 
@@ -16,7 +20,11 @@ export async function writePhoto(
 ): Promise<Size> {
   // Distortion correction would move the picture relative to the preview.
   const settings = { flashMode: 'off', enableDistortionCorrection: false } as const;
-  const { filePath } = await output.capturePhotoToFile(settings, {});
+  const { filePath } = await awaitWithTimeout(
+    output.capturePhotoToFile(settings, {}),
+    CAPTURE_TIMEOUT_MS,
+    'capturePhotoToFile',
+  );
   await files.moveExternalFile(FILE_URI_PREFIX + encodeURI(filePath), outputPath);
   const storedSize = imageDimensionsFromData(await files.readFile(outputPath));
   if (!storedSize) throw new Error(`The photo at outputPath (${outputPath}) has no JPEG header`);
@@ -28,7 +36,7 @@ export async function writePhoto(
 export async function startRecorder(
   output: CameraVideoOutput,
   files: NativeFileService,
-  { outputPath, maxDurationMs }: { outputPath: string; maxDurationMs: number },
+  { outputPath, maxDurationMs }: RecordingOptions,
 ): Promise<Recording> {
   const outputUri = await files.getFileUri(outputPath);
   const recorder = await output.createRecorder({
@@ -43,18 +51,23 @@ export async function startRecorder(
       resolve();
     };
   });
+
+  function stop() {
+    // iOS recorders share their output, so a late call would stop the next recording.
+    if (!canStop) return;
+    canStop = false;
+    // Android rejects if the recording has just ended by itself, and still reports that end.
+    recorder.stopRecording().catch(() => {});
+  }
+
   // iOS reports an interruption as an error, although the file is playable.
   const started = recorder.startRecording(handleFinished, handleFinished);
-  // On Android, `started` never settles if the camera closes before the first frame.
-  await Promise.race([started, finished]);
-  return {
-    finished,
-    stop() {
-      // iOS recorders share their output, so a late call would stop the next recording.
-      if (!canStop) return;
-      canStop = false;
-      // Android rejects if the recording has just ended by itself, and still reports that end.
-      recorder.stopRecording().catch(() => {});
-    },
-  };
+  try {
+    // On Android, `started` never settles if the camera closes before the first frame.
+    await awaitWithTimeout(Promise.race([started, finished]), CAPTURE_TIMEOUT_MS, 'startRecording');
+    return { finished, stop };
+  } catch (error) {
+    started.then(stop, () => {});
+    throw error;
+  }
 }

@@ -16,7 +16,7 @@ import type {
 import type { NativeFileService } from '../createNativeFileService';
 import type { NativePlatform } from '../NativePlatform';
 import { createCameraOutputs, createConnection } from './cameraOutputs';
-import { startRecorder, writePhoto } from './captureFiles';
+import { startRecorder, writePhoto, type RecordingOptions } from './captureFiles';
 import type { FrameSink } from './FrameSink';
 import {
   isMicrophoneInterruption,
@@ -45,7 +45,7 @@ interface ActiveCamera {
 
 /** iPhones offer digital zoom above 100x, which leaves no usable picture. */
 const MAX_ZOOM = 8;
-const CAPTURE_TIMEOUT_MS = 10_000;
+const ZOOM_TIMEOUT_MS = 3000;
 const FINALIZE_TIMEOUT_MS = 3000;
 
 async function loadCameraResources({ visionCamera, platform, frameSink }: CameraDependencies) {
@@ -109,9 +109,9 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     const recorderOutput = hasAudio ? outputs.videoWithAudio : outputs.silentVideo;
     const videoOutput = mode === 'video' ? recorderOutput : null;
     const connection = createConnection(device, videoOutput ?? outputs.photo, outputs.frames[mode]);
-    const [controller] = await session.configure([connection], {
-      allowHapticsAndSystemSoundsPlayback: true,
-    });
+    // iOS mutes haptics while a microphone is connected, unless they are allowed.
+    const audioOptions = hasAudio ? { allowHapticsAndSystemSoundsPlayback: true } : {};
+    const [controller] = await session.configure([connection], audioOptions);
     const isMirrored = device === frontDevice;
     frameSink.startStream({ isMirrored });
     await startSession(session);
@@ -171,24 +171,26 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     if (!resources || !activeCamera) throw new Error('capturePhoto needs a running camera');
     const { configuration, zoomFactor } = activeCamera;
     const photoOutput = resources.outputs.photo;
-    const captureStill = () =>
-      awaitWithTimeout(
-        writePhoto(photoOutput, files, outputPath),
-        CAPTURE_TIMEOUT_MS,
-        'capturePhoto',
-      );
-    if (configuration.mode === 'photo') return captureStill();
+    if (configuration.mode === 'photo') return writePhoto(photoOutput, files, outputPath);
 
     async function switchMode(mode: CaptureType) {
       await startCamera({ ...configuration, mode });
-      await awaitWithTimeout(applyZoom(zoomFactor), CAPTURE_TIMEOUT_MS, 'setZoom');
+      await awaitWithTimeout(applyZoom(zoomFactor), ZOOM_TIMEOUT_MS, 'setZoom');
     }
     try {
       await switchMode('photo');
-      return await captureStill();
+      return await writePhoto(photoOutput, files, outputPath);
     } finally {
       await switchMode('video').catch(errors.emit);
     }
+  }
+
+  async function startRecording(options: RecordingOptions) {
+    const videoOutput = activeCamera?.videoOutput;
+    if (!videoOutput) throw new Error('startRecording needs a camera that runs in video mode');
+    await finishRecording();
+    recording = await startRecorder(videoOutput, files, options);
+    return recording;
   }
 
   return {
@@ -196,15 +198,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     stopCamera: () => runCameraTask(closeCamera),
     setZoom: (zoomFactor) => void applyZoom(zoomFactor),
     capturePhoto: (outputPath) => runCameraTask(() => capturePhoto(outputPath)),
-    startRecording: (options) =>
-      runCameraTask(async () => {
-        const videoOutput = activeCamera?.videoOutput;
-        if (!videoOutput) throw new Error('startRecording needs a camera that runs in video mode');
-        await finishRecording();
-        const started = startRecorder(videoOutput, files, options);
-        recording = await awaitWithTimeout(started, CAPTURE_TIMEOUT_MS, 'startRecording');
-        return recording;
-      }),
+    startRecording: (options) => runCameraTask(() => startRecording(options)),
     subscribeToErrors: errors.subscribe,
   };
 }

@@ -9,10 +9,8 @@ import {
 } from '../../../../tests/support/vision/createFakeModels';
 import { createFakeWorklets } from '../../../../tests/support/worklets/createFakeWorklets';
 import { createModuleLoader } from '../../../../tests/support/worklets/createModuleLoader';
-import {
-  findClosureFaults,
-  markNativeObject,
-} from '../../../../tests/support/worklets/serialization';
+import { findClosureFaults } from '../../../../tests/support/worklets/findClosureFaults';
+import { markNativeObject } from '../../../../tests/support/worklets/serialization';
 
 const loadModule = createModuleLoader();
 const { createNativeInferenceService } = loadModule<

@@ -1,0 +1,108 @@
+'worklet';
+
+import type {
+  ImageFormat as SkiaImageFormat,
+  SkImage,
+  SkPicture,
+} from '@shopify/react-native-skia';
+
+import { computeCropRect, type Size } from '@/domain/geometry';
+import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
+import {
+  createImageFromPixels,
+  readImagePixels,
+  renderPass,
+  type GraphicsContext,
+  type SkiaApi,
+} from '@/rendering/graphics/graphicsContext';
+import type { Rect } from '@/rendering/graphics/pictureSpace';
+import { FILTER_LINEAR, MIPMAP_NONE } from '@/rendering/graphics/skiaConstants';
+import type { FrameHandle } from '@/services/RenderService';
+
+import type { LoadedFramePayload, NativeFramePayload } from './framePayload';
+
+/** Connects the host to the views. Sizes are in points. */
+export interface ViewOutput {
+  viewSizes: Map<number, Size>;
+  /** The consumer removes and disposes them. */
+  pendingPictures: { viewId: number; picture: SkPicture }[];
+}
+
+const SKIA_IMAGE_FORMATS: { jpeg: SkiaImageFormat.JPEG; png: SkiaImageFormat.PNG } = {
+  jpeg: 3,
+  png: 4,
+};
+const JPEG_QUALITY_PERCENT = 95;
+
+/** The picture holds its own reference to `image`. */
+function recordCoverPicture(skia: SkiaApi, image: SkImage, region: Rect, viewSize: Size) {
+  const crop = computeCropRect(region, viewSize.width / viewSize.height);
+  const sourceRect = {
+    x: region.x + crop.x * region.width,
+    y: region.y + crop.y * region.height,
+    width: crop.width * region.width,
+    height: crop.height * region.height,
+  };
+  const viewRect = { x: 0, y: 0, width: viewSize.width, height: viewSize.height };
+  const recorder = skia.PictureRecorder();
+  recorder
+    .beginRecording(viewRect)
+    .drawImageRectOptions(image, sourceRect, viewRect, FILTER_LINEAR, MIPMAP_NONE);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+function loadFrame(skia: SkiaApi, frame: FrameHandle) {
+  const payload = frame.payload as LoadedFramePayload;
+  if (payload.kind === 'pixels') return createImageFromPixels(skia, payload.pixels, frame);
+  const image = skia.Image.MakeImageFromEncoded(payload.data);
+  payload.data.dispose();
+  if (!image) throw new Error(`Decoding a photo of ${frame.width}x${frame.height} failed`);
+  return image;
+}
+
+function encodePixels(skia: SkiaApi, pixels: Uint8Array, size: Size, format: ImageFormat) {
+  const image = createImageFromPixels(skia, pixels, size);
+  const bytes = image.encodeToBytes(SKIA_IMAGE_FORMATS[format], JPEG_QUALITY_PERCENT);
+  image.dispose();
+  // The library's type omits the null that it returns on failure.
+  if (!bytes) throw new Error(`Encoding ${size.width}x${size.height} as ${format} failed`);
+  return bytes as Uint8Array<ArrayBuffer>;
+}
+
+export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): RenderHost {
+  const createSurface = (width: number, height: number) =>
+    skia.Surface.MakeOffscreen(width, height);
+  const graphics: GraphicsContext = {
+    Skia: skia,
+    createSurface,
+    programs: new Map(),
+    images: new Map(),
+    targets: new Map(),
+  };
+  return {
+    Skia: skia,
+    createSurface,
+    loadFrame: (frame) => loadFrame(skia, frame),
+    presentViews({ type, size, regions }, draw) {
+      // Views draw with the main thread's GPU context. Skia shares a texture between contexts only
+      // through an unstable API without fences or ownership, so the picture is read back once.
+      const image = renderPass(graphics, { name: type, size }, draw).makeNonTextureImage();
+      if (!image)
+        throw new Error(`Reading back ${size.width}x${size.height} for the screen failed`);
+      for (const { viewId, rect } of regions) {
+        const viewSize = viewOutput.viewSizes.get(viewId);
+        if (!viewSize) continue;
+        const picture = recordCoverPicture(skia, image, rect, viewSize);
+        viewOutput.pendingPictures.push({ viewId, picture });
+      }
+      image.dispose();
+    },
+    createVideoPayload: (size, draw): NativeFramePayload => ({
+      kind: 'pixels',
+      pixels: readImagePixels(renderPass(graphics, { name: 'video', size }, draw)),
+    }),
+    encodePixels: (pixels, size, format) => encodePixels(skia, pixels, size, format),
+  };
+}
