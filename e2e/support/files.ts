@@ -55,3 +55,10 @@ export async function readStoredFile(page: Page, path: string): Promise<Buffer> 
   if (!uri) throw new Error(`No stored file exists at path "${path}"`);
   return readUri(page, uri);
 }
+
+/** Returns the unprocessed source file of the only capture. */
+export async function readCaptureSource(page: Page): Promise<Buffer> {
+  const paths = (await listStoredFiles(page)).filter((path) => path.includes('/source.'));
+  if (paths.length !== 1) throw new Error(`Expected 1 source file, found [${paths.join(', ')}]`);
+  return readStoredFile(page, paths[0]);
+}

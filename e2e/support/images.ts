@@ -42,3 +42,33 @@ export function computeMeanDifference(first: RgbImage, second: RgbImage): number
   );
   return sum / first.pixels.length;
 }
+
+export function selectPixels(image: RgbImage, pixelIndices: number[]): RgbImage {
+  const pixels = pixelIndices.map((index) => image.pixels.subarray(index * 3, index * 3 + 3));
+  return { width: pixels.length, height: 1, pixels: Buffer.concat(pixels) };
+}
+
+/** Returns the mean of the three channels of each pixel. */
+export function computeGreyLevels({ pixels }: RgbImage): number[] {
+  return Array.from(
+    { length: pixels.length / 3 },
+    (_, index) => (pixels[index * 3] + pixels[index * 3 + 1] + pixels[index * 3 + 2]) / 3,
+  );
+}
+
+function computeMeanLevel({ pixels }: RgbImage): number {
+  return pixels.reduce((sum, level) => sum + level, 0) / pixels.length;
+}
+
+/**
+ * Returns how many levels brighter the watermark's square is than the square above it. On the fake
+ * camera's scene that is above 15 with a watermark and below 5 without.
+ */
+export function measureWatermarkContrast(image: RgbImage): number {
+  const aspectRatio = image.width / image.height;
+  const square = { x: 0.93, y: 1 - 0.07 * aspectRatio, width: 0.04, height: 0.04 * aspectRatio };
+  const squareAbove = { ...square, y: square.y - 1.25 * square.height };
+  return (
+    computeMeanLevel(cropImage(image, square)) - computeMeanLevel(cropImage(image, squareAbove))
+  );
+}

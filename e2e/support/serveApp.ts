@@ -7,7 +7,8 @@ import { exportWebBuild } from './exportWebBuild';
  */
 export default async function serveApp(): Promise<(() => PromiseLike<void>) | undefined> {
   if (process.env.APP_URL) return undefined;
-  const server = await serveDirectory(await exportWebBuild('dev'));
+  process.env.DEV_BUILD_DIRECTORY = await exportWebBuild('dev');
+  const server = await serveDirectory(process.env.DEV_BUILD_DIRECTORY);
   process.env.APP_URL = server.url;
   return () => server[Symbol.asyncDispose]();
 }
