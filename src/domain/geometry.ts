@@ -47,3 +47,8 @@ export function limitSize(size: Size, bounds: Size): Size {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
+
+/** 4:2:0 chroma subsampling needs even dimensions. */
+export function roundDownToEven({ width, height }: Size): Size {
+  return { width: Math.max(2, width - (width % 2)), height: Math.max(2, height - (height % 2)) };
+}

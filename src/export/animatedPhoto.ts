@@ -6,14 +6,16 @@ export const ANIMATED_PHOTO_DURATION_MS = 4000;
 
 const SWEEP_ROLL_DEGREES = 28;
 const SWEEP_PITCH_DEGREES = 8;
+const SWEEP_EASING = 0.6;
 
 export function isAnimatedPhoto(capture: Capture): boolean {
   return capture.type === 'video' && capture.sourceType === 'photo';
 }
 
-/** A figure of eight that starts at `centerTilt`: it closes smoothly and the light never stops. */
+/** A figure of eight around `centerTilt`. The light never stops, and is slowest where it loops. */
 export function computeSweepTilt(centerTilt: Tilt, sourceTimeMs: number): Tilt {
-  const phaseRadians = (2 * Math.PI * sourceTimeMs) / ANIMATED_PHOTO_DURATION_MS;
+  const loopRadians = (2 * Math.PI * sourceTimeMs) / ANIMATED_PHOTO_DURATION_MS;
+  const phaseRadians = loopRadians - SWEEP_EASING * Math.sin(loopRadians);
   return {
     pitchDegrees: centerTilt.pitchDegrees + SWEEP_PITCH_DEGREES * Math.sin(2 * phaseRadians),
     rollDegrees: centerTilt.rollDegrees + SWEEP_ROLL_DEGREES * Math.sin(phaseRadians),

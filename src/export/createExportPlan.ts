@@ -1,6 +1,6 @@
 import type { Capture } from '@/domain/capture';
 import { getExportLockReasons, type ExportPolicy, type LockReason } from '@/domain/exportLock';
-import { computeCroppedSize, limitSize, type Size } from '@/domain/geometry';
+import { computeCroppedSize, limitSize, roundDownToEven, type Size } from '@/domain/geometry';
 import { MAX_PHOTO_DIMENSION_PX } from '@/domain/photoLimits';
 import { assertValidTrim, computeOutputDurationMs } from '@/domain/trim';
 import type { PlaybackFrame } from '@/services/MediaService';
@@ -59,16 +59,11 @@ function computePhotoSize({ sourceSize, cropRect }: Capture): Size {
   return computeCroppedSize(limitSize(sourceSize, PHOTO_BOUNDS), cropRect);
 }
 
-/** 4:2:0 chroma subsampling needs even dimensions. */
-function roundDownToEven(lengthPx: number): number {
-  return Math.max(2, lengthPx - (lengthPx % 2));
-}
-
 function computeVideoSize({ sourceSize, cropRect }: Capture): Size {
   const croppedSize = computeCroppedSize(sourceSize, cropRect);
   const isLandscape = croppedSize.width > croppedSize.height;
-  const size = limitSize(croppedSize, isLandscape ? LANDSCAPE_VIDEO_BOUNDS : PORTRAIT_VIDEO_BOUNDS);
-  return { width: roundDownToEven(size.width), height: roundDownToEven(size.height) };
+  const bounds = isLandscape ? LANDSCAPE_VIDEO_BOUNDS : PORTRAIT_VIDEO_BOUNDS;
+  return roundDownToEven(limitSize(croppedSize, bounds));
 }
 
 function computeFrameTimings(capture: Capture): FrameTiming[] {

@@ -7,7 +7,6 @@ import { createAnimatedPhoto } from '@/export/animatedPhoto';
 import { createExportPlan, type ExportPlan } from '@/export/createExportPlan';
 import { describeImportedPhoto } from '@/export/importPhoto';
 import { openPhotoFile, readImageHeader } from '@/platform/web/media/decodePhoto';
-import { fetchBlob } from '@/platform/web/media/fetchBlob';
 import type { MediaService } from '@/services/MediaService';
 import { initializeCapture } from '@/storage/initializeCapture';
 
@@ -15,9 +14,13 @@ import type { RenderJob } from '../renderJob';
 
 const UNRESTRICTED_POLICY: ExportPolicy = { tier: 'pro', isBackgroundOnlyEnabled: true };
 
+export interface InputFile {
+  blob: Blob;
+  uri: string;
+}
+
 /** HEIC and AVIF photos use the MP4 container, so the image header is checked first. */
-async function isClip(uri: string): Promise<boolean> {
-  const blob = await fetchBlob(uri);
+async function isClip(blob: Blob): Promise<boolean> {
   if (await readImageHeader(blob)) return false;
   const { withInput } = await import('@/platform/web/media/clipInput');
   return withInput(blob, (input) => input.canRead());
@@ -39,9 +42,13 @@ function applyTrim(capture: Capture, { trimStartMs, trimEndMs, speed }: RenderJo
   return { ...capture, trimStartMs, trimEndMs: trimEndMs ?? capture.trimEndMs, speed };
 }
 
-async function createCapture(media: MediaService, job: RenderJob, uri: string): Promise<Capture> {
+async function createCapture(
+  media: MediaService,
+  job: RenderJob,
+  { blob, uri }: InputFile,
+): Promise<Capture> {
   const type = job.outputFormat === 'mp4' ? 'video' : 'photo';
-  if (!(await isClip(uri))) {
+  if (!(await isClip(blob))) {
     const photo = createPhotoCapture(job, (await openPhotoFile(uri)).uprightSize);
     return type === 'photo' ? photo : applyTrim(createAnimatedPhoto(photo), job);
   }
@@ -65,9 +72,9 @@ async function createCapture(media: MediaService, job: RenderJob, uri: string): 
 export async function createJobPlan(
   media: MediaService,
   job: RenderJob,
-  inputUri: string,
+  inputFile: InputFile,
 ): Promise<ExportPlan> {
-  const plan = createExportPlan(await createCapture(media, job, inputUri), UNRESTRICTED_POLICY);
+  const plan = createExportPlan(await createCapture(media, job, inputFile), UNRESTRICTED_POLICY);
   if (plan.type === 'locked') throw new Error('createExportPlan locked an export of tier "pro"');
   const { hasWatermark, outputFormat } = job;
   return plan.type === 'photo' && outputFormat === 'png'

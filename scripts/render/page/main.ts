@@ -2,7 +2,7 @@ import { getErrorMessage } from '@/domain/errors';
 import { createWebMediaService } from '@/platform/web/media/createWebMediaService';
 
 import { renderContactSheet } from './renderContactSheet';
-import { createJobPlan } from './createJobPlan';
+import { createJobPlan, type InputFile } from './createJobPlan';
 import { executeExportPlan } from '@/export/executeExportPlan';
 import { createFakeFileService } from '../../../dev/fakes/createFakeFileService';
 import { loadRenderService } from '../../browser/page/loadRenderService';
@@ -29,10 +29,10 @@ const renderServicePromise = loadRenderService();
 const fileInput = document.body.appendChild(document.createElement('input'));
 fileInput.type = 'file';
 
-async function renderFile(job: RenderJob, inputUri: string): Promise<Uint8Array | undefined> {
-  const files = { ...createFakeFileService(), getFileUri: async () => inputUri };
+async function renderFile(job: RenderJob, inputFile: InputFile): Promise<Uint8Array | undefined> {
+  const files = { ...createFakeFileService(), getFileUri: async () => inputFile.uri };
   const media = createWebMediaService({ files });
-  const plan = await createJobPlan(media, job, inputUri);
+  const plan = await createJobPlan(media, job, inputFile);
   const services = { files, media, render: await renderServicePromise };
   if (job.contactSheet && plan.type === 'photo') {
     return renderContactSheet(services, plan, job.contactSheet);
@@ -42,12 +42,13 @@ async function renderFile(job: RenderJob, inputUri: string): Promise<Uint8Array 
 }
 
 window.renderSelectedFile = async (job) => {
-  const inputUri = URL.createObjectURL(fileInput.files![0]);
+  const blob = fileInput.files![0];
+  const uri = URL.createObjectURL(blob);
   try {
-    return { bytes: await renderFile(job, inputUri) };
+    return { bytes: await renderFile(job, { blob, uri }) };
   } catch (error) {
     return { errorMessage: getErrorMessage(error) };
   } finally {
-    URL.revokeObjectURL(inputUri);
+    URL.revokeObjectURL(uri);
   }
 };

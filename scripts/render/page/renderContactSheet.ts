@@ -1,4 +1,4 @@
-import { GLOW_IDS, type EffectSettings } from '@/domain/effects';
+import type { EffectSettings } from '@/domain/effects';
 import { limitSize, type Size } from '@/domain/geometry';
 import { createSessionOptions } from '@/export/captureRendering';
 import { withRenderSession, withSourceReader } from '@/export/captureSource';
@@ -6,6 +6,7 @@ import type { ImagePlan } from '@/export/createExportPlan';
 import type { ExportServices } from '@/export/exportServices';
 import { readStillRequest } from '@/export/stillImages';
 import { createCanvasContext } from '@/platform/web/camera/createCanvasContext';
+import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
 
 import type { RenderJob } from '../renderJob';
@@ -28,7 +29,7 @@ const SHEETS: Record<SheetKind, Sheet> = {
     tileBounds: { width: 400, height: 480 },
   },
   glows: {
-    tiles: GLOW_IDS.map((id) => ({ label: id, effect: { glowId: id } })),
+    tiles: GLOWS.map(({ id }) => ({ label: id, effect: { glowId: id } })),
     maxColumnCount: 4,
     tileBounds: { width: 600, height: 800 },
   },

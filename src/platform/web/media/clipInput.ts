@@ -1,9 +1,11 @@
 import {
   BlobSource,
+  EncodedPacketSink,
   Input,
   MATROSKA,
   MP4,
   QTFF,
+  UrlSource,
   WEBM,
   type InputAudioTrack,
   type InputTrack,
@@ -12,8 +14,9 @@ import {
 
 import type { VideoInfo } from '@/services/MediaService';
 
-import { fetchBlob } from './fetchBlob';
 import { runDecoder } from './mediaErrors';
+
+const MAX_CACHE_BYTES = 8 << 20;
 
 export interface ClipTracks {
   videoTrack: InputVideoTrack;
@@ -22,12 +25,20 @@ export interface ClipTracks {
   originSeconds: number;
 }
 
-export function createInput(blob: Blob): Input {
-  return new Input({ source: new BlobSource(blob), formats: [MP4, QTFF, WEBM, MATROSKA] });
+/** Reads `file`, a blob or an object URL, in ranges. A local read that fails is not retried. */
+export function createInput(file: Blob | string): Input {
+  const source =
+    file instanceof Blob
+      ? new BlobSource(file)
+      : new UrlSource(file, { maxCacheSize: MAX_CACHE_BYTES, getRetryDelay: () => null });
+  return new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
 }
 
-export function withInput<T>(blob: Blob, runTask: (input: Input) => Promise<T>): Promise<T> {
-  const input = createInput(blob);
+export function withInput<T>(
+  file: Blob | string,
+  runTask: (input: Input) => Promise<T>,
+): Promise<T> {
+  const input = createInput(file);
   return runTask(input).finally(() => input.dispose());
 }
 
@@ -47,15 +58,21 @@ export async function assertDecodable(track: InputTrack): Promise<void> {
 }
 
 export function readClip<T>(uri: string, runTask: (tracks: ClipTracks) => Promise<T>): Promise<T> {
-  return runDecoder(async () =>
-    withInput(await fetchBlob(uri), async (input) => runTask(await readTracks(input))),
-  );
+  return runDecoder(() => withInput(uri, async (input) => runTask(await readTracks(input))));
+}
+
+/** A last frame without a duration, as variable-rate files have, lasts as long as the one before. */
+async function readEndSeconds(videoTrack: InputVideoTrack): Promise<number> {
+  const packets = new EncodedPacketSink(videoTrack);
+  const lastPacket = await packets.getPacket(Infinity);
+  if (!lastPacket) throw new Error('the video track is empty or truncated');
+  const { timestamp, duration } = lastPacket;
+  return timestamp + (duration || (await packets.getPacket(timestamp - 0.001))?.duration || 0);
 }
 
 export function probeVideo(uri: string): Promise<VideoInfo> {
   return readClip(uri, async ({ videoTrack, audioTrack, originSeconds }) => {
-    const videoEndSeconds = await videoTrack.computeDurationOrNull();
-    if (videoEndSeconds === null) throw new Error('the video track has no frames');
+    const videoEndSeconds = await readEndSeconds(videoTrack);
     const audioEndSeconds = (await audioTrack?.computeDuration()) ?? 0;
     return {
       width: await videoTrack.getDisplayWidth(),

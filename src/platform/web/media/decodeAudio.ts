@@ -23,6 +23,19 @@ function copySample(sample: AudioSample, audio: PcmAudio, frameIndex: number): v
   sample.copyTo(destination, { format: 'f32', planeIndex: 0, frameOffset, frameCount });
 }
 
+/** Adds every further channel to both front channels at -3 dB, because speech is in the centre. */
+function downmixToStereo({ sampleRate, channelCount, samples }: PcmAudio): PcmAudio {
+  const stereoSamples = new Float32Array((samples.length / channelCount) * 2).map((_, index) => {
+    const frameStart = (index >> 1) * channelCount;
+    let sum = samples[frameStart + (index & 1)];
+    for (let channelIndex = 2; channelIndex < channelCount; channelIndex++) {
+      sum += Math.SQRT1_2 * samples[frameStart + channelIndex];
+    }
+    return Math.tanh(sum);
+  });
+  return { sampleRate, channelCount: 2, samples: stereoSamples };
+}
+
 export function decodeAudio(uri: string, startMs: number, endMs: number): Promise<PcmAudio | null> {
   return readClip(uri, async ({ audioTrack, originSeconds }) => {
     if (!audioTrack) return null;
@@ -43,8 +56,7 @@ export function decodeAudio(uri: string, startMs: number, endMs: number): Promis
       frameIndex += sample.numberOfFrames;
       sample.close();
     }
-    if (audio) return audio;
-    const channelCount = await audioTrack.getNumberOfChannels();
-    return createSilence(await audioTrack.getSampleRate(), channelCount, endMs - startMs);
+    if (!audio) return createSilence(await audioTrack.getSampleRate(), 1, endMs - startMs);
+    return audio.channelCount > 2 ? downmixToStereo(audio) : audio;
   });
 }

@@ -8,7 +8,6 @@ import {
 } from '@/domain/photoLimits';
 import type { DecodedPhoto } from '@/services/MediaService';
 
-import { fetchBlob } from './fetchBlob';
 import { runDecoder } from './mediaErrors';
 import { createCanvasContext } from '../camera/createCanvasContext';
 
@@ -33,23 +32,26 @@ export async function readImageHeader(
 }
 
 /** `load` needs only the header, whereas `decode()` would decode at full size. */
-function loadImageElement(uri: string): Promise<HTMLImageElement> {
-  return new Promise((resolve, reject) => {
+function loadImageElement(blob: Blob): Promise<HTMLImageElement> {
+  const uri = URL.createObjectURL(blob);
+  return new Promise<HTMLImageElement>((resolve, reject) => {
     const element = new Image();
     element.onload = () => resolve(element);
     element.onerror = () => reject(new Error('no image decoder accepts its header'));
     element.src = uri;
-  });
+  }).finally(() => URL.revokeObjectURL(uri));
 }
 
 export function openPhotoFile(uri: string): Promise<PhotoFile> {
   return runDecoder(async () => {
-    const blob = await fetchBlob(uri);
-    assertPhotoFileSize(blob.size);
+    const response = await fetch(uri);
+    assertPhotoFileSize(Number(response.headers.get('Content-Length')));
+    // A slice has no MIME type, which the browser derived from the file's name.
+    const blob = (await response.blob()).slice();
     // The browser reports an image far above the limit as damaged, so the header is checked first.
     const header = await readImageHeader(blob);
     if (header) assertPhotoDimensions(header);
-    const element = await loadImageElement(uri);
+    const element = await loadImageElement(blob);
     const uprightSize = { width: element.naturalWidth, height: element.naturalHeight };
     assertPhotoDimensions(uprightSize);
     return { blob, element, uprightSize, isOpaque: header?.type === 'jpeg' };

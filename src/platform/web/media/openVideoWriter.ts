@@ -14,9 +14,10 @@ import type { FileService } from '@/services/FileService';
 import type { PcmAudio, VideoWriter, VideoWriterOptions } from '@/services/MediaService';
 import type { FrameHandle } from '@/services/RenderService';
 
-const VIDEO_QUALITY = new Quality({ quality: 'very-high', preferBitrate: true });
+/** About 12 Mbit/s at 1080p: glitter and smooth gradients need more than camera footage. */
+const BITS_PER_PIXEL = 0.2;
+const MIN_VIDEO_BITRATE = 1_500_000;
 const AUDIO_QUALITY = new Quality({ bitrate: 128_000 });
-const MAX_CHANNEL_COUNT = 2;
 
 /** The encoder converts to and tags the frame's colour space, which a canvas fixes to sRGB. */
 function createVideoFrame({ payload, width, height }: FrameHandle): VideoFrame {
@@ -29,17 +30,25 @@ function createVideoFrame({ payload, width, height }: FrameHandle): VideoFrame {
   });
 }
 
-async function createAudioSource({ sampleRate, channelCount }: PcmAudio) {
-  const numberOfChannels = Math.min(channelCount, MAX_CHANNEL_COUNT);
+function createVideoSource({ size, framesPerSecond }: VideoWriterOptions): VideoSampleSource {
+  const scaledBitrate = Math.round(size.width * size.height * framesPerSecond * BITS_PER_PIXEL);
+  const quality = new Quality({ bitrate: Math.max(MIN_VIDEO_BITRATE, scaledBitrate) });
+  return new VideoSampleSource({ codec: 'avc', quality });
+}
+
+async function createAudioSource(audio: PcmAudio): Promise<AudioSampleSource> {
+  // At lower rates, the padding of the last AAC packet outlasts a video frame.
+  const sampleRate = audio.sampleRate === 44_100 ? audio.sampleRate : 48_000;
+  const configuration = {
+    sampleRate,
+    numberOfChannels: audio.channelCount,
+    quality: AUDIO_QUALITY,
+  };
   // Chromium on Linux and Firefox have no AAC encoder.
-  if (!(await canEncodeAudio('aac', { sampleRate, numberOfChannels, quality: AUDIO_QUALITY }))) {
+  if (!(await canEncodeAudio('aac', configuration))) {
     (await import('@mediabunny/aac-encoder')).registerAacEncoder();
   }
-  return new AudioSampleSource({
-    codec: 'aac',
-    quality: AUDIO_QUALITY,
-    transform: { numberOfChannels },
-  });
+  return new AudioSampleSource({ codec: 'aac', quality: AUDIO_QUALITY, transform: { sampleRate } });
 }
 
 async function encodeAudio(source: AudioSampleSource, audio: PcmAudio): Promise<void> {
@@ -60,10 +69,11 @@ async function encodeAudio(source: AudioSampleSource, audio: PcmAudio): Promise<
 
 export async function openVideoWriter(
   files: FileService,
-  { outputPath, framesPerSecond, audio }: VideoWriterOptions,
+  options: VideoWriterOptions,
 ): Promise<VideoWriter> {
+  const { outputPath, framesPerSecond, audio } = options;
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
-  const videoSource = new VideoSampleSource({ codec: 'avc', quality: VIDEO_QUALITY });
+  const videoSource = createVideoSource(options);
   output.addVideoTrack(videoSource, { frameRate: framesPerSecond });
   const audioSource = audio && (await createAudioSource(audio));
   if (audioSource) output.addAudioTrack(audioSource);

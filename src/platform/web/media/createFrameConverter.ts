@@ -1,0 +1,69 @@
+import { computeCroppedSize, roundDownToEven, type CropRect, type Size } from '@/domain/geometry';
+import type { FrameHandle } from '@/services/RenderService';
+
+import { createCanvasContext } from '../camera/createCanvasContext';
+
+/** `width` and `height` are upright. */
+export interface DecodedFrame extends Size {
+  /** The pixels as they are stored. The converter closes it. */
+  videoFrame: VideoFrame;
+  isStoredUpright: boolean;
+  drawUpright(context: OffscreenCanvasRenderingContext2D, x: number, y: number): void;
+}
+
+/** The result is valid until the next call. */
+export type ConvertFrame = (frame: DecodedFrame) => Promise<FrameHandle>;
+
+export function describeElementFrame(video: HTMLVideoElement): DecodedFrame {
+  const videoFrame: VideoFrame & { rotation?: number; flip?: boolean } = new VideoFrame(video);
+  return {
+    width: video.videoWidth,
+    height: video.videoHeight,
+    videoFrame,
+    isStoredUpright: !videoFrame.rotation && !videoFrame.flip,
+    drawUpright: (context, x, y) => context.drawImage(video, x, y),
+  };
+}
+
+/** Aligned to chroma samples, and as large as the exported video, so nothing is resampled. */
+function computePixelRect(frameSize: Size, cropRect: CropRect) {
+  return {
+    x: 2 * Math.floor((frameSize.width * cropRect.x) / 2),
+    y: 2 * Math.floor((frameSize.height * cropRect.y) / 2),
+    ...roundDownToEven(computeCroppedSize(frameSize, cropRect)),
+  };
+}
+
+/** Safari ignores the `format` option, which shows in the size that it asks for. */
+function canCopyPixels({ videoFrame, isStoredUpright, width, height }: DecodedFrame): boolean {
+  const isRgbaSize = videoFrame.allocationSize({ format: 'RGBA' }) === width * height * 4;
+  return isStoredUpright && videoFrame.visibleRect?.width === width && isRgbaSize;
+}
+
+/**
+ * Crops frames and converts them to sRGB. WebGL would accept them as they are, but it clips HDR
+ * instead of tone-mapping it, and blends the decoder's padding into the last row.
+ */
+export function createFrameConverter(cropRect: CropRect): ConvertFrame {
+  let imageData: ImageData | undefined;
+  let context: OffscreenCanvasRenderingContext2D | undefined;
+
+  return async (frame) => {
+    const rect = computePixelRect(frame, cropRect);
+    const { width, height } = rect;
+    const hasSize = (target: Size) => target.width === width && target.height === height;
+    try {
+      if (canCopyPixels(frame)) {
+        if (!imageData || !hasSize(imageData)) imageData = new ImageData(width, height);
+        await frame.videoFrame.copyTo(imageData.data, { format: 'RGBA', rect });
+        return { width, height, payload: imageData };
+      }
+      // About three times slower than the copy.
+      if (!context || !hasSize(context.canvas)) context = createCanvasContext(rect);
+      frame.drawUpright(context, -rect.x, -rect.y);
+      return { width, height, payload: context.canvas };
+    } finally {
+      frame.videoFrame.close();
+    }
+  };
+}
