@@ -2,9 +2,10 @@ import type { WorkletRuntime } from 'react-native-worklets';
 
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { ExecuteCommand, RenderCommands } from '@/rendering/engine/engineTypes';
+import type { FrameHandle } from '@/services/RenderService';
 
 import type { CommandArguments } from './createRenderThread';
-import { loadFramePayload } from './framePayload';
+import { convertToImageFrame, convertToPixelFrame } from './framePayload';
 import type { RenderLibraries } from './RenderLibraries';
 
 /** Sends engine commands to `runtime` in call order. */
@@ -20,7 +21,7 @@ export function createCommandExecutor(
   ): Promise<CommandArguments> {
     if (name !== 'setFrame') return commandArguments;
     const [streamId, frame, framing] = commandArguments as Parameters<RenderCommands['setFrame']>;
-    return [streamId, frame && (await loadFramePayload(skia, frame)), framing];
+    return [streamId, frame && (await convertToImageFrame(skia, frame)), framing];
   }
 
   async function executeCommand(name: keyof RenderCommands, ...commandArguments: CommandArguments) {
@@ -34,7 +35,9 @@ export function createCommandExecutor(
         }),
       };
     });
-    return result;
+    return name === 'renderVideoFrame'
+      ? convertToPixelFrame((await result) as FrameHandle)
+      : result;
   }
 
   return executeCommand as ExecuteCommand;

@@ -12,14 +12,13 @@ import {
   createImageFromPixels,
   readImagePixels,
   renderPass,
+  type DrawCallback,
   type GraphicsContext,
+  type PassTarget,
   type SkiaApi,
 } from '@/rendering/graphics/graphicsContext';
 import type { Rect } from '@/rendering/graphics/pictureSpace';
 import { FILTER_LINEAR, MIPMAP_NONE } from '@/rendering/graphics/skiaConstants';
-import type { FrameHandle } from '@/services/RenderService';
-
-import type { LoadedFramePayload, NativeFramePayload } from './framePayload';
 
 /** Connects the host to the views. Sizes are in points. */
 export interface ViewOutput {
@@ -53,12 +52,9 @@ function recordCoverPicture(skia: SkiaApi, image: SkImage, region: Rect, viewSiz
   return picture;
 }
 
-function loadFrame(skia: SkiaApi, frame: FrameHandle) {
-  const payload = frame.payload as LoadedFramePayload;
-  if (payload.kind === 'pixels') return createImageFromPixels(skia, payload.pixels, frame);
-  const image = skia.Image.MakeImageFromEncoded(payload.data);
-  payload.data.dispose();
-  if (!image) throw new Error(`Decoding a photo of ${frame.width}x${frame.height} failed`);
+function renderCpuImage(graphics: GraphicsContext, target: PassTarget, draw: DrawCallback) {
+  const image = renderPass(graphics, target, draw).makeNonTextureImage();
+  if (!image) throw new Error(`Reading back surface ${target.name} failed`);
   return image;
 }
 
@@ -71,6 +67,7 @@ function encodePixels(skia: SkiaApi, pixels: Uint8Array, size: Size, format: Ima
   return bytes as Uint8Array<ArrayBuffer>;
 }
 
+/** Frame payloads, in and out, are the images of `convertToImageFrame`. */
 export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): RenderHost {
   const createSurface = (width: number, height: number) =>
     skia.Surface.MakeOffscreen(width, height);
@@ -84,13 +81,11 @@ export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): R
   return {
     Skia: skia,
     createSurface,
-    loadFrame: (frame) => loadFrame(skia, frame),
+    loadFrame: (frame) => frame.payload as SkImage,
     presentViews({ type, size, regions }, draw) {
       // Views draw with the main thread's GPU context. Skia shares a texture between contexts only
       // through an unstable API without fences or ownership, so the picture is read back once.
-      const image = renderPass(graphics, { name: type, size }, draw).makeNonTextureImage();
-      if (!image)
-        throw new Error(`Reading back ${size.width}x${size.height} for the screen failed`);
+      const image = renderCpuImage(graphics, { name: type, size }, draw);
       for (const { viewId, rect } of regions) {
         const viewSize = viewOutput.viewSizes.get(viewId);
         if (!viewSize) continue;
@@ -99,10 +94,7 @@ export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): R
       }
       image.dispose();
     },
-    createVideoPayload: (size, draw): NativeFramePayload => ({
-      kind: 'pixels',
-      pixels: readImagePixels(renderPass(graphics, { name: 'video', size }, draw)),
-    }),
+    createVideoPayload: (size, draw) => renderCpuImage(graphics, { name: 'video', size }, draw),
     encodePixels: (pixels, size, format) => encodePixels(skia, pixels, size, format),
   };
 }

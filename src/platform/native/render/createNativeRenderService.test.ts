@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
@@ -11,17 +11,18 @@ import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
 import { createRenderCore } from '@/rendering/service/createRenderCore';
 import type { InferenceService } from '@/services/InferenceService';
-import type { RenderRequest, RenderService } from '@/services/RenderService';
+import type { FrameHandle, RenderRequest, RenderService } from '@/services/RenderService';
 import { VERTEX_REGIONS } from '@/vision/faceTopology';
 
 import { createNativeRenderHost } from './createNativeRenderHost';
-import type { NativeFramePayload } from './framePayload';
+import { convertToImageFrame, convertToPixelFrame, type NativeFramePayload } from './framePayload';
 import { loadCpuSkia } from '../../../../tests/support/loadCpuSkia';
 import {
   createRenderFixture,
   type Picture,
 } from '../../../../tests/support/worklets/createRenderFixture';
 
+const CPU_RENDERING_TIMEOUT_MS = 180_000;
 const SIZE = { width: 24, height: 32 };
 const NO_EFFECT: EffectSettings = { ...DEFAULT_EFFECT_SETTINGS, intensity: 0 };
 const FULL_EFFECT: EffectSettings = {
@@ -101,23 +102,25 @@ async function startPreview(effect: EffectSettings, isMirrored = false) {
   return { ...fixture, view, setEffect, renderFrame };
 }
 
-describe('sessions', () => {
+describe('sessions', { timeout: CPU_RENDERING_TIMEOUT_MS }, () => {
   test('worklets give the pixels of a direct call, with face, mask, glow and watermark', async () => {
-    async function renderPixels(service: RenderService) {
-      const session = service.openSession(SESSION_OPTIONS);
-      const outputSize = { width: 96, height: 128 };
-      const { payload } = await session.renderVideoFrame(createRequest(FULL_EFFECT), outputSize);
-      await session.close();
-      return Buffer.from((payload as Picture).pixels);
-    }
+    const renderFrame = (service: RenderService, request: RenderRequest) =>
+      service.openSession(SESSION_OPTIONS).renderVideoFrame(request, { width: 96, height: 128 });
+    const getPixels = ({ payload }: FrameHandle) => Buffer.from((payload as Picture).pixels);
+    const request = createRequest(FULL_EFFECT);
+
     const host = createNativeRenderHost(cpuSkia, { viewSizes: new Map(), pendingPictures: [] });
     const { commands } = createRenderEngine(host, 0);
     const execute = (async (name, ...values) =>
       runCommand(commands, name, values)) as ExecuteCommand;
-    const expected = await renderPixels(createRenderCore(execute, inference).service);
-    const actual = await renderPixels(createRenderFixture(cpuSkia, inference).render);
+    const directFrame = await renderFrame(createRenderCore(execute, inference).service, {
+      ...request,
+      frame: await convertToImageFrame(cpuSkia, request.frame),
+    });
+    const expected = getPixels(convertToPixelFrame(directFrame));
 
-    expect(actual.equals(expected)).toBe(true);
+    const workletFrame = await renderFrame(createRenderFixture(cpuSkia, inference).render, request);
+    expect(getPixels(workletFrame).equals(expected)).toBe(true);
     expect(new Set(expected).size).toBeGreaterThan(100);
   });
 
@@ -153,7 +156,7 @@ describe('sessions', () => {
   });
 });
 
-describe('preview', () => {
+describe('preview', { timeout: CPU_RENDERING_TIMEOUT_MS }, () => {
   test.each([false, true])(
     'shows every orientation upright, isMirrored: %s',
     async (isMirrored) => {
@@ -203,10 +206,14 @@ describe('preview', () => {
       await startPreview(FULL_EFFECT);
     nativeSkia.isDrawingEnabled = false;
     attachView(render.preview, SIZE, FULL_EFFECT);
+    let timeMs = 0;
+    vi.spyOn(performance, 'now').mockImplementation(() => timeMs);
+    onTestFinished(() => void vi.restoreAllMocks());
     const errorMessages = new Set<string | undefined>();
 
     async function countResourcesAfter(frameCount: number) {
       for (let index = frameCount - 1; index >= 0; index--) {
+        timeMs += 1000 / 30;
         const lookId = LOOKS[index % LOOKS.length].id;
         setEffect({ ...FULL_EFFECT, lookId, glowId: GLOWS[index % GLOWS.length].id });
         nativeSkia.failingCallName = index % 29 === 28 ? 'Canvas.drawPaint' : null;

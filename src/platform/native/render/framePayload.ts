@@ -1,32 +1,52 @@
-import type { SkData } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
+import { AppError } from '@/domain/errors';
 import { awaitWithTimeout } from '@/domain/timeout';
-import type { SkiaApi } from '@/rendering/graphics/graphicsContext';
+import {
+  createImageFromPixels,
+  readImagePixels,
+  type SkiaApi,
+} from '@/rendering/graphics/graphicsContext';
 import type { FrameHandle } from '@/services/RenderService';
 
-interface PixelsPayload {
-  kind: 'pixels';
-  /**
-   * Tightly packed, opaque RGBA that spans its whole buffer. The array is never refilled, because
-   * react-native-worklets caches a serialised value by identity.
-   */
-  pixels: Uint8Array;
-}
-
-/** `FrameHandle.payload` on iOS and Android. A file is an upright sRGB JPEG. */
-export type NativeFramePayload = PixelsPayload | { kind: 'file'; uri: string };
-
-/** The payload that the render runtime receives. The receiver disposes `data`. */
-export type LoadedFramePayload = PixelsPayload | { kind: 'encoded'; data: SkData };
+/** `FrameHandle.payload` on iOS and Android. */
+export type NativeFramePayload =
+  /** Tightly packed, opaque RGBA that spans its whole buffer. */
+  | { kind: 'pixels'; pixels: Uint8Array }
+  /** An upright sRGB JPEG. */
+  | { kind: 'file'; uri: string };
 
 /** On Android, Skia's read of a missing file never settles. */
 const READ_TIMEOUT_MS = 5000;
 
-/** Reads a file into native memory, which crosses threads by reference. */
-export async function loadFramePayload(skia: SkiaApi, frame: FrameHandle): Promise<FrameHandle> {
-  const { width, height } = frame;
+async function loadImageFile(skia: SkiaApi, uri: string) {
+  const data = await awaitWithTimeout(skia.Data.fromURI(uri), READ_TIMEOUT_MS, 'Data.fromURI');
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new AppError('media-undecodable', `Skia cannot decode uri (${uri})`);
+  return image;
+}
+
+/**
+ * Returns the frame with a CPU image as its payload. Such an image belongs to no GPU context and
+ * crosses runtimes by reference, whereas a typed array is copied twice. The receiver disposes it.
+ */
+export async function convertToImageFrame(skia: SkiaApi, frame: FrameHandle): Promise<FrameHandle> {
   const payload = frame.payload as NativeFramePayload;
-  if (payload.kind === 'pixels') return { width, height, payload };
-  const data = await awaitWithTimeout(skia.Data.fromURI(payload.uri), READ_TIMEOUT_MS, 'fromURI');
-  return { width, height, payload: { kind: 'encoded', data } satisfies LoadedFramePayload };
+  const image =
+    payload.kind === 'pixels'
+      ? createImageFromPixels(skia, payload.pixels, frame)
+      : await loadImageFile(skia, payload.uri);
+  return { ...frame, payload: image };
+}
+
+/** The inverse of `convertToImageFrame`. Disposes the image. */
+export function convertToPixelFrame(frame: FrameHandle): FrameHandle {
+  const image = frame.payload as SkImage;
+  try {
+    const payload: NativeFramePayload = { kind: 'pixels', pixels: readImagePixels(image) };
+    return { ...frame, payload };
+  } finally {
+    image.dispose();
+  }
 }
