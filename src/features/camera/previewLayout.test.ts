@@ -1,0 +1,30 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { computePreviewScale, STUDIO_LIGHT_POWERS } from '@/domain/studioLight';
+
+import { computePreviewLayout } from './previewLayout';
+
+test('the preview keeps its aspect ratio and stays inside the viewport at every scale', () => {
+  const length = fc.integer({ min: 300, max: 1500 });
+  const property = fc.property(
+    fc.record({ width: length, height: length }),
+    fc.constantFrom(9 / 16, 3 / 4, 1, 390 / 844),
+    fc.constantFrom(0.67, 0.8, 1),
+    (viewportSize, aspectRatio, scale) => {
+      const { width, height, top } = computePreviewLayout(viewportSize, aspectRatio, scale, 115);
+      expect(width / height).toBeCloseTo(aspectRatio, 6);
+      expect(Math.max(width / viewportSize.width, height / viewportSize.height)).toBeCloseTo(1, 6);
+      expect(top).toBeGreaterThanOrEqual(0);
+      expect(Math.round(top + height * scale)).toBeLessThanOrEqual(viewportSize.height);
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
+
+test('studio light covers 35%, 45% and 55% of the screen', () => {
+  const litPercentages = STUDIO_LIGHT_POWERS.map((power) =>
+    Math.round(100 * (1 - computePreviewScale({ on: true, colour: 'pink', power }) ** 2)),
+  );
+  expect(litPercentages).toEqual([35, 45, 55]);
+});
