@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { colors, gradients, radii, sizes } from './tokens';
+import { colors, gradients, radii, sizes, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -20,7 +20,8 @@ export function IconButton({
   ...props
 }: IconButtonProps) {
   return (
-    <Touchable style={[styles.base, styles[variant], isActive && styles.active, style]} {...props}>
+    <Touchable style={[styles.base, styles[variant], style]} {...props}>
+      {isActive && <View style={styles.highlight} />}
       <Icon icon={icon} color={isActive ? 'textOnAccent' : 'text'} />
     </Touchable>
   );
@@ -37,5 +38,10 @@ const styles = StyleSheet.create({
   overlay: { backgroundColor: colors.overlay },
   surface: { backgroundColor: colors.surfaceRaised },
   plain: {},
-  active: { backgroundImage: gradients.iridescent },
+  highlight: {
+    position: 'absolute',
+    inset: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundImage: gradients.iridescent,
+  },
 });

@@ -5,7 +5,7 @@ export const colors = {
   surface: '#141418',
   surfaceRaised: '#232329',
   /** Over the picture. White text on it keeps a contrast ratio above 4.5 on a white picture. */
-  overlay: 'rgba(12, 12, 16, 0.64)',
+  overlay: 'rgba(32, 32, 39, 0.76)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   border: 'rgba(255, 255, 255, 0.14)',
   track: 'rgba(255, 255, 255, 0.28)',

@@ -65,7 +65,7 @@ export const EffectTile = memo(function EffectTile(props: EffectTileProps) {
         </View>
         {isLocked && <LockBadge />}
       </View>
-      {isSelected && <View style={styles.ringSeparator} />}
+      <View style={[styles.outline, isSelected && styles.selectedOutline]} />
     </Touchable>
   );
 });
@@ -73,13 +73,14 @@ export const EffectTile = memo(function EffectTile(props: EffectTileProps) {
 const styles = StyleSheet.create({
   tile: { padding: SELECTION_RING_WIDTH, borderRadius: radii.md + SELECTION_RING_WIDTH },
   selected: { backgroundImage: gradients.iridescent },
-  ringSeparator: {
+  outline: {
     position: 'absolute',
     inset: SELECTION_RING_WIDTH,
-    borderWidth: 2,
+    borderWidth: 1,
     borderRadius: radii.md,
-    borderColor: colors.background,
+    borderColor: colors.border,
   },
+  selectedOutline: { borderWidth: 2, borderColor: colors.background },
   picture: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -24,7 +24,7 @@ export const camera = {
   formatZoom: (zoomFactor: number) => `${zoomFactor}x`,
   formatOption: (name: string, value: string) => `${name}: ${value}`,
 
-  formatVideoLock: (names: string) => `Exporting video with ${names} needs Pro`,
+  formatVideoLock: (names: string) => `Video needs Pro for ${names}`,
   microphoneOff: 'The microphone is off, so clips are silent',
   turnOnMicrophone: 'Turn on',
   microphoneUnavailable: 'The microphone is unavailable, so clips are silent',

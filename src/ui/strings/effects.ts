@@ -7,7 +7,7 @@ export const effects = {
   backgroundOnly: 'Background only',
   backgroundOnlyUnavailable: 'Background only is unavailable right now',
   noPerson: 'No person found, so the effect fills the frame',
-  lockExplanation: 'Everything is free for photos. A lock means Pro for video.',
+  lockExplanation: 'A lock means Pro for video. Photos are free.',
   longClip: 'a clip over 8 s',
   formatLockedName: (name: string) => `${name}, locked for video`,
   formatList: (names: string[]) =>

@@ -2,8 +2,7 @@ export const permissions = {
   headings: {
     welcome: {
       title: 'See yourself\nin a new light',
-      message:
-        'Live holographic looks for photos and clips. They never leave your device unless you share them.',
+      message: 'Live holographic looks for your photos and clips, made entirely on this device.',
     },
     cameraDenied: {
       title: 'Camera access is off',

@@ -14,8 +14,8 @@ export interface CapturedSource extends Pick<NewCapture, 'sourceSize' | 'duratio
   tiltSamples: TiltSample[];
 }
 
-/** Covers a slow device under load. It exists so that the shutter never stays blocked. */
-export const MEDIA_TIMEOUT_MS = 60_000;
+/** Long, because a timeout loses the capture and a browser re-encodes a zoomed clip. */
+export const MEDIA_TIMEOUT_MS = 120_000;
 const SNAPSHOT_TIMEOUT_MS = 10_000;
 
 const NEUTRAL_SNAPSHOT: PreviewSnapshot = {

@@ -35,11 +35,14 @@ async function captureInVideoMode(
   tiltEmitter: Emitter<Tilt>,
 ): Promise<CapturedSource> {
   const pendingClip = recordClip(api, getTemporaryPath(id, 'video'), tiltEmitter);
-  const clip = await pendingClip.catch(() => null);
+  const clip = await pendingClip.catch((error) => {
+    // A timeout restarts the camera, which therefore cannot take a still.
+    if (getErrorCode(error) === 'timeout') throw error;
+    return null;
+  });
   const recording = selectRecording(api.getState());
-  if (recording.status !== 'saving' || !selectCanContinueCapture(api.getState())) {
-    return pendingClip;
-  }
+  const canTakeStill = recording.status === 'saving' && selectCanContinueCapture(api.getState());
+  if (!canTakeStill) return pendingClip;
   if (clip && recording.captureType === 'video') return clip;
 
   const pendingStill = takeStill(api.extra.services, getTemporaryPath(id, 'photo'));

@@ -1,19 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
-import { getEffectLockReasons } from '@/domain/exportLock';
 import { describeLockReasons } from '@/features/effects/describeLockReasons';
 import { IntensitySlider } from '@/features/effects/IntensitySlider';
 import { LookGridButton } from '@/features/effects/LookGridButton';
 import { LookStrip } from '@/features/effects/LookStrip';
-import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import { useAppSelector } from '@/store/hooks';
 import { Hint } from '@/ui/Hint';
 import { strings } from '@/ui/strings';
 import { spacing } from '@/ui/tokens';
 
+import { selectCaptureLockReasons } from '../session/cameraSelectors';
 import { openCameraSheet } from '../sheets/sheetRoutes';
-import { useCaptureSetting } from '../useCaptureSetting';
 import { useEffectControlProps } from '../useEffectControlProps';
 
 const openLookGrid = () => openCameraSheet('looks');
@@ -21,11 +19,10 @@ const openLookGrid = () => openCameraSheet('looks');
 /** The only part of the camera screen that renders during an intensity drag. */
 export function LookControls({ isPaused }: { isPaused: boolean }) {
   const { output, ...controlProps } = useEffectControlProps();
-  const isVideoMode = useCaptureSetting('mode') === 'video';
-  const lockReasons = getEffectLockReasons(controlProps.effect, useAppSelector(selectExportPolicy));
+  const lockReasons = useAppSelector(selectCaptureLockReasons);
   return (
     <>
-      {isVideoMode && lockReasons.length > 0 && (
+      {lockReasons.length > 0 && (
         <View style={styles.lockHint}>
           <Hint
             icon={Lock}

@@ -54,7 +54,6 @@ export function ModeBar({ disabled }: { disabled: boolean }) {
         icon={Crop}
         name={strings.camera.aspectRatio}
         valueText={strings.camera.aspectRatioNames[aspectRatio]}
-        isActive={aspectRatio !== 'full'}
         disabled={disabled}
         onPress={() => applyChanges({ aspectRatio: getNextValue(ASPECT_RATIOS, aspectRatio) })}
       />

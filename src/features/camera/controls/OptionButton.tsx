@@ -14,8 +14,8 @@ interface OptionButtonProps {
   name: string;
   valueText: string;
   icon?: LucideIcon;
-  /** Whether the value differs from its default. */
-  isActive: boolean;
+  /** Highlights a value whose effect the preview does not show. */
+  isActive?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }

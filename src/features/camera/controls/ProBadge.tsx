@@ -16,26 +16,33 @@ export function ProBadge({ disabled }: { disabled: boolean }) {
       label={strings.common.pro}
       disabled={disabled}
       onPress={() => router.navigate('/paywall')}
-      style={styles.badge}
+      style={styles.target}
     >
-      <View style={[styles.face, isPro && styles.owned]}>
-        <Text
-          variant="label"
-          color={isPro ? 'text' : 'textOnAccent'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
-          {strings.common.pro}
-        </Text>
+      <View style={styles.badge}>
+        <View style={[styles.face, isPro && styles.owned]}>
+          <Text
+            variant="label"
+            color={isPro ? 'text' : 'textOnAccent'}
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {strings.common.pro}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
+  target: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  badge: {
+    height: 28,
     padding: 1.5,
     borderRadius: radii.pill,
     backgroundImage: gradients.iridescent,

@@ -1,14 +1,17 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { CaptureType } from '@/domain/captureSettings';
 import type { RecordingState } from '@/domain/recording';
 import { useAppSelector } from '@/store/hooks';
+import { Icon } from '@/ui/Icon';
+import { LockBadge } from '@/ui/LockBadge';
 import { strings } from '@/ui/strings';
 import { colors, motion, radii } from '@/ui/tokens';
 
 import { selectRecording } from '../capture/recordingSlice';
-import { selectCanStartCapture } from '../session/cameraSelectors';
+import { selectCanStartCapture, selectCaptureLockReasons } from '../session/cameraSelectors';
 import { useCaptureSetting } from '../useCaptureSetting';
 import { SHUTTER_SIZE, ShutterRing } from './ShutterRing';
 import { useShutterHandlers } from './useShutterHandlers';
@@ -35,9 +38,11 @@ export function ShutterButton() {
   const mode = useCaptureSetting('mode');
   const recording = useAppSelector(selectRecording);
   const canStartCapture = useAppSelector(selectCanStartCapture);
+  const isLocked = useAppSelector((state) => selectCaptureLockReasons(state).length > 0);
   const handlers = useShutterHandlers(mode);
   const transitionDuration = useReducedMotion() ? 0 : motion.fadeDurationMs;
   const isIdle = recording.status === 'idle';
+  const isCountingDown = recording.status === 'countdown';
   const isSaving = recording.status === 'saving';
   const isUnavailable = isIdle && !canStartCapture;
 
@@ -63,10 +68,16 @@ export function ShutterButton() {
               pressed && styles.pressedFace,
               isUnavailable && styles.unavailableFace,
               !isIdle && styles.stopFace,
-              isSaving && styles.hiddenFace,
+              (isCountingDown || isSaving) && styles.hiddenFace,
               { transitionProperty: 'all', transitionDuration },
             ]}
           />
+          {isIdle && isLocked && <LockBadge />}
+          {isCountingDown && (
+            <View style={styles.cancelIcon}>
+              <Icon icon={X} size={30} />
+            </View>
+          )}
           {isSaving && (
             <ActivityIndicator aria-hidden color={colors.text} style={StyleSheet.absoluteFill} />
           )}
@@ -97,4 +108,5 @@ const styles = StyleSheet.create({
   unavailableFace: { opacity: 0.4 },
   stopFace: { borderRadius: radii.md, transform: [{ scale: 0.5 }] },
   hiddenFace: { opacity: 0 },
+  cancelIcon: { position: 'absolute' },
 });

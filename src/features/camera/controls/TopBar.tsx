@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
     gap: spacing.xxs,
-    padding: spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },

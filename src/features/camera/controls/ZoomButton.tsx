@@ -19,7 +19,6 @@ export function ZoomButton() {
     <OptionButton
       name={strings.camera.zoom}
       valueText={strings.camera.formatZoom(zoomFactor)}
-      isActive={zoomFactor > 1}
       onPress={() => dispatch(zoomRequested(stops.find((stop) => stop > zoomFactor) ?? 1))}
     />
   );

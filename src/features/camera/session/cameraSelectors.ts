@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { AspectRatio } from '@/domain/captureSettings';
 import { pickEffectSettings } from '@/domain/effects';
-import { applyBackgroundOnlyGate } from '@/domain/exportLock';
+import { applyBackgroundOnlyGate, getEffectLockReasons } from '@/domain/exportLock';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import {
   selectIsGatePassed,
@@ -49,4 +49,10 @@ export function selectVisibleAspectRatio(state: RootState): number {
 export const selectPreviewEffect = createSelector(
   [selectCaptureSettings, selectExportPolicy],
   (settings, policy) => applyBackgroundOnlyGate(pickEffectSettings(settings), policy),
+);
+
+/** Lists what would keep the next capture from being exported. */
+export const selectCaptureLockReasons = createSelector(
+  [selectCaptureSettings, selectExportPolicy],
+  (settings, policy) => (settings.mode === 'video' ? getEffectLockReasons(settings, policy) : []),
 );

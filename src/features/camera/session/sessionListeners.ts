@@ -63,9 +63,10 @@ function addFailureListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: cameraFailed,
-    async effect(action, { dispatch, extra }) {
+    async effect(_action, { dispatch, extra }) {
       await extra.services.camera.stopCamera();
-      if (action.payload === 'camera-denied') await dispatch(checkPermissions());
+      // A browser reports a revoked permission only as a track that ended.
+      await dispatch(checkPermissions());
     },
   });
 
