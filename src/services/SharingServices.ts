@@ -19,6 +19,7 @@ export interface ShareService {
   shareFile(file: MediaFile): Promise<'shared' | 'dismissed' | 'unavailable' | 'gesture-required'>;
   /** `not-configured`: the build has no Meta app id, or the platform cannot open Instagram. */
   getStoriesAvailability(): Promise<'available' | 'not-installed' | 'not-configured'>;
+  /** The call may never settle, so the caller applies a timeout. */
   shareToStories(file: MediaFile): Promise<void>;
 }
 

@@ -10,7 +10,6 @@ import { computeCropRect, type Size } from '@/domain/geometry';
 import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
 import {
   createImageFromPixels,
-  readImagePixels,
   renderPass,
   type DrawCallback,
   type GraphicsContext,

@@ -1,6 +1,5 @@
 import type { default as Share, Social } from 'react-native-share';
 
-import { awaitWithTimeout } from '@/domain/timeout';
 import type { ShareService } from '@/services/SharingServices';
 
 import type { NativeFileService } from '../createNativeFileService';
@@ -14,7 +13,6 @@ export interface ShareLibrary {
 
 const INSTAGRAM_STORIES_URL = 'instagram-stories://share';
 const INSTAGRAM_PACKAGE_NAME = 'com.instagram.android';
-const STORIES_TIMEOUT_MS = 5000;
 
 export function createNativeShareService(dependencies: {
   library: ShareLibrary;
@@ -47,12 +45,11 @@ export function createNativeShareService(dependencies: {
         throw new Error(`Cannot share to Stories with availability (${availability})`);
       }
       const uri = await files.createSharedCopy(path, fileName);
-      const result = library.Share.shareSingle({
+      await library.Share.shareSingle({
         social: library.Social.InstagramStories,
         appId: metaAppId,
         ...(mimeType === 'video/mp4' ? { backgroundVideo: uri } : { backgroundImage: uri }),
       });
-      await awaitWithTimeout(result, STORIES_TIMEOUT_MS, 'shareToStories');
     },
   };
 }
