@@ -28,6 +28,8 @@ export interface FaceMesh {
   normals: Float32Array<ArrayBuffer>;
   /** The triangles that face the viewer, from back to front. */
   triangleIndices: Uint16Array<ArrayBuffer>;
+  /** 0 with closed lips, 1 once the teeth can show. */
+  mouthOpenness: number;
   /** 0 to 1: rises after the face appears and falls after it is lost. 1 on a session's first frame. */
   opacity: number;
 }

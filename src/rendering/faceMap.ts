@@ -29,6 +29,9 @@ const FACE_MAP_PROGRAM: Program = {
     // Two entries for each face: both cheeks, then the forehead and the face's height.
     uniform float4 faces[${MAXIMUM_FACE_COUNT * 2}];
     const float SKIN_LEVEL = ${REGION_LEVELS.skin};
+    // Soft limits on the length of the normal's xy.
+    const float INTERIOR_NORMAL_LIMIT = 0.8;
+    const float BORDER_NORMAL_LIMIT = 0.42;
 
     // Tolerates shading more than a change of hue.
     float measureSimilarity(float3 color, float3 skinColor) {
@@ -59,9 +62,16 @@ const FACE_MAP_PROGRAM: Program = {
       // Around the outline, the face continues only where the picture has its colour.
       float4 skinSum = colorMap.eval(cheeks.xy) + colorMap.eval(cheeks.zw) + colorMap.eval(forehead.xy);
       float similarity = measureSimilarity(colorMap.eval(position).rgb, skinSum.rgb / 3.0);
-      float faceWeight = coverage * mix(similarity, 1.0, smoothstep(0.0, SKIN_LEVEL, smoothed.b));
-      float featureWeight = center.a * smoothstep(SKIN_LEVEL + 0.02, 0.95, center.b / (center.a + 1e-4));
-      return float4(smoothed.rg, faceWeight, featureWeight);
+      float interior = smoothstep(0.0, SKIN_LEVEL, smoothed.b);
+      float faceWeight = coverage * mix(similarity, 1.0, interior);
+      float featureWeight = center.a * smoothstep(0.72, 1.0, center.b / (center.a + 1e-4));
+
+      // Grazing normals beside flat image normals would draw the outline as a ring of reflections.
+      float2 normal = 2.0 * smoothed.rg - 1.0;
+      float limit = mix(BORDER_NORMAL_LIMIT, INTERIOR_NORMAL_LIMIT, interior);
+      float excess = dot(normal, normal) / (limit * limit);
+      normal *= inversesqrt(sqrt(1.0 + excess * excess));
+      return float4(0.5 + 0.5 * normal, faceWeight, featureWeight);
     }`,
 };
 

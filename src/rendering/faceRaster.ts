@@ -3,6 +3,7 @@
 import type { SkVertices } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
+import { interpolateLinear } from '@/domain/math';
 import type { FaceMesh } from '@/domain/vision';
 import { VERTEX_REGIONS, type FaceRegion } from '@/vision/faceTopology';
 
@@ -21,13 +22,13 @@ export const REGION_LEVELS: Record<FaceRegion, number> = {
   border: 0,
   outline: 0.2,
   skin: 0.5,
-  eyelashes: 0.62,
   eye: 1,
-  mouth: 0.9,
+  mouth: 1,
 };
 
 function createVertices(skia: SkiaApi, face: FaceMesh): SkVertices {
-  const { positions, normals, triangleIndices, opacity } = face;
+  const { positions, normals, triangleIndices, mouthOpenness, opacity } = face;
+  const mouthLevel = interpolateLinear(REGION_LEVELS.skin, REGION_LEVELS.mouth, mouthOpenness);
   const points = VERTEX_REGIONS.map((_, vertex) => ({
     x: positions[vertex * 2],
     y: positions[vertex * 2 + 1],
@@ -36,7 +37,7 @@ function createVertices(skia: SkiaApi, face: FaceMesh): SkVertices {
     Float32Array.of(
       0.5 + 0.5 * normals[vertex * 3],
       0.5 + 0.5 * normals[vertex * 3 + 1],
-      REGION_LEVELS[region],
+      region === 'mouth' ? mouthLevel : REGION_LEVELS[region],
       region === 'outside' ? 0 : opacity,
     ),
   );

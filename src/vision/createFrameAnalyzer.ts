@@ -1,5 +1,11 @@
 import type { VisionInput, VisionResult } from '@/domain/vision';
 
+import {
+  computeExposureGain,
+  measureBrightness,
+  measureSceneMotion,
+  type BrightnessGrid,
+} from './brightnessGrid';
 import { createFaceMesh } from './faceMesh';
 import { trackFaces, type FaceTracking } from './faceTracker';
 import type { TensorPool } from './inputTensor';
@@ -13,6 +19,7 @@ export interface FrameAnalyzer {
 }
 
 interface SessionState extends Pick<VisionInput, 'width' | 'height' | 'timeMs'> {
+  brightness: BrightnessGrid;
   faces: FaceTracking;
   person: PersonTracking | null;
 }
@@ -46,15 +53,17 @@ export function createFrameAnalyzer(): FrameAnalyzer {
     const state = sessions.get(sessionId);
     const previous = state && isContinuation(state, input) ? state : null;
     const elapsedMs = previous ? timeMs - previous.timeMs : 0;
-    const source = { input, tensorPool };
+    const brightness = measureBrightness(input);
+    const sceneMotion = previous ? measureSceneMotion(previous.brightness, brightness) : 1;
+    const source = { input, exposureGain: computeExposureGain(brightness), tensorPool };
 
     const faces = yield* trackFaces(previous?.faces ?? null, source, elapsedMs);
     const hasFace = faces.tracks.some((track) => track.missingMs === 0);
     const person = input.needsPersonMask
-      ? yield* trackPerson(previous?.person ?? null, source, hasFace)
+      ? yield* trackPerson(previous?.person ?? null, source, { hasFace, sceneMotion })
       : null;
 
-    sessions.set(sessionId, { width, height, timeMs, faces, person });
+    sessions.set(sessionId, { width, height, timeMs, brightness, faces, person });
     return {
       faces: faces.tracks.map((track) => createFaceMesh(track.points, input, track.opacity)),
       personMask: person?.mask ?? null,

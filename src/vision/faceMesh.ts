@@ -1,4 +1,5 @@
 import type { Size } from '@/domain/geometry';
+import { clampValue } from '@/domain/math';
 import type { FaceMesh } from '@/domain/vision';
 
 import type { LandmarkPoints } from './faceLandmarks';
@@ -15,12 +16,16 @@ import {
   computeLength,
   getVector,
   normalizeVector,
+  type Vector,
 } from './vector';
 import { computeVertexNormals } from './vertexNormals';
 import canonicalFace from '../../assets/models/canonical-face.json';
 
 /** Inverse radius of the skull above the forehead, in inverse face heights. */
 const SKULL_CURVATURE = 2.2;
+/** Distances between the lips, in face heights. */
+const CLOSED_MOUTH_GAP = 0.008;
+const OPEN_MOUTH_GAP = 0.03;
 
 function getRingVertex(ring: number, position: number): number {
   const index = position % OUTLINE_LANDMARKS.length;
@@ -47,15 +52,18 @@ const MESH_TRIANGLES = BORDER_RINGS.map((_, ring) => triangulateRing(ring))
   .flat()
   .concat(LANDMARK_TRIANGLES);
 
+function getSpan(points: Float32Array, startIndex: number, endIndex: number): Vector {
+  'worklet';
+  return addScaled(getVector(points, endIndex), getVector(points, startIndex), -1);
+}
+
 /** Fills in the vertices of the border rings, which continue the surface beyond the outline. */
 function extendSurface(points: Float32Array, normals: Float32Array): void {
   'worklet';
-  const getAxis = (from: number, to: number) =>
-    addScaled(getVector(points, to), getVector(points, from), -1);
-  const verticalAxis = getAxis(LANDMARKS.chin, LANDMARKS.forehead);
+  const verticalAxis = getSpan(points, LANDMARKS.chin, LANDMARKS.forehead);
   const faceHeight = computeLength(verticalAxis);
   const up = normalizeVector(verticalAxis);
-  const right = normalizeVector(getAxis(LANDMARKS.leftEar, LANDMARKS.rightEar));
+  const right = normalizeVector(getSpan(points, LANDMARKS.leftEar, LANDMARKS.rightEar));
   const backward = computeCrossProduct(right, up);
 
   OUTLINE_LANDMARKS.forEach((landmark, position) => {
@@ -74,6 +82,13 @@ function extendSurface(points: Float32Array, normals: Float32Array): void {
       );
     });
   });
+}
+
+function measureMouthOpenness(points: Float32Array): number {
+  'worklet';
+  const faceHeight = computeLength(getSpan(points, LANDMARKS.chin, LANDMARKS.forehead)) || 1;
+  const gap = computeLength(getSpan(points, LANDMARKS.lowerLip, LANDMARKS.upperLip)) / faceHeight;
+  return clampValue((gap - CLOSED_MOUTH_GAP) / (OPEN_MOUTH_GAP - CLOSED_MOUTH_GAP), 0, 1);
 }
 
 function cullBackFaces(positions: Float32Array): Uint16Array<ArrayBuffer> {
@@ -114,5 +129,11 @@ export function createFaceMesh(
     positions[vertex * 2] = points[vertex * 3] / inputSize.width;
     positions[vertex * 2 + 1] = points[vertex * 3 + 1] / inputSize.height;
   }
-  return { positions, normals, triangleIndices: cullBackFaces(positions), opacity };
+  return {
+    positions,
+    normals,
+    triangleIndices: cullBackFaces(positions),
+    mouthOpenness: measureMouthOpenness(points),
+    opacity,
+  };
 }

@@ -11,6 +11,8 @@ export const LANDMARKS = {
   rightCheek: 280,
   leftEyeOuterCorner: 33,
   rightEyeOuterCorner: 263,
+  upperLip: 13,
+  lowerLip: 14,
 };
 
 /** Clockwise from the middle of the forehead. */
@@ -25,12 +27,6 @@ const EYE_LANDMARKS = [
   374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466,
 ];
 
-/** The rings around `EYE_LANDMARKS`, which the lashes reach. */
-const EYELASH_LANDMARKS = [
-  130, 25, 110, 24, 23, 22, 26, 112, 243, 190, 56, 28, 27, 29, 30, 247, 359, 255, 339, 254, 253,
-  252, 256, 341, 463, 414, 286, 258, 257, 259, 260, 467,
-];
-
 /** The inner edge of the lips. */
 const MOUTH_LANDMARKS = [
   78, 95, 88, 178, 87, 14, 317, 402, 318, 324, 308, 415, 310, 311, 312, 13, 82, 81, 80, 191,
@@ -41,15 +37,14 @@ const MOUTH_LANDMARKS = [
  * the surface to the hairline and fade it out. Offsets are in face heights.
  */
 export const BORDER_RINGS = [
-  { region: 'border', offset: 0.02, foreheadOffset: 0.14 },
-  { region: 'outside', offset: 0.07, foreheadOffset: 0.28 },
+  { region: 'border', offset: 0.015, foreheadOffset: 0.14 },
+  { region: 'outside', offset: 0.05, foreheadOffset: 0.28 },
 ] as const;
 
-export type FaceRegion = 'outside' | 'border' | 'outline' | 'skin' | 'eyelashes' | 'eye' | 'mouth';
+export type FaceRegion = 'outside' | 'border' | 'outline' | 'skin' | 'eye' | 'mouth';
 
 function getLandmarkRegion(landmark: number): FaceRegion {
   if (EYE_LANDMARKS.includes(landmark)) return 'eye';
-  if (EYELASH_LANDMARKS.includes(landmark)) return 'eyelashes';
   if (MOUTH_LANDMARKS.includes(landmark)) return 'mouth';
   return OUTLINE_LANDMARKS.includes(landmark) ? 'outline' : 'skin';
 }

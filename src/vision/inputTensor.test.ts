@@ -14,7 +14,11 @@ function sampleGradient(region: Region, column: number, row: number): number[] {
     );
   }
   const input = { ...SIZE, pixels, timeMs: 0, needsPersonMask: false };
-  const { tensor } = createModelCall('face-detection', { input, tensorPool: {} }, region);
+  const { tensor } = createModelCall(
+    'face-detection',
+    { input, exposureGain: 1, tensorPool: {} },
+    region,
+  );
   const start = (row * 192 + column) * 3;
   return Array.from(tensor.subarray(start, start + 3), (value) => Math.round((value + 1) * 127.5));
 }

@@ -15,6 +15,7 @@ export type TensorPool = Partial<Record<ModelName, Float32Array<ArrayBuffer>>>;
 /** A picture, and the buffers that its regions are converted into. */
 export interface TensorSource {
   input: VisionInput;
+  exposureGain: number;
   tensorPool: TensorPool;
 }
 
@@ -26,7 +27,7 @@ export interface TensorSource {
  */
 export function createModelCall(
   modelName: ModelName,
-  { input, tensorPool }: TensorSource,
+  { input, exposureGain, tensorPool }: TensorSource,
   region: Region,
 ): ModelCall {
   'worklet';
@@ -36,7 +37,7 @@ export function createModelCall(
 
   const { width, height } = input;
   const pixels = new Int32Array(input.pixels.buffer, input.pixels.byteOffset, width * height);
-  const valueScale = (1 - minimumValue) / (255 * 128);
+  const valueScale = (exposureGain * (1 - minimumValue)) / (255 * 128);
   // Coordinates have 7 fractional bits, which keeps every product below 2^31.
   const maximumX = Math.max(0, (width - 1) * 128 - 1);
   const maximumY = Math.max(0, (height - 1) * 128 - 1);

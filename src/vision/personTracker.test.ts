@@ -13,9 +13,14 @@ function createOutput({ left = 20, right = 60, confidence = 1, edgeConfidence = 
   });
 }
 
-function trackOutputs(outputs: Float32Array[], hasFace = false): PersonTracking[] {
+function trackOutputs(
+  outputs: Float32Array[],
+  { hasFace = false, sceneMotion = 1 } = {},
+): PersonTracking[] {
   let tracking: PersonTracking | null = null;
-  return outputs.map((output) => (tracking = updatePersonTracking(tracking, output, hasFace)));
+  return outputs.map(
+    (output) => (tracking = updatePersonTracking(tracking, output, { hasFace, sceneMotion })),
+  );
 }
 
 const EMPTY_OUTPUT = createOutput({ confidence: 0 });
@@ -26,6 +31,12 @@ describe('updatePersonTracking', () => {
       createOutput({ edgeConfidence }),
     );
     expect(trackOutputs(outputs).map(({ mask }) => mask.values[60])).toEqual(Array(5).fill(115));
+  });
+
+  it('keeps a pixel on its side for two contrary outputs in a still scene', () => {
+    const contrary = createOutput({ edgeConfidence: 1 });
+    const { mask } = trackOutputs([createOutput(), contrary, contrary], { sceneMotion: 0 })[2];
+    expect(mask.values[60]).toBeLessThan(128);
   });
 
   it('ignores one empty output and accepts the second', () => {
@@ -55,7 +66,7 @@ describe('updatePersonTracking', () => {
     ],
     ['a face without a mask', EMPTY_OUTPUT, true, false],
   ])('decides on %s', (_, output, hasFace, expected) => {
-    expect(trackOutputs([output], hasFace)[0].isDetected).toBe(expected);
+    expect(trackOutputs([output], { hasFace })[0].isDetected).toBe(expected);
   });
 
   it('keeps a detected person whose mask shrinks', () => {

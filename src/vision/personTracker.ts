@@ -1,3 +1,4 @@
+import { interpolateLinear } from '@/domain/math';
 import type { PersonMask } from '@/domain/vision';
 
 import { createCenteredRegion, createModelCall, type TensorSource } from './inputTensor';
@@ -8,6 +9,13 @@ export interface PersonTracking {
   /** The fraction of the model's last output that was person. */
   coverage: number;
   isDetected: boolean;
+}
+
+/** What the rest of the analysis knows about the frame. */
+export interface FrameEvidence {
+  hasFace: boolean;
+  /** 0 to 1. */
+  sceneMotion: number;
 }
 
 interface MaskStatistics {
@@ -26,6 +34,8 @@ const DROPOUT_COVERAGE_RATIO = 0.25;
 /** Differences up to `NOISE_LEVELS` of 255 are ignored, and from `MOTION_LEVELS` taken in full. */
 const NOISE_LEVELS = 32;
 const MOTION_LEVELS = 160;
+/** In a still scene, any change of the mask is the model's own doubt. */
+const STILL_SCENE_GAIN = 0.2;
 
 function measureMask(confidences: Float32Array): MaskStatistics {
   'worklet';
@@ -42,7 +52,11 @@ function measureMask(confidences: Float32Array): MaskStatistics {
 }
 
 /** Follows a confidence that is certain or far from the previous value, and holds the others. */
-function smoothMask(confidences: Float32Array, previous?: Uint8Array): Uint8Array<ArrayBuffer> {
+function smoothMask(
+  confidences: Float32Array,
+  previous: Uint8Array | undefined,
+  maximumGain: number,
+): Uint8Array<ArrayBuffer> {
   'worklet';
   const values = new Uint8Array(confidences.length);
   for (let index = 0; index < values.length; index++) {
@@ -54,7 +68,8 @@ function smoothMask(confidences: Float32Array, previous?: Uint8Array): Uint8Arra
     const difference = measured - previous[index];
     const motion = (Math.abs(difference) - NOISE_LEVELS) / (MOTION_LEVELS - NOISE_LEVELS);
     const certainty = (measured / 127.5 - 1) ** 4;
-    values[index] = previous[index] + difference * Math.min(1, Math.max(motion, certainty)) + 0.5;
+    values[index] =
+      previous[index] + difference * maximumGain * Math.min(1, Math.max(motion, certainty)) + 0.5;
   }
   return values;
 }
@@ -63,7 +78,7 @@ function smoothMask(confidences: Float32Array, previous?: Uint8Array): Uint8Arra
 export function updatePersonTracking(
   previous: PersonTracking | null,
   confidences: Float32Array,
-  hasFace: boolean,
+  { hasFace, sceneMotion }: FrameEvidence,
 ): PersonTracking {
   'worklet';
   const { coverage, confidence } = measureMask(confidences);
@@ -73,7 +88,8 @@ export function updatePersonTracking(
   const minimumWithoutFace = previous?.isDetected ? MINIMUM_WHILE_DETECTED : MINIMUM_WITHOUT_FACE;
   const minimum = hasFace ? MINIMUM_WITH_FACE : minimumWithoutFace;
   const dimensionPx = Math.sqrt(confidences.length);
-  const values = smoothMask(confidences, previous?.mask.values);
+  const maximumGain = interpolateLinear(STILL_SCENE_GAIN, 1, sceneMotion);
+  const values = smoothMask(confidences, previous?.mask.values, maximumGain);
   return {
     mask: { width: dimensionPx, height: dimensionPx, values },
     coverage,
@@ -84,10 +100,10 @@ export function updatePersonTracking(
 export function* trackPerson(
   previous: PersonTracking | null,
   source: TensorSource,
-  hasFace: boolean,
+  evidence: FrameEvidence,
 ): ModelTask<PersonTracking> {
   'worklet';
   const region = createCenteredRegion(source.input, source.input);
   const [confidences] = yield createModelCall('person-segmentation', source, region);
-  return updatePersonTracking(previous, confidences, hasFace);
+  return updatePersonTracking(previous, confidences, evidence);
 }
