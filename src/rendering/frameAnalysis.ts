@@ -32,32 +32,40 @@ const SLOPE_PROGRAM: Program = {
     // Keeps noise in the shadows from becoming relief.
     const float NOISE_FLOOR = 0.07;
     // The relative contrast above which a step is an object boundary rather than shading.
-    const float BOUNDARY_CONTRAST = 0.16;
+    const float BOUNDARY_CONTRAST = 0.18;
+    const float TAP_DISTANCE_TEXELS = 4.0;
 
     float estimateSkin(float3 color) {
       float3 chromaticity = color / (color.r + color.g + color.b + 0.06);
       float warmth = chromaticity.r - chromaticity.b;
       float redness = chromaticity.r - chromaticity.g;
-      return smoothstep(0.02, 0.1, warmth) * smoothstep(0.015, 0.06, redness)
+      return smoothstep(0.02, 0.12, warmth) * smoothstep(0.02, 0.085, redness)
         * (1.0 - smoothstep(0.35, 0.55, redness));
     }
 
+    // Beside a boundary, one of the two differences is 0, and so is their harmonic mean: no halo
+    // starts there. Van Leer, "Towards the Ultimate Conservative Difference Scheme II" (1974).
+    float2 limitSlope(float2 backward, float2 forward) {
+      return (backward * abs(forward) + abs(backward) * forward) / (abs(backward) + abs(forward) + 1e-4);
+    }
+
+    float2 sampleLuminancePair(float2 position, float2 offset) {
+      return float2(
+        computeLuminance(colorMap.eval(position + float2(offset.x, 0)).rgb),
+        computeLuminance(colorMap.eval(position + float2(0, offset.y)).rgb));
+    }
+
     float4 main(float2 position) {
-      float3 topLeft = colorMap.eval(position - texelSize).rgb;
-      float3 topRight = colorMap.eval(position + float2(1, -1) * texelSize).rgb;
-      float3 bottomLeft = colorMap.eval(position + float2(-1, 1) * texelSize).rgb;
-      float3 bottomRight = colorMap.eval(position + texelSize).rgb;
-      float3 color = 0.25 * (topLeft + topRight + bottomLeft + bottomRight);
+      float3 color = colorMap.eval(position).rgb;
       float luminance = computeLuminance(color);
-      float falling = computeLuminance(bottomRight - topLeft);
-      float rising = computeLuminance(topRight - bottomLeft);
+      float2 difference = limitSlope(
+        luminance - sampleLuminancePair(position, -TAP_DISTANCE_TEXELS * texelSize),
+        sampleLuminancePair(position, TAP_DISTANCE_TEXELS * texelSize) - luminance);
       // Relative contrast is the same at every exposure and on every skin tone.
-      float2 contrast = 0.5 * float2(falling + rising, falling - rising)
-        / (BOUNDARY_CONTRAST * (luminance + NOISE_FLOOR));
-      // A redescending influence function drops boundaries, so that they cannot spread into halos.
-      // Black et al., "Robust Anisotropic Diffusion" (1998).
-      float energy = dot(contrast, contrast);
-      float2 slope = 1.7 * contrast / (1.0 + energy * energy);
+      float2 contrast = difference / (BOUNDARY_CONTRAST * (luminance + NOISE_FLOOR));
+      // The Lorentzian influence function also discounts blurred boundaries. Black et al., "Robust
+      // Anisotropic Diffusion" (1998).
+      float2 slope = 2.0 * contrast / (1.0 + dot(contrast, contrast));
       return float4(0.5 * slope + 128.0 / 255.0, sqrt(luminance), estimateSkin(color));
     }`,
 };

@@ -44,6 +44,12 @@ export function isEffectVisible(effect: EffectSettings): boolean {
   return effect.intensity > 0 || effect.glowId !== null;
 }
 
+/** Eases out, because a material reads as itself only when little of the source shows through. */
+function computeLookOpacity(intensity: number): number {
+  const fraction = intensity / MAX_INTENSITY;
+  return fraction * (1.7 - 0.7 * fraction);
+}
+
 /** Returns the final pass for the unchanged source. */
 export function renderSource(
   graphics: GraphicsContext,
@@ -104,7 +110,7 @@ export function renderFrame(
     program: createCompositeProgram(look, personMap !== null),
     extent,
     uniforms: inputs.uniforms.concat(
-      effect.intensity / MAX_INTENSITY,
+      computeLookOpacity(effect.intensity),
       1 / getPixelsPerUnit(output.size),
       personPresence,
       glowMap ? 1 : 0,

@@ -12,7 +12,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   const envelope = Math.sin(Math.PI * age);
   const twinkle = 0.85 + 0.15 * Math.sin(2 * Math.PI * (2 * age + getRandomValue(randomSeed, 0)));
   // The high power gives many small sparkles and a few large ones.
-  const fullRadius = 0.026 + 0.115 * getRandomValue(randomSeed, 1) ** 5;
+  const fullRadius = 0.036 + 0.135 * getRandomValue(randomSeed, 1) ** 4;
   const radius = fullRadius * (0.35 + 0.65 * envelope) * twinkle;
   const hue = computeHueColor(getRandomValue(randomSeed, 2) + lighting.huePhase);
   const tint = mixColors(particle.color, hue, 0.5);
@@ -32,7 +32,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const sparkles: GlowDefinition = {
   id: 'sparkles',
   name: 'Sparkles',
-  particleCount: 64,
+  particleCount: 54,
   minLifetimeMs: 900,
   maxLifetimeMs: 1900,
   variantCount: 2,

@@ -1,26 +1,35 @@
 import type { LookDefinition } from './lookDefinition';
 
-/** A clear laminate with an embossed grating, whose first order sweeps over the picture. */
+/** A liquid mirror in a photo studio. */
 export const chrome: LookDefinition = {
   id: 'chrome',
   name: 'Chrome',
-  baseSaturation: 1,
+  baseSaturation: 0,
   shading: `
-    const float2 GRATING_DIRECTION = float2(0.6, 0.8);
+    const float3 SHADOW_COLOR = float3(0.68, 0.88, 1.16);
+    const float3 METAL_COLOR = float3(0.97, 1.0, 1.03);
 
     Material shadeSurface(Surface surface) {
-      float2 position = surface.position;
-      float across = dot(position, float2(GRATING_DIRECTION.y, -GRATING_DIRECTION.x));
-      float phase = 0.62 * dot(position + 0.3 * surface.normal.xy, GRATING_DIRECTION)
-        + 0.16 * across * across + huePhase + 0.06 * drift.y + 0.06;
-      float offset = fract(phase + 0.5) - 0.5;
-      float band = computeBump(offset / 0.46);
-      float3 spectrum = sampleRainbow(0.45 + 1.9 * offset);
+      // A flat mirror shows one colour, so everything but skin ripples. Tone shifts the ripples,
+      // which makes them break at outlines and follow folds.
+      float2 point = 1.45 * surface.position + 0.16 * surface.smoothTone;
+      float calm = max(surface.faceWeight, 0.5 * surface.skinWeight);
+      float2 ripple = 0.62 * computeRipples(point, driftPhase).yz;
+      // A flatter face moves the dark horizon off the cheeks, to where it outlines the features.
+      float2 slope = mix(ripple - 0.5 * surface.normal.xy, 0.22 * lightDirection.xy - 0.38 * surface.normal.xy, calm);
+      float3 normal = perturbNormal(surface.normal, slope);
+      float studio = sampleStudio(normal, lightDirection, 0.03 * surface.faceWeight);
 
-      float reflectance = smoothstep(0.05, 0.6, surface.tone);
-      float coverage = band * mix(1.0, 0.4 + 0.6 * surface.highlight, surface.skinWeight);
-      float3 sheen = spectrum * coverage * reflectance;
-      return Material(float3(1.0 - 0.62 * coverage * reflectance) + 0.3 * sheen, 0.5 * sheen);
+      float3 metal = studio * mix(SHADOW_COLOR, METAL_COLOR, studio);
+      float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + normal.x + normal.y));
+      metal += 0.14 * computeBump((studio - 0.25) / 0.25) * (fringe - 0.5);
+
+      // The picture's own shading stays as occlusion, so the subject remains recognisable.
+      float cavity = smoothstep(0.5, 1.05, surface.tone / (surface.smoothTone + 0.01));
+      float occlusion = smoothstep(0.0, mix(0.9, 0.68, surface.skinWeight), surface.tone) * (0.3 + 0.7 * cavity);
+      float3 color = occlusion * mix(metal, surface.tone * METAL_COLOR, 0.03 + 0.12 * surface.faceWeight);
+      Material material = paintSurface(surface, color, mix(0.95, 0.6, surface.skinWeight * occlusion));
+      return addLight(material, 0.4 * surface.highlight * surface.tone * METAL_COLOR);
     }
   `,
 };

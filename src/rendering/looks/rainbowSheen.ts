@@ -6,21 +6,38 @@ export const rainbowSheen: LookDefinition = {
   name: 'Rainbow Sheen',
   baseSaturation: 1,
   shading: `
-    const float2 GRATING_DIRECTION = float2(0.6, 0.8);
+    const float2 GRATING_DIRECTION = float2(0.72, -0.694);
 
     Material shadeSurface(Surface surface) {
-      float2 position = surface.position;
-      float across = dot(position, float2(GRATING_DIRECTION.y, -GRATING_DIRECTION.x));
-      float phase = 0.62 * dot(position + 0.3 * surface.normal.xy, GRATING_DIRECTION)
-        + 0.16 * across * across + huePhase + 0.06 * drift.y + 0.06;
-      float offset = fract(phase + 0.5) - 0.5;
-      float band = computeBump(offset / 0.46);
-      float3 spectrum = sampleRainbow(0.45 + 1.9 * offset);
+      float2 point = rotatePoint(surface.position, GRATING_DIRECTION);
+      float2 slope = rotatePoint(surface.normal.xy, GRATING_DIRECTION);
+      // The sheet is slightly bowed, so the band curves and fans out.
+      float bow = 0.11 * computeWave(0.55 * point.y + 0.3 * point.x + 0.1 * drift.x + 0.1);
+      float sweep = 0.6 * point.x * (1.0 + 0.35 * point.y) + bow + 0.05 * drift.y;
+      float angle = sweep + huePhase + 0.2 * slope.x;
+      float offset = fract(angle + 0.5) - 0.5;
+      float band = computeBump(offset / 0.5);
 
-      float reflectance = smoothstep(0.05, 0.6, surface.tone);
-      float coverage = band * mix(1.0, 0.4 + 0.6 * surface.highlight, surface.skinWeight);
-      float3 sheen = spectrum * coverage * reflectance;
-      return Material(float3(1.0 - 0.62 * coverage * reflectance) + 0.3 * sheen, 0.5 * sheen);
+      // The embossing varies across the grating, which breaks the band into streaks.
+      float streaks = computeWave(5.0 * sweep) * (0.55 + 0.45 * computeWave(17.0 * sweep + 0.4 * point.y));
+      float3 spectrum = sampleRainbow(0.6 + 2.0 * angle + 0.1 * streaks + 0.1 * surface.highlight);
+      spectrum = protectSkin(spectrum, 0.45 + 0.55 * surface.skinWeight);
+      float glare = computeBump((offset + 0.11) / 0.05) + 0.6 * computeBump((offset - 0.17) / 0.022);
+
+      float reflectance = smoothstep(0.02, 0.55, surface.tone);
+      float sheet = reflectance * (1.0 - 0.88 * surface.skinWeight);
+      float coverage = sheet * (0.3 + 0.7 * band);
+      Material material = createMaterial(mix(float3(1), 0.42 + 0.7 * spectrum, 0.85 * coverage));
+      material = addLight(material, (spectrum * coverage * (0.4 + 0.45 * streaks) + 0.5 * glare * sheet) * surface.tone);
+
+      // On the subject, the spectrum rides on highlights and on slopes that face the light.
+      float3 glint = protectSkin(sampleRainbow(0.7 + 2.0 * angle + 0.9 * slope.y + 0.3 * slope.x), surface.skinWeight);
+      float gloss = 0.75 * surface.highlight
+        + 0.5 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.22)
+        + 0.45 * smoothstep(0.3, 0.9, computeGrazing(surface.normal));
+      gloss = min(gloss, 1.0) * reflectance * (0.45 + 0.55 * band);
+      material.gain *= 1.0 - 0.5 * gloss * (1.0 - glint);
+      return addLight(material, 0.75 * gloss * glint * sqrt(surface.tone));
     }
   `,
 };

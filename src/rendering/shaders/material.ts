@@ -13,6 +13,12 @@ export const MATERIAL_SKSL = `
     float3 offset;
   };
 
+  // Turns green light into pale gold or aqua in proportion to skinWeight, and keeps other hues.
+  float3 protectSkin(float3 color, float skinWeight) {
+    float excess = skinWeight * max(color.g - 0.5 * (color.r + color.b), 0.0);
+    return color + excess * float3(0.55, -0.2, 0.75);
+  }
+
   // The picture seen through a colour filter.
   Material createMaterial(float3 gain) {
     return Material(gain, float3(0));

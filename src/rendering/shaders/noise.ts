@@ -42,6 +42,18 @@ export const NOISE_SKSL = `
     return sum;
   }
 
+  // A liquid surface: height from -1 to 1 in x, and slope of about the same range in yz. Its waves
+  // are about 1 long, and it repeats with each whole turn of phase.
+  float3 computeRipples(float2 point, float phase) {
+    point += 0.16 * sin(TAU * (point.yx * float2(0.53, 0.71) + float2(phase, 0.3 - phase)));
+    const float3 FREQUENCY_X = float3(0.83, -0.52, 0.21);
+    const float3 FREQUENCY_Y = float3(0.41, 0.77, -1.13);
+    const float3 AMPLITUDE = float3(0.45, 0.35, 0.2);
+    float3 angle = TAU * (point.x * FREQUENCY_X + point.y * FREQUENCY_Y + float3(phase, 0.4, 0.7 - phase));
+    float3 slope = 1.8 * AMPLITUDE * cos(angle);
+    return float3(dot(AMPLITUDE, sin(angle)), dot(slope, FREQUENCY_X), dot(slope, FREQUENCY_Y));
+  }
+
   struct VoronoiCell {
     float2 cell;
     float2 center;

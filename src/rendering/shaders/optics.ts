@@ -93,17 +93,15 @@ export const OPTICS_SKSL = `
     return 1.0 - smoothstep(0.0, softness, length(max(abs(offset) - halfSize, 0.0)));
   }
 
-  // What a mirror shows of a studio, from 0 to about 1.2: a key softbox, a strip light and a bright
-  // ceiling over a dark horizon. Blinn and Newell, "Texture and Reflection in Computer Generated
-  // Images" (1976).
-  float sampleStudio(float3 normal, float3 light) {
-    float2 ray = 2.0 * normal.z * normal.xy - light.xy;
-    float height = 0.72 - ray.y + 0.18 * ray.x;
-    float ceiling = smoothstep(-0.04, 0.3, height) * (0.62 - 0.2 * saturate(height));
-    float ground = 0.42 * smoothstep(0.1, 0.65, -height);
-    float key = computeSoftbox(ray, float2(0.14, 0.3), 0.22);
-    float strip = computeSoftbox(ray - float2(1.12, 0.3), float2(0.05, 0.6), 0.2);
-    float flag = computeSoftbox(ray - float2(0.72, 0.2), float2(0.02, 0.9), 0.26);
-    return 0.03 + (ceiling + ground) * (1.0 - 0.8 * flag) + 0.7 * key + 0.6 * strip;
+  // What a mirror shows of a studio, from 0 to 1: a softbox in a lit dome, a dark horizon and a ring
+  // of fill light. Blinn and Newell, "Texture and Reflection in Computer Generated Images" (1976).
+  float sampleStudio(float3 normal, float3 light, float roughness) {
+    float2 offset = normal.xy - 0.42 * light.xy;
+    float radius = length(offset * float2(0.9, 1.05));
+    // The dome is brightest just above the horizon, and that hard step is what reads as polished.
+    float dome = mix(0.44, 1.0, smoothstep(0.2, 0.48, radius)) - 0.35 * offset.x - 0.25 * offset.y;
+    float fill = 0.9 * smoothstep(0.52, 0.92, radius);
+    float key = computeSoftbox(offset, float2(0.09, 0.06), 0.12 + 0.5 * roughness);
+    return mix(mix(min(dome, 1.0), fill, smoothstep(0.47 - roughness, 0.56 + 0.5 * roughness, radius)), 1.0, key);
   }
 `;

@@ -18,7 +18,9 @@ export const SURFACE_SKSL = `
     float featureWeight;
   };
 
-  const float IMAGE_RELIEF = 1.5;
+  const float IMAGE_RELIEF = 1.1;
+  // Slopes below this are mostly noise and rounding, so a plain wall stays perfectly flat.
+  const float NOISE_SLOPE = 0.3;
 
   // Normalises exposure, then compresses so that dark and light subjects are shaded alike.
   // Reinhard et al., "Photographic Tone Reproduction for Digital Images" (2002).
@@ -41,7 +43,9 @@ export const SURFACE_SKSL = `
     float4 texel = surfaceMap.eval(position);
     Face face = sampleFace(position);
     // Brighter is taken as nearer, so the normal points down the luminance slope.
-    float3 imageNormal = normalize(float3(2.0 * IMAGE_RELIEF * (128.0 / 255.0 - texel.rg), 1));
+    float2 slope = 2.0 * (128.0 / 255.0 - texel.rg);
+    slope *= IMAGE_RELIEF * dot(slope, slope) / (dot(slope, slope) + NOISE_SLOPE * NOISE_SLOPE);
+    float3 imageNormal = normalize(float3(slope, 1));
     float2 normal = mix(imageNormal.xy, face.normal + 0.2 * imageNormal.xy, face.faceWeight);
 
     Surface surface;

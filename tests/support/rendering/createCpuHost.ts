@@ -1,0 +1,61 @@
+import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
+import type { Size } from '@/domain/geometry';
+import { UPRIGHT_TILT } from '@/domain/tilt';
+import type { FrameParameters, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
+import {
+  createImageFromPixels,
+  readImagePixels,
+  renderPass,
+  type DrawCallback,
+  type GraphicsContext,
+  type SkiaApi,
+} from '@/rendering/graphics/graphicsContext';
+import type { RenderSessionOptions } from '@/services/RenderService';
+
+import type { TestPicture } from './testPictures';
+
+export const SESSION_OPTIONS: RenderSessionOptions = {
+  randomSeed: 1,
+  trackingSnapshot: null,
+  startTimeMs: 0,
+  loopDurationMs: null,
+};
+
+export interface CpuHost extends RenderHost, GraphicsContext {
+  presentations: { layout: ViewLayout; picture: TestPicture }[];
+}
+
+export function createFrameParameters(
+  effect: Partial<EffectSettings> = {},
+  changes: Partial<FrameParameters> = {},
+): FrameParameters {
+  return {
+    effect: { ...DEFAULT_EFFECT_SETTINGS, ...effect },
+    timeMs: 0,
+    tilt: UPRIGHT_TILT,
+    hasWatermark: false,
+    ...changes,
+  };
+}
+
+/** A host on CPU Skia. Its frames are `TestPicture`s, and its "encoded" images are raw pixels. */
+export function createCpuHost(skia: SkiaApi): CpuHost {
+  const readPixels = (size: Size, draw: DrawCallback) =>
+    readImagePixels(renderPass(host, { name: 'output', size }, draw));
+  const host: CpuHost = {
+    Skia: skia,
+    programs: new Map(),
+    images: new Map(),
+    targets: new Map(),
+    presentations: [],
+    createSurface: (width, height) => skia.Surface.Make(width, height),
+    loadFrame: (frame) => createImageFromPixels(skia, frame.payload as Uint8Array, frame),
+    presentViews(layout, draw) {
+      const picture = { ...layout.size, payload: readPixels(layout.size, draw) };
+      host.presentations.push({ layout, picture });
+    },
+    createVideoPayload: readPixels,
+    encodePixels: (pixels) => pixels,
+  };
+  return host;
+}
