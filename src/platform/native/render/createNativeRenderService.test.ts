@@ -47,6 +47,7 @@ const VISION_RESULT: VisionResult = {
       ),
       normals: Float32Array.from(VERTEX_REGIONS.flatMap(() => [0.6, 0, 0.8])),
       triangleIndices: Uint16Array.from({ length: 1200 }, (_, index) => index / 3 + (index % 3)),
+      mouthOpenness: 0,
       opacity: 1,
     },
   ],
