@@ -12,6 +12,11 @@ export const FILM_REFRACTIVE_INDEX = 1.33;
 export const OXIDE_REFRACTIVE_INDEX = 2.3;
 
 const WAVELENGTH_STEP_NM = 10;
+/** CIE standard illuminant D65, at each step from `MIN_WAVELENGTH_NM`. */
+const DAYLIGHT_POWERS = [
+  50, 55, 83, 91, 93, 87, 105, 117, 118, 115, 116, 109, 109, 108, 105, 108, 104, 104, 100, 96, 96,
+  89, 90, 90, 88, 83, 84, 80, 80, 82, 78, 70, 72, 74, 62,
+];
 /** Titanium at 549 nm. Johnson and Christy, "Optical constants of transition metals" (1974). */
 const TITANIUM_INDEX = { real: 2.54, imaginary: 3.43 };
 const AIR_INDEX = { real: 1, imaginary: 0 };
@@ -48,18 +53,16 @@ function computeWavelengthColor(wavelengthNm: number): RgbColor {
   ];
 }
 
-/** Daylight is Planck's law at 6504 K, balanced so that a perfect mirror is white. */
+/** Balanced so that a perfect mirror is white. */
 function createDaylightSamples(): SpectralSample[] {
-  const samples: SpectralSample[] = [];
-  let white: RgbColor = [0, 0, 0];
-  const sampleCount = (MAX_WAVELENGTH_NM - MIN_WAVELENGTH_NM) / WAVELENGTH_STEP_NM + 1;
-  for (let index = 0; index < sampleCount; index++) {
+  const samples = DAYLIGHT_POWERS.map((power, index) => {
     const wavelengthNm = MIN_WAVELENGTH_NM + index * WAVELENGTH_STEP_NM;
-    const power = wavelengthNm ** -5 / Math.expm1(1.4388e7 / (wavelengthNm * 6504));
     const weight = mapChannels(computeWavelengthColor(wavelengthNm), (value) => value * power);
-    white = mapChannels(white, (sum, channel) => sum + weight[channel]);
-    samples.push({ wavelengthNm, weight });
-  }
+    return { wavelengthNm, weight };
+  });
+  const white = [0, 1, 2].map((channel) =>
+    samples.reduce((sum, { weight }) => sum + weight[channel], 0),
+  );
   return samples.map(({ wavelengthNm, weight }) => ({
     wavelengthNm,
     weight: mapChannels(weight, (value, channel) => value / white[channel]),

@@ -15,21 +15,21 @@ export const chrome: LookDefinition = {
       float2 point = 1.45 * surface.position + 0.16 * surface.smoothTone;
       float calm = max(surface.faceWeight, 0.5 * surface.skinWeight);
       float2 ripple = 0.62 * computeRipples(point, driftPhase).yz;
-      // A flatter face moves the dark horizon off the cheeks, to where it outlines the features.
-      float2 slope = mix(ripple - 0.5 * surface.normal.xy, 0.22 * lightDirection.xy - 0.38 * surface.normal.xy, calm);
+      // A face turns part of the way toward the light, so that the dark horizon only outlines it.
+      float2 slope = mix(ripple - 0.5 * surface.normal.xy, 0.22 * lightDirection.xy, calm);
       float3 normal = perturbNormal(surface.normal, slope);
       float studio = sampleStudio(normal, lightDirection, 0.03 * surface.faceWeight);
 
       float3 metal = studio * mix(SHADOW_COLOR, METAL_COLOR, studio);
       float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + normal.x + normal.y));
-      metal += 0.14 * computeBump((studio - 0.25) / 0.25) * (fringe - 0.5);
+      metal += 0.1 * computeBump((studio - 0.25) / 0.25) * (fringe - 0.5);
 
       // The picture's own shading stays as occlusion, so the subject remains recognisable.
-      float cavity = smoothstep(0.5, 1.05, surface.tone / (surface.smoothTone + 0.01));
+      float cavity = smoothstep(0.4, 0.95, surface.tone / (surface.smoothTone + 0.01));
       float occlusion = smoothstep(0.0, mix(0.9, 0.68, surface.skinWeight), surface.tone) * (0.3 + 0.7 * cavity);
       float3 color = occlusion * mix(metal, surface.tone * METAL_COLOR, 0.03 + 0.12 * surface.faceWeight);
       Material material = paintSurface(surface, color, mix(0.95, 0.6, surface.skinWeight * occlusion));
-      return addLight(material, 0.4 * surface.highlight * surface.tone * METAL_COLOR);
+      return addLight(material, 0.3 * surface.highlight * surface.tone * METAL_COLOR);
     }
   `,
 };

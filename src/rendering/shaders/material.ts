@@ -55,7 +55,9 @@ export const MATERIAL_MAIN_SKSL = `
     Material material = shadeSurface(surface);
     float3 base = adjustSaturation(surface.color, BASE_SATURATION);
     float protection = FEATURE_PROTECTION * surface.featureWeight;
-    float3 color = mix(max(material.gain * base + material.offset, 0.0), surface.color, protection);
+    // Full colour would make eyelids and teeth look orange in a grey look.
+    float3 featureColor = mix(base, surface.color, 0.4);
+    float3 color = mix(max(material.gain * base + material.offset, 0.0), featureColor, protection);
     float3 gain = mix(clamp(material.gain, 0.0, MAX_DETAIL_GAIN), float3(1), protection);
 
     float lift = max(getMaxChannel(color - gain * base), 0.0);

@@ -46,7 +46,7 @@ export const SURFACE_SKSL = `
     float2 slope = 2.0 * (128.0 / 255.0 - texel.rg);
     slope *= IMAGE_RELIEF * dot(slope, slope) / (dot(slope, slope) + NOISE_SLOPE * NOISE_SLOPE);
     float3 imageNormal = normalize(float3(slope, 1));
-    float2 normal = mix(imageNormal.xy, face.normal + 0.2 * imageNormal.xy, face.faceWeight);
+    float2 normal = mix(imageNormal.xy, face.normal + 0.12 * imageNormal.xy, face.faceWeight);
 
     Surface surface;
     surface.position = position;
@@ -54,7 +54,7 @@ export const SURFACE_SKSL = `
     surface.luminance = computeLuminance(surface.color);
     surface.tone = computeTone(surface.luminance);
     surface.smoothTone = computeTone(texel.b * texel.b);
-    surface.highlight = smoothstep(-0.03, 0.14, surface.tone - surface.smoothTone);
+    surface.highlight = smoothstep(-0.02, 0.17, surface.tone - surface.smoothTone);
     surface.normal = normalize(float3(normal, sqrt(max(1.0 - dot(normal, normal), 0.01))));
     surface.gradient = float2(
       computeToneStep(position, float2(texelSize.x, 0)),
