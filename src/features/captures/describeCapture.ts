@@ -23,11 +23,13 @@ export function describeEffect(capture: CaptureSummary): string {
 /** Gives the type and, for a clip, the duration that it exports with. */
 export function describeMedia(capture: CaptureSummary): string {
   if (capture.type === 'photo') return strings.captures.photo;
-  return strings.captures.clip(computeOutputDurationMs(capture, capture.speed));
+  return strings.captures.formatClip(computeOutputDurationMs(capture, capture.speed));
 }
 
 export function describeCreationTime({ createdAt }: CaptureSummary, nowMs: number): string {
   const date = new Date(createdAt);
   const isToday = date.toDateString() === new Date(nowMs).toDateString();
-  return isToday ? strings.captures.todayAt(date) : strings.captures.dateAndTime(date);
+  return isToday
+    ? strings.captures.formatTimeToday(date)
+    : strings.captures.formatDateAndTime(date);
 }

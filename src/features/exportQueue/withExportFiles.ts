@@ -20,10 +20,6 @@ export interface ExportFiles {
   original?: MediaFile;
 }
 
-function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The export was aborted');
-}
-
 /** Names the file after the capture time, as in `holographic-20270107-221530.jpg`. */
 function describeFile({ createdAt, type }: Capture, path: string, nameSuffix = ''): MediaFile {
   const timestamp = createdAt.replace(/[-:]|\..*/g, '').replace('T', '-');
@@ -50,7 +46,7 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
         if (percent !== selectExportProgressPercent(getState())) dispatch(jobProgressed(percent));
       },
     });
-    if (outcome === 'cancelled') assertNotAborted(signal);
+    if (outcome === 'cancelled') signal.throwIfAborted();
     const path = await captureRepository.attachExport(captureId, outputPath, plan.key);
     if (path === null) throw new Error(`captureId (${captureId}) was deleted during its export`);
     return path;
@@ -79,7 +75,7 @@ export function withExportFiles<T>(
   return async (dispatch, getState, { services }) => {
     const { capture } = plan;
     const rendered = describeFile(capture, await dispatch(reuseOrRenderExport(plan, signal)));
-    assertNotAborted(signal);
+    signal.throwIfAborted();
     if (target !== 'library' || plan.type !== 'photo' || !selectPrefs(getState()).saveOriginal) {
       return runTask({ rendered });
     }
@@ -88,7 +84,7 @@ export function withExportFiles<T>(
     const originalPath = getTemporaryPath(services.ids.createId(), 'photo');
     try {
       await writeOriginalPhoto(services, capture, originalPath);
-      assertNotAborted(signal);
+      signal.throwIfAborted();
       return await runTask({
         rendered,
         original: describeFile(capture, originalPath, '-original'),

@@ -55,7 +55,7 @@ export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
         {(guardPress) => (
           <View style={styles.card}>
             <Touchable
-              label={strings.gallery.openCapture(description)}
+              label={strings.gallery.formatOpenLabel(description)}
               onPress={() => guardPress(() => router.navigate(`/review/${capture.id}`))}
               style={styles.openButton}
             >
@@ -79,7 +79,7 @@ export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
               </View>
             </Touchable>
             <Touchable
-              label={strings.gallery.deleteCapture(description)}
+              label={strings.gallery.formatDeleteLabel(description)}
               onPress={() => guardPress(() => onRequestDelete(capture))}
               style={styles.deleteButton}
             >

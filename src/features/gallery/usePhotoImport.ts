@@ -37,7 +37,7 @@ export function usePhotoImport(): PhotoImport {
         const captureId = await dispatch(addImportedPhoto(file));
         if (files.length === 1 && navigation.isFocused()) router.navigate(`/review/${captureId}`);
       } catch (error) {
-        const message = strings.gallery.importError(file.fileName, getErrorCode(error));
+        const message = strings.gallery.formatImportError(file.fileName, getErrorCode(error));
         setErrorMessages((messages) => [...messages, message]);
       }
       setPendingFileCount((count) => count - 1);

@@ -32,9 +32,6 @@ interface CaptureEditorProps {
   onError: (error: unknown) => void;
 }
 
-/** A browser refuses to play sound before the first interaction with the page. */
-const isAutoplayBlocked = () => navigator.userActivation?.hasBeenActive === false;
-
 export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEditorProps) {
   const insets = useSafeAreaInsets();
   const policy = useAppSelector(selectExportPolicy);
@@ -43,7 +40,7 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
   const isVisible = useIsFocused() && isForeground;
 
   const [panel, setPanel] = useState<{ name: PanelName; isOpen: boolean } | null>(null);
-  const [isPaused, setIsPaused] = useState(() => capture.hasAudio && isAutoplayBlocked());
+  const [isPaused, setIsPaused] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const openPanelName = panel?.isOpen ? panel.name : null;
@@ -72,6 +69,7 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
           isPlaying={isPlaying}
           player={player}
           videoRef={videoRef}
+          onPlayRefused={() => setIsPaused(true)}
           onError={onError}
         />
       )}

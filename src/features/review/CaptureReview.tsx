@@ -45,14 +45,14 @@ export function CaptureReview({ capture, onDiscard }: { capture: Capture; onDisc
     );
   }
   if (!isEffectKnown(getCaptureEffect(capture))) {
-    const { title, message, action } = strings.review.unknownEffect;
+    const { title, message, formatAction } = strings.review.unknownEffect;
     return (
       <>
         {header}
         <StatusMessage icon={Palette} title={title} message={message}>
           <Button
             variant="primary"
-            label={action(getLookName(DEFAULT_EFFECT_SETTINGS.lookId))}
+            label={formatAction(getLookName(DEFAULT_EFFECT_SETTINGS.lookId))}
             onPress={() => editCapture({ editedEffect: DEFAULT_EFFECT_SETTINGS })}
           />
         </StatusMessage>
@@ -65,7 +65,10 @@ export function CaptureReview({ capture, onDiscard }: { capture: Capture; onDisc
       capture={capture}
       sourceUri={sourceUri}
       header={header}
-      onError={(error) => setErrorCode(getErrorCode(error))}
+      onError={(error) => {
+        console.warn(`Playback of captureId (${capture.id}) failed`, error);
+        setErrorCode(getErrorCode(error));
+      }}
     />
   );
 }

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import type { Capture } from '@/domain/capture';
-import { describeEffect, describeMedia } from '@/features/captures/describeCapture';
+import { getCaptureEffect, type Capture } from '@/domain/capture';
+import { describeMedia, getGlowName, getLookName } from '@/features/captures/describeCapture';
 import { navigateBack } from '@/features/shell/navigation';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -13,11 +13,13 @@ import { strings } from '@/ui/strings';
 export function ReviewHeader({ capture, onDiscard }: { capture: Capture; onDiscard: () => void }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { discard, discardTitles } = strings.review;
+  const { lookId, glowId } = getCaptureEffect(capture);
+  const details = [describeMedia(capture), ...(glowId ? [getGlowName(glowId)] : [])];
   return (
     <>
       <ScreenHeader
-        title={describeEffect(capture)}
-        subtitle={describeMedia(capture)}
+        title={getLookName(lookId)}
+        subtitle={strings.review.formatDetails(details)}
         onBack={navigateBack}
         accessory={
           <IconButton

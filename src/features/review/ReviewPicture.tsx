@@ -68,7 +68,7 @@ export function ReviewPicture(props: PropsWithChildren<ReviewPictureProps>) {
     onDeactivate: (drag) => editCapture({ editedTilt: moveLight(tilt, drag) }),
   });
   const gesture = useCompetingGestures(holdGesture, lightGesture);
-  const label = strings.review.pictureLabels[capture.type](describeEffect(capture));
+  const label = strings.review.formatPictureLabel(capture.type, describeEffect(capture));
 
   return (
     <View
@@ -97,7 +97,7 @@ export function ReviewPicture(props: PropsWithChildren<ReviewPictureProps>) {
 const styles = StyleSheet.create({
   container: {
     flex: 1,
-    minHeight: 96,
+    minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.sm,

@@ -3,9 +3,9 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 
 export const captures = {
   photo: 'Photo',
-  clip: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} s clip`,
-  todayAt: (date: Date) => `Today, ${TIME_FORMAT.format(date)}`,
-  dateAndTime: (date: Date) => `${DATE_FORMAT.format(date)}, ${TIME_FORMAT.format(date)}`,
+  formatClip: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} s clip`,
+  formatTimeToday: (date: Date) => `Today, ${TIME_FORMAT.format(date)}`,
+  formatDateAndTime: (date: Date) => `${DATE_FORMAT.format(date)}, ${TIME_FORMAT.format(date)}`,
   unknownLook: 'Unknown look',
   unknownGlow: 'Unknown glow',
   deleteMessage: 'It is removed from this app. Copies that you saved or shared stay.',

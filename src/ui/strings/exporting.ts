@@ -1,7 +1,7 @@
 export const exporting = {
   targets: { library: 'Save', share: 'Share', stories: 'Stories' },
   progress: 'Export progress',
-  percent: (percent: number) => `${percent}%`,
+  formatPercent: (percent: number) => `${percent}%`,
   statuses: {
     queued: 'Waiting for another export',
     rendering: 'Exporting',
@@ -17,7 +17,7 @@ export const exporting = {
     failed: 'Instagram did not open. Choose another way to share.',
   },
   locked: {
-    title: (names: string) => `You need Pro to export ${names}`,
+    formatTitle: (names: string) => `You need Pro for ${names}`,
     editHint: 'Or pick a free effect in Edit.',
     unlock: 'Unlock',
     changeEffect: 'Change effect',

@@ -11,17 +11,16 @@ export const gallery = {
   title: 'Gallery',
   empty: {
     title: 'Nothing captured yet',
-    message:
-      'Your photos and clips appear here. You can also give a look to a photo you already have.',
+    message: 'Take a photo or a clip, or give a look to a photo you already have.',
   },
-  openCapture: (description: string) => `Open ${description}`,
+  formatOpenLabel: (description: string) => `Open ${description}`,
   delete: 'Delete',
-  deleteCapture: (description: string) => `Delete ${description}`,
+  formatDeleteLabel: (description: string) => `Delete ${description}`,
   deleteTitles: { photo: 'Delete this photo?', video: 'Delete this clip?' },
   importPhoto: 'Import photo',
   drop: { title: 'Drop to import', message: 'Your photos stay on this device.' },
   importFailed: 'Not imported',
-  importError(fileName: string, code: ErrorCode | 'unknown') {
+  formatImportError(fileName: string, code: ErrorCode | 'unknown') {
     const cause = IMPORT_ERROR_CAUSES[code] ?? `could not be added. ${errors[code].message}`;
     return `“${fileName}” ${cause}`;
   },

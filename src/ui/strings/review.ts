@@ -1,16 +1,17 @@
+import type { CaptureType } from '@/domain/captureSettings';
+
 export const review = {
-  pictureLabels: {
-    photo: (effectName: string) => `Your photo with ${effectName}`,
-    video: (effectName: string) => `Your clip with ${effectName}`,
-  },
+  formatPictureLabel: (type: CaptureType, effectName: string) =>
+    `Your ${type === 'photo' ? 'photo' : 'clip'} with ${effectName}`,
+  formatDetails: (details: string[]) => details.join(' · '),
   discard: 'Discard',
   discardTitles: { photo: 'Discard this photo?', video: 'Discard this clip?' },
   play: 'Play',
   pause: 'Pause',
   trimEdges: { start: 'Trim start', end: 'Trim end' },
-  seconds: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} seconds`,
+  formatSeconds: (durationMs: number) => `${(durationMs / 1000).toFixed(1)} seconds`,
   speed: 'Speed',
-  speedValue: (speed: number) => `${speed}x`,
+  formatSpeed: (speed: number) => `${speed}x`,
   panels: { effect: 'Edit', light: 'Light' },
   reset: 'Reset',
   done: 'Done',
@@ -18,10 +19,10 @@ export const review = {
   compare: 'Compare',
   compareLabel: 'Compare with original',
   lightAxes: { rollDegrees: 'Light left and right', pitchDegrees: 'Light up and down' },
-  degrees: (degrees: number) => `${degrees}°`,
+  formatDegrees: (degrees: number) => `${degrees}°`,
   animate: 'Animate',
   animated: 'Added to your Gallery as a new clip.',
-  notAnimated: (advice: string) => `The clip could not be made. ${advice}`,
+  formatAnimateError: (advice: string) => `The clip could not be made. ${advice}`,
   hints: {
     original: 'Original. Hold the picture to see it any time',
     moveLight: 'Drag to move the light',
@@ -37,6 +38,6 @@ export const review = {
     title: 'This effect is not available',
     message:
       'This version of the app does not have it. Your original is safe, and you can give it another look.',
-    action: (lookName: string) => `Use ${lookName}`,
+    formatAction: (lookName: string) => `Use ${lookName}`,
   },
 };

@@ -51,17 +51,18 @@ function LockNotice({ capture }: { capture: Capture }) {
   const isUnconfirmed = useAppSelector(selectEntitlementStatus) === 'unconfirmed';
   if (reasons.length === 0) return null;
 
-  const { title, editHint, unlock, changeEffect, trim } = strings.exporting.locked;
-  const effectHint = reasons.some(({ kind }) => kind !== 'duration') ? editHint : undefined;
+  const { formatTitle, editHint, unlock, changeEffect, trim } = strings.exporting.locked;
+  const isTooLong = reasons.some(({ kind }) => kind === 'duration');
+  const effectHint = isTooLong ? undefined : editHint;
   return (
     <InlineNotice
       icon={Lock}
-      title={title(describeLockReasons(reasons))}
+      title={formatTitle(describeLockReasons(reasons))}
       message={isUnconfirmed ? strings.paywall.unconfirmed.title : effectHint}
     >
       <NoticeButton variant="accent" label={unlock} onPress={() => router.navigate('/paywall')} />
       <NoticeButton label={changeEffect} onPress={navigateToCamera} />
-      {reasons.some(({ kind }) => kind === 'duration') && (
+      {isTooLong && (
         <NoticeButton label={trim} onPress={() => editCapture(fitTrimToFreeTier(capture))} />
       )}
     </InlineNotice>

@@ -29,7 +29,7 @@ export function ExportProgress({ capture }: { capture: Capture }) {
           </Text>
           {capture.type === 'video' && isRendering && (
             <Text aria-hidden variant="label" color="textSecondary" style={styles.percent}>
-              {strings.exporting.percent(percent)}
+              {strings.exporting.formatPercent(percent)}
             </Text>
           )}
         </View>

@@ -33,7 +33,7 @@ export function LightPanel({ capture }: { capture: Capture }) {
         <Slider
           label={strings.review.lightAxes[fieldName]}
           value={degrees}
-          valueText={strings.review.degrees(degrees)}
+          valueText={strings.review.formatDegrees(degrees)}
           minimum={-MAX_LIGHT_DEGREES}
           maximum={MAX_LIGHT_DEGREES}
           step={KEYBOARD_STEP_DEGREES}
@@ -41,7 +41,7 @@ export function LightPanel({ capture }: { capture: Capture }) {
           style={styles.slider}
         />
         <Text aria-hidden variant="caption" style={styles.value}>
-          {strings.review.degrees(degrees)}
+          {strings.review.formatDegrees(degrees)}
         </Text>
       </View>
     );

@@ -34,7 +34,9 @@ function AnimateTool({ capture, disabled }: CaptureToolProps) {
       router.push(`/review/${await dispatch(addAnimatedPhoto(capture))}`);
       dispatch(toastShown(strings.review.animated));
     } catch (error) {
-      dispatch(toastShown(strings.review.notAnimated(strings.errors[getErrorCode(error)].message)));
+      dispatch(
+        toastShown(strings.review.formatAnimateError(strings.errors[getErrorCode(error)].message)),
+      );
     }
   }
 
@@ -59,7 +61,7 @@ function SpeedTool({ capture, disabled }: CaptureToolProps) {
         label={strings.review.speed}
         values={SPEEDS}
         selectedValue={capture.speed}
-        getValueLabel={strings.review.speedValue}
+        getValueLabel={strings.review.formatSpeed}
         disabled={disabled}
         onChange={(speed) => editCapture({ speed })}
       />

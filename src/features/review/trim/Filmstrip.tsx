@@ -13,12 +13,12 @@ import { FILMSTRIP_FRAME_COUNT, renderFilmstrip } from './renderFilmstrip';
 export function Filmstrip({ capture }: { capture: Capture }) {
   const services = useServices();
   const policy = useAppSelector(selectExportPolicy);
-  const [frameUris, setFrameUris] = useState<Partial<Record<number, string>>>({});
+  const [frameUris, setFrameUris] = useState<string[]>([]);
 
   const renderFrames = useEffectEvent((signal: AbortSignal) =>
     renderFilmstrip(services, capture, policy, {
       signal,
-      onFrame: (frameIndex, uri) => setFrameUris((uris) => ({ ...uris, [frameIndex]: uri })),
+      onFrame: (frameIndex, uri) => setFrameUris((uris) => [...uris.slice(0, frameIndex), uri]),
     }),
   );
 
@@ -32,7 +32,8 @@ export function Filmstrip({ capture }: { capture: Capture }) {
   return (
     <View aria-hidden testID="filmstrip" style={styles.filmstrip}>
       {Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, frameIndex) => {
-        const uri = frameUris[frameIndex];
+        // The newest frame stands in for those that are not rendered yet.
+        const uri = frameUris.at(frameIndex) ?? frameUris.at(-1);
         return (
           <View key={frameIndex} style={styles.frame}>
             {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}

@@ -80,7 +80,7 @@ export function TrimBar({ capture, positionMs, disabled, onScrub }: TrimBarProps
         offset={range[fieldName] * pointsPerMs}
         label={strings.review.trimEdges[edge]}
         value={range[fieldName]}
-        valueText={strings.review.seconds(range[fieldName])}
+        valueText={strings.review.formatSeconds(range[fieldName])}
         minimum={0}
         maximum={durationMs}
         step={KEYBOARD_STEP_MS}
@@ -111,7 +111,7 @@ export function TrimBar({ capture, positionMs, disabled, onScrub }: TrimBarProps
       {draggedRange && (
         <View style={styles.duration}>
           <Text variant="label" color="textOnAccent" style={styles.durationText}>
-            {strings.review.seconds(getTrimDurationMs(draggedRange))}
+            {strings.review.formatSeconds(getTrimDurationMs(draggedRange))}
           </Text>
         </View>
       )}
