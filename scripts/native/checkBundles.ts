@@ -26,8 +26,8 @@ interface Bundle {
 function exportBundles(entryName: string, projectDirectory: string): Promise<Bundle[]> {
   return withTemporaryDirectory((outputDirectory) => {
     const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    const outputArgs = ['--output-dir', outputDirectory, '--source-maps'];
-    runCommand('expo', ['export', projectDirectory, ...platformArgs, ...outputArgs]);
+    const outputArgs = ['--output-dir', outputDirectory, '--source-maps', 'external'];
+    runCommand('expo', ['export', ...platformArgs, ...outputArgs, projectDirectory]);
 
     return PLATFORMS.map((platform) => {
       const name = `${platform} ${entryName} bundle`;
@@ -46,20 +46,22 @@ function assertNoModules({ name, modulePaths }: Bundle, pattern: RegExp, kind: s
   assert.ok(paths.length === 0, [`The ${name} contains ${kind} modules:`, ...paths].join('\n  '));
 }
 
-/** Bundles both entry points for both platforms, and checks which modules each bundle contains. */
-export async function checkBundles(): Promise<string> {
-  const productionBundles = await exportBundles('production', '.');
-  const devBundles = await exportBundles('dev', 'dev');
-
-  for (const bundle of productionBundles)
-    assertNoModules(bundle, DEVELOPMENT_MODULE, 'development');
-  for (const bundle of [...productionBundles, ...devBundles]) {
-    assertNoModules(bundle, BROWSER_MODULE, 'browser-only');
-    for (const path of REQUIRED_MODULES) {
-      assert.ok(bundle.modulePaths.includes(path), `The ${bundle.name} lacks ${path}`);
-    }
+function checkPhoneModules(bundle: Bundle): string {
+  assertNoModules(bundle, BROWSER_MODULE, 'browser-only');
+  for (const path of REQUIRED_MODULES) {
+    assert.ok(bundle.modulePaths.includes(path), `The ${bundle.name} lacks ${path}`);
   }
-  return productionBundles
-    .map(({ name, byteCount }) => `${name} ${(byteCount / 1e6).toFixed(1)} MB`)
-    .join(', ');
+  return `${bundle.name} ${(bundle.byteCount / 1e6).toFixed(1)} MB`;
+}
+
+/** Compiles the production entry point for both platforms, and checks each bundle's modules. */
+export async function checkBundles(): Promise<string> {
+  const bundles = await exportBundles('production', '.');
+  for (const bundle of bundles) assertNoModules(bundle, DEVELOPMENT_MODULE, 'development');
+  return bundles.map(checkPhoneModules).join(', ');
+}
+
+export async function checkDevBundles(): Promise<string> {
+  const bundles = await exportBundles('dev', 'dev');
+  return bundles.map(checkPhoneModules).join(', ');
 }

@@ -1,4 +1,4 @@
-import { checkBundles } from './checkBundles';
+import { checkBundles, checkDevBundles } from './checkBundles';
 import { checkPrebuild } from './checkPrebuild';
 import { checkSources } from './checkSources';
 import { reportCheck } from './commands';
@@ -7,7 +7,9 @@ const CHECKS: Record<string, () => string | Promise<string>> = {
   sources: checkSources,
   prebuild: checkPrebuild,
   bundles: checkBundles,
+  'dev-bundles': checkDevBundles,
 };
+const DEFAULT_CHECK_NAMES = ['sources', 'prebuild', 'bundles'];
 
 async function runChecks(requestedNames: string[]): Promise<void> {
   const allNames = Object.keys(CHECKS);
@@ -16,7 +18,7 @@ async function runChecks(requestedNames: string[]): Promise<void> {
     console.error(`Unknown check "${unknownName}". Expected any of: ${allNames.join(', ')}.`);
     process.exit(2);
   }
-  for (const name of requestedNames.length > 0 ? requestedNames : allNames) {
+  for (const name of requestedNames.length > 0 ? requestedNames : DEFAULT_CHECK_NAMES) {
     await reportCheck(name, CHECKS[name]);
   }
 }
