@@ -1,11 +1,13 @@
-import { computeCroppedSize, type CropRect, limitSize, type Size } from '@/domain/geometry';
+import {
+  computeCroppedSize,
+  type CropRect,
+  limitSize,
+  roundDownToEven,
+  type Size,
+} from '@/domain/geometry';
 import { clampValue } from '@/domain/math';
 
 import type { ReaderGeometry } from '../../../../modules/media-codec/MediaCodecModule';
-
-function floorToEvenSize({ width, height }: Size): Size {
-  return { width: Math.max(2, width & ~1), height: Math.max(2, height & ~1) };
-}
 
 /**
  * AVFoundation renders a green edge at odd sizes. The crop is made even as well as the output, so
@@ -16,8 +18,8 @@ export function computeReaderGeometry(
   cropRect: CropRect,
   maxDimensionPx: number,
 ): ReaderGeometry {
-  const crop = floorToEvenSize(computeCroppedSize(sourceSize, cropRect));
-  const output = floorToEvenSize(
+  const crop = roundDownToEven(computeCroppedSize(sourceSize, cropRect));
+  const output = roundDownToEven(
     limitSize(crop, { width: maxDimensionPx, height: maxDimensionPx }),
   );
   const { width, height } = sourceSize;
