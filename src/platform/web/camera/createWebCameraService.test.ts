@@ -17,7 +17,7 @@ function createTestCamera(cameras?: MediaTrackSettings[]) {
     ...apis,
     files: createFakeFileService(),
     previewSink: { submitFrame: vi.fn(), reset: vi.fn() },
-    finalizeClip: vi.fn((clip: RecordedClip) => clip.blob.bytes()),
+    finalizeClip: vi.fn(async (clip: Promise<RecordedClip>) => (await clip).blob.bytes()),
   };
   return { ...dependencies, camera: createWebCameraService(dependencies) };
 }
@@ -97,7 +97,7 @@ test('the recorder overruns the cap, and the clip is cut to the cap', async () =
   expect(recorders[0].state).toBe('recording');
   await vi.advanceTimersByTimeAsync(1);
   await recording.finished;
-  expect(finalizeClip.mock.calls).toMatchObject([[{ durationMs: 8000 }]]);
+  expect(await finalizeClip.mock.calls[0][0]).toMatchObject({ durationMs: 8000 });
 });
 
 test('the first stop call sets the duration, and zoom changes keep their recorded time', async () => {
@@ -115,7 +115,7 @@ test('the first stop call sets the duration, and zoom changes keep their recorde
     { timeMs: 0, zoomFactor: 1 },
     { timeMs: 400, zoomFactor: 4 },
   ];
-  expect(finalizeClip.mock.calls).toMatchObject([[{ durationMs: 1000, zoomSamples }]]);
+  expect(await finalizeClip.mock.calls[0][0]).toMatchObject({ durationMs: 1000, zoomSamples });
 });
 
 test('stopCamera keeps the recording', async () => {

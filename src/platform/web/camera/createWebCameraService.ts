@@ -19,7 +19,7 @@ export interface WebCameraDependencies {
   browser: PlaybackApis & { MediaRecorder: typeof MediaRecorder };
   devices: CameraDevices;
   files: Pick<FileService, 'writeFile'>;
-  finalizeClip: (clip: RecordedClip) => Promise<Uint8Array<ArrayBuffer>>;
+  finalizeClip: (pendingClip: Promise<RecordedClip>) => Promise<Uint8Array<ArrayBuffer>>;
   previewSink: PreviewSink;
 }
 
@@ -137,9 +137,9 @@ export function createWebCameraService(dependencies: WebCameraDependencies): Cam
         recorder.interrupt();
         throw error;
       }
-      const finished = recorder.stopped
-        .then(finalizeClip)
-        .then((bytes) => files.writeFile(outputPath, bytes));
+      const finished = finalizeClip(recorder.stopped).then((bytes) =>
+        files.writeFile(outputPath, bytes),
+      );
       return { finished, stop: recorder.stop };
     },
   };
