@@ -1,3 +1,4 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 /** The configuration that both entry points share. It has no alias and no resolver hook. */
@@ -6,5 +7,9 @@ exports.createMetroConfig = (projectDirectory) => {
   config.resolver.assetExts.push('wasm', 'tflite');
   config.resolver.sourceExts.push('sql');
   config.watchFolders = [__dirname];
+
+  // Babel inlines the build settings into the browser build, and Metro's cache key omits them.
+  const { version, extra } = getConfig(projectDirectory).exp;
+  config.cacheVersion = JSON.stringify({ version, extra });
   return config;
 };
