@@ -10,7 +10,7 @@ import { getChromiumLaunchOptions } from '../browser/chromium';
 /** Larger than every output, because scaling down is the anti-aliasing. */
 const RENDER_SIZE = { width: 3072, height: 4096 };
 const OUTPUTS = [
-  { path: 'dev/fakes/camera/scene.jpg', height: 2100 },
+  { path: 'dev/fakes/camera/scene.jpg', height: 2048 },
   { path: 'assets/showcase-scene.jpg', height: 1200 },
 ];
 
