@@ -31,8 +31,7 @@ export async function takePhoto(page: Page): Promise<void> {
 /** Records at least `durationSeconds`, which is below 8, and ends in Review. */
 export async function recordClip(page: Page, durationSeconds: number): Promise<void> {
   await selectOption(page, 'Video');
-  // A mouse press that is slowed by a busy page would count as a hold.
-  await getButton(page, 'Start recording').and(page.locator(':enabled')).press('Enter');
+  await getButton(page, 'Start recording').click();
   const saveButton = getButton(page, 'Save');
   const recordedTime = page.getByText(new RegExp(`^0:(0[${durationSeconds}-9]|1\\d) /`));
   // On a slow machine the cap can end the recording first.
