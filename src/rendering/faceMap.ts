@@ -16,6 +16,7 @@ import {
 } from './graphics/drawProgram';
 import { renderPass, type GraphicsContext } from './graphics/graphicsContext';
 import type { Rect } from './graphics/pictureSpace';
+import { locateLandmark } from './skinRegions';
 
 /** In face heights. */
 const SMOOTHING_RADIUS = 0.04;
@@ -75,14 +76,12 @@ const FACE_MAP_PROGRAM: Program = {
     }`,
 };
 
-function listFaceUniforms({ positions }: FaceMesh, extent: Size): number[] {
-  const locateLandmark = (landmark: number) => [
-    (positions[landmark * 2] - 0.5) * extent.width,
-    (positions[landmark * 2 + 1] - 0.5) * extent.height,
-  ];
-  const cheeks = locateLandmark(LANDMARKS.leftCheek).concat(locateLandmark(LANDMARKS.rightCheek));
-  const forehead = locateLandmark(LANDMARKS.forehead);
-  const chin = locateLandmark(LANDMARKS.chin);
+function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
+  const cheeks = locateLandmark(face, LANDMARKS.leftCheek, extent).concat(
+    locateLandmark(face, LANDMARKS.rightCheek, extent),
+  );
+  const forehead = locateLandmark(face, LANDMARKS.forehead, extent);
+  const chin = locateLandmark(face, LANDMARKS.chin, extent);
   return cheeks.concat(forehead, Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]), 0);
 }
 

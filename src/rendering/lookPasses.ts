@@ -14,6 +14,7 @@ import {
   createMaterialProgram,
   createPatternProgram,
 } from './shaders/lookPrograms';
+import { listSkinRegionUniforms } from './skinRegions';
 import { getSpectralMap } from './spectralMap';
 
 const TILE_SHADING_SCALE = 1 / 3;
@@ -74,7 +75,7 @@ function renderPattern(
 /** Runs the offscreen passes of a look. */
 export function renderLookMaps(
   graphics: GraphicsContext,
-  { source: { extent }, analysis, faceMap }: Scene,
+  { source: { extent }, analysis, faceMap, faces }: Scene,
   look: LookDefinition,
   lighting: Lighting & { exposureGain: number },
   output: LookOutput,
@@ -100,7 +101,7 @@ export function renderLookMaps(
       {
         program,
         extent,
-        uniforms: inputs.uniforms,
+        uniforms: inputs.uniforms.concat(listSkinRegionUniforms(faces, extent)),
         textures: inputs.textures.concat(analysis.colorMap, analysis.surfaceMap),
       },
     );

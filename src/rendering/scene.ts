@@ -1,3 +1,5 @@
+import type { FaceMesh } from '@/domain/vision';
+
 import type { FrameAnalysis } from './frameAnalysis';
 import type { Source } from './source';
 import type { SubjectMaps } from './subjectMaps';
@@ -6,4 +8,5 @@ import type { SubjectMaps } from './subjectMaps';
 export interface Scene extends SubjectMaps {
   source: Source;
   analysis: FrameAnalysis;
+  faces: FaceMesh[];
 }

@@ -80,7 +80,11 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
       getPreviewSnapshot: () => ({
         ...presented,
         randomSeed: stream.options.randomSeed,
-        trackingSnapshot: stream.tracking && createTrackingSnapshot(stream.tracking),
+        // Tracking pauses without a visible effect, so its state would be out of date.
+        trackingSnapshot:
+          stream.tracking && isEffectVisible(effect)
+            ? createTrackingSnapshot(stream.tracking)
+            : null,
       }),
       resetPreview() {
         setVisionResult(stream, null);

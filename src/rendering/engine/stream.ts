@@ -95,7 +95,7 @@ export function getScene(stream: Stream): Scene {
     stream.visionResult,
     `${stream.visionRevision}`,
   );
-  stream.scene = { source, analysis, ...subjectMaps };
+  stream.scene = { source, analysis, faces: stream.visionResult?.faces ?? [], ...subjectMaps };
   return stream.scene;
 }
 

@@ -13,10 +13,11 @@ export const chrome: LookDefinition = {
       // A flat mirror shows one colour, so everything but skin ripples. Tone shifts the ripples,
       // which makes them break at outlines and follow folds.
       float2 point = 1.45 * surface.position + 0.16 * surface.smoothTone;
-      float calm = max(surface.faceWeight, 0.5 * surface.skinWeight);
-      float2 ripple = 0.62 * computeRipples(point, driftPhase).yz;
+      float flatness = 1.0 - smoothstep(0.0, 0.3, computeGrazing(surface.normal));
+      float2 ripple = (0.3 + 0.32 * flatness) * computeRipples(point, driftPhase).yz;
       // A face turns part of the way toward the light, so that the dark horizon only outlines it.
-      float2 slope = mix(ripple - 0.5 * surface.normal.xy, 0.22 * lightDirection.xy, calm);
+      float bodyWeight = max(surface.faceWeight, 0.5 * surface.skinWeight);
+      float2 slope = mix(ripple, 0.22 * lightDirection.xy, bodyWeight) - 0.14 * surface.normal.xy;
       float3 normal = perturbNormal(surface.normal, slope);
       float studio = sampleStudio(normal, lightDirection, 0.03 * surface.faceWeight);
 

@@ -30,6 +30,7 @@ const source = createSource(host.loadFrame(picture), 0, FULL_FRAMING);
 const scene = {
   source,
   analysis: { ...analyzeFrame(host, source), size: SIZE },
+  faces: [],
   faceMap: null,
   personMatte: null,
 };

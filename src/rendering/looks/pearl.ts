@@ -19,7 +19,7 @@ export const pearl: LookDefinition = {
       float3 normal = perturbNormal(surface.normal, backdrop * (0.58 * swell.yz - 0.4 * surface.normal.xy));
       float lustre = sampleStudio(normal, lightDirection, 0.2);
       float gleam = computeSpecular(normal, lightDirection, 0.17);
-      float grazing = smoothstep(0.3, 0.95, computeGrazing(normal));
+      float grazing = smoothstep(0.12, 0.6, computeGrazing(normal));
 
       // Skin stays at the pink end of the range, because mint on skin looks ill.
       float layer = computeWave(huePhase + 0.8 * normal.x + 0.5 * normal.y + 0.2 * swell.x);
@@ -35,10 +35,10 @@ export const pearl: LookDefinition = {
         0.96 * backdrop * smoothstep(0.2, 0.75, surface.tone));
 
       float reflectance = smoothstep(0.03, mix(0.6, 0.95, backdrop), surface.tone);
-      float sheen = 0.42 * surface.highlight + 0.36 * surface.skinWeight * grazing
-        + 0.3 * surface.faceWeight * sqrt(gleam);
+      float sheen = 0.5 * surface.highlight + 0.36 * surface.skinWeight * grazing
+        + 0.36 * surface.faceWeight * sqrt(gleam);
       material = addLight(material, reflectance * sheen * orient * orient * orient);
-      return addLight(material, 0.36 * reflectance * gleam * surface.faceWeight * SHELL_COLOR);
+      return addLight(material, 0.45 * reflectance * gleam * surface.faceWeight * SHELL_COLOR);
     }
   `,
 };

@@ -21,20 +21,24 @@ export const rainbowSheen: LookDefinition = {
       // The embossing varies across the grating, which breaks the band into streaks.
       float streaks = computeWave(5.0 * sweep) * (0.55 + 0.45 * computeWave(17.0 * sweep + 0.4 * point.y));
       float3 spectrum = sampleRainbow(0.6 + 2.0 * angle + 0.1 * streaks + 0.1 * surface.highlight);
-      spectrum = protectSkin(spectrum, 0.45 + 0.55 * surface.skinWeight);
+      spectrum = protectSkin(spectrum, 0.3 + 0.7 * surface.skinWeight);
       float glare = computeBump((offset + 0.11) / 0.05) + 0.6 * computeBump((offset - 0.17) / 0.022);
 
       float reflectance = smoothstep(0.02, 0.55, surface.tone);
       float sheet = reflectance * (1.0 - 0.88 * surface.skinWeight);
-      float coverage = sheet * (0.3 + 0.7 * band);
-      Material material = createMaterial(mix(float3(1), 0.42 + 0.7 * spectrum, 0.85 * coverage));
-      material = addLight(material, (spectrum * coverage * (0.4 + 0.45 * streaks) + 0.5 * glare * sheet) * surface.tone);
+      float coverage = sheet * (0.25 + 0.75 * band);
+      // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
+      float3 diffracted = surface.tone * mix(spectrum, float3(1), 0.12) * (0.8 + 0.22 * streaks);
+      Material material = mixMaterials(
+        createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), 0.82 * coverage);
+      float3 reflected = 0.3 * coverage * streaks * spectrum + 0.55 * sheet * glare;
+      material = addLight(material, reflected * surface.tone);
 
       // On the subject, the spectrum rides on highlights and on slopes that face the light.
       float3 glint = protectSkin(sampleRainbow(0.7 + 2.0 * angle + 0.9 * slope.y + 0.3 * slope.x), surface.skinWeight);
-      float gloss = 0.75 * surface.highlight
-        + 0.5 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.22)
-        + 0.45 * smoothstep(0.3, 0.9, computeGrazing(surface.normal));
+      float gloss = 0.9 * surface.highlight
+        + 0.62 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.26)
+        + 0.45 * smoothstep(0.15, 0.6, computeGrazing(surface.normal));
       gloss = min(gloss, 1.0) * reflectance * (0.45 + 0.55 * band);
       material.gain *= 1.0 - 0.5 * gloss * (1.0 - glint);
       return addLight(material, 0.75 * gloss * glint * sqrt(surface.tone));

@@ -1,7 +1,10 @@
+import { SKIN_REGION_SKSL } from '../skinRegions';
+
 /** Turns the frame analysis into the `Surface` that a look shades. */
 export const SURFACE_SKSL = `
   uniform shader colorMap;
   uniform shader surfaceMap;
+  ${SKIN_REGION_SKSL}
 
   struct Surface {
     float2 position;
@@ -60,7 +63,7 @@ export const SURFACE_SKSL = `
       computeToneStep(position, float2(texelSize.x, 0)),
       computeToneStep(position, float2(0, texelSize.y)));
     surface.edge = smoothstep(0.04, 0.4, length(surface.gradient));
-    surface.skinWeight = max(texel.a, face.faceWeight);
+    surface.skinWeight = max(texel.a * computeSkinRegion(position), face.faceWeight);
     surface.faceWeight = face.faceWeight;
     surface.featureWeight = face.featureWeight;
     return surface;

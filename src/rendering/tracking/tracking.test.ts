@@ -24,7 +24,13 @@ const host = createCpuHost(await loadCpuSkia());
 function createEdgeMap(paint: Painter, noiseLevels = 0, noiseSeed = 0): EdgeMap {
   const picture = createPicture({ width: 288, height: 288 }, paint, noiseLevels, noiseSeed);
   const source = createSource(host.loadFrame(picture), 0, FULL_FRAMING);
-  const scene = { source, analysis: analyzeFrame(host, source), faceMap: null, personMatte: null };
+  const scene = {
+    source,
+    analysis: analyzeFrame(host, source),
+    faces: [],
+    faceMap: null,
+    personMatte: null,
+  };
   return readEdgeMap(host, scene, false);
 }
 

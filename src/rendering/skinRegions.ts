@@ -1,0 +1,46 @@
+'worklet';
+
+import type { Size } from '@/domain/geometry';
+import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
+import { LANDMARKS } from '@/vision/faceTopology';
+
+/** Colour alone takes wood and warm walls for skin, so it counts fully only on a head and neck. */
+export const SKIN_REGION_SKSL = `
+  // For each face: the forehead, then the vector from there to the chin.
+  uniform float4 faceAxes[${MAXIMUM_FACE_COUNT}];
+  uniform float faceOpacities[${MAXIMUM_FACE_COUNT}];
+
+  float computeSkinRegion(float2 position) {
+    float weight = 0.0;
+    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+      if (faceOpacities[index] > 0.0) {
+        float2 axis = faceAxes[index].zw;
+        // In face heights: x runs down the face, and y across it.
+        float2 point = rotatePoint(position - faceAxes[index].xy, axis * float2(1, -1))
+          / (dot(axis, axis) + 1e-6);
+        point.x -= clamp(point.x, 0.3, 1.55);
+        weight = max(weight, faceOpacities[index] * (1.0 - smoothstep(0.36, 0.8, length(point))));
+      }
+    }
+    return mix(0.15, 1.0, weight);
+  }
+`;
+
+/** Returns x and y in picture space. */
+export function locateLandmark({ positions }: FaceMesh, landmark: number, extent: Size): number[] {
+  return [
+    (positions[landmark * 2] - 0.5) * extent.width,
+    (positions[landmark * 2 + 1] - 0.5) * extent.height,
+  ];
+}
+
+export function listSkinRegionUniforms(faces: FaceMesh[], extent: Size): number[] {
+  const slots = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) => faces.at(index));
+  const axes = slots.flatMap((face) => {
+    if (!face) return [0, 0, 0, 0];
+    const forehead = locateLandmark(face, LANDMARKS.forehead, extent);
+    const chin = locateLandmark(face, LANDMARKS.chin, extent);
+    return forehead.concat(chin[0] - forehead[0], chin[1] - forehead[1]);
+  });
+  return axes.concat(slots.map((face) => face?.opacity ?? 0));
+}
