@@ -4,6 +4,7 @@ import type { ExportState, Speed } from '@/domain/capture';
 import type { CaptureSettings, CaptureType } from '@/domain/captureSettings';
 import type { EffectSettings } from '@/domain/effects';
 import type { Entitlement, ProductId } from '@/domain/entitlement';
+import type { AnalyticsEvent } from '@/domain/eventSchema';
 import type { CropRect, Size } from '@/domain/geometry';
 import type { Tilt, TiltSample } from '@/domain/tilt';
 import type { TrackingSnapshot } from '@/domain/trackingSnapshot';
@@ -59,4 +60,11 @@ export const appPrefs = sqliteTable('app_prefs', {
   captureSettings: defineJsonColumn<CaptureSettings>().notNull(),
   entitlement: defineJsonColumn<Entitlement>().notNull(),
   reportedProductId: text().$type<ProductId>(),
+});
+
+/** Analytics events that the server has not acknowledged. */
+export const queuedEvents = sqliteTable('queued_events', {
+  sequenceNumber: integer().primaryKey(),
+  id: text().notNull(),
+  event: defineJsonColumn<AnalyticsEvent>().notNull(),
 });

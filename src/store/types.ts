@@ -7,6 +7,7 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type { EventQueue } from '@/analytics/createEventQueue';
 import type { Services } from '@/services/Services';
 import type { CaptureRepository } from '@/storage/createCaptureRepository';
 import type { PrefsRepository } from '@/storage/createPrefsRepository';
@@ -17,6 +18,7 @@ import type { rootReducer } from './rootReducer';
 export interface Dependencies {
   services: Services;
   captureRepository: CaptureRepository;
+  eventQueue: EventQueue;
   prefsRepository: PrefsRepository;
 }
 

@@ -1,15 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface Gates {
-  paywallVariant: string;
-  isBackgroundOnlyEnabled: boolean;
-}
-
-const initialState: Gates = { paywallVariant: 'a', isBackgroundOnlyEnabled: true };
+import { DEFAULT_GATES, type Gates } from '@/analytics/fetchGates';
 
 export const gatesSlice = createSlice({
   name: 'gates',
-  initialState,
+  initialState: DEFAULT_GATES,
   reducers: { gatesChanged: (_state, action: PayloadAction<Gates>) => action.payload },
   selectors: {
     selectPaywallVariant: (state) => state.paywallVariant,

@@ -37,4 +37,9 @@ CREATE TABLE `captures` (
 );
 --> statement-breakpoint
 CREATE INDEX `captures_by_creation` ON `captures` (`storage_state`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `captures_by_export_state` ON `captures` (`export_state`);
+CREATE INDEX `captures_by_export_state` ON `captures` (`export_state`);--> statement-breakpoint
+CREATE TABLE `queued_events` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`event` text NOT NULL
+);
