@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from './Button';
 import { strings } from './strings';
@@ -16,12 +17,13 @@ interface DialogProps {
 /** A modal question, shown while it is mounted. `children` are its action buttons. */
 export function Dialog(props: PropsWithChildren<DialogProps>) {
   const { title, message, dismissLabel = strings.common.cancel, onDismiss, children } = props;
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onDismiss}
     >

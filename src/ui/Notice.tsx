@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { colors, radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -21,6 +22,7 @@ export function Notice({
   isError,
   children,
 }: PropsWithChildren<NoticeProps>) {
+  useAnnouncement(title);
   return (
     <View role="alert" style={styles.notice}>
       <View style={styles.row}>

@@ -42,6 +42,8 @@ export const capturesApi = createApi({
         ({ pageParam }) =>
         (repository) =>
           repository.listCaptures(PAGE_SIZE, pageParam ?? undefined),
+      // Every cached page is read again after a change, so a closed Gallery keeps none.
+      keepUnusedDataFor: 0,
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (page) => page.at(PAGE_SIZE - 1),

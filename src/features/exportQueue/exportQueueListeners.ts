@@ -6,10 +6,14 @@ import {
   exportCancelled,
   exportRequested,
   jobAdvanced,
+  jobEnded,
+  saveConfirmationExpired,
   selectExportJobs,
   selectNextExportJob,
 } from './exportQueueSlice';
 import { runExportJob } from './runExportJob';
+
+const SAVE_CONFIRMATION_DURATION_MS = 1500;
 
 export function addExportQueueListeners(startListening: StartListening): void {
   let runningJobController: AbortController | undefined;
@@ -39,6 +43,15 @@ export function addExportQueueListeners(startListening: StartListening): void {
       for (const job of selectExportJobs(getState())) {
         if (job.status === 'locked') dispatch(exportRequested(job));
       }
+    },
+  });
+
+  startListening({
+    actionCreator: jobEnded,
+    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      await delay(SAVE_CONFIRMATION_DURATION_MS);
+      dispatch(saveConfirmationExpired());
     },
   });
 

@@ -34,9 +34,11 @@ interface ExportQueueState {
   jobs: ExportJob[];
   /** Of the running job. */
   progressPercent: number;
+  /** The capture whose Save button shows its confirmation. */
+  savedCaptureId: string | null;
 }
 
-const initialState: ExportQueueState = { jobs: [], progressPercent: 0 };
+const initialState: ExportQueueState = { jobs: [], progressPercent: 0, savedCaptureId: null };
 
 const isJobRunning = (job: ExportJob) => RUNNING_STATUSES.some((status) => status === job.status);
 
@@ -95,9 +97,15 @@ export const exportQueueSlice = createSlice({
     jobEnded(state, action: PayloadAction<{ captureId: string; outcome: JobOutcome }>) {
       const { captureId, outcome } = action.payload;
       const job = findJob(state, captureId);
+      if (job?.target === 'library' && outcome.status === 'completed') {
+        state.savedCaptureId = captureId;
+      }
       const isResolved = outcome.status === 'completed' || outcome.status === 'cancelled';
       if (!job || job.isDetached || isResolved) removeJob(state, captureId);
       else Object.assign(job, outcome);
+    },
+    saveConfirmationExpired(state) {
+      state.savedCaptureId = null;
     },
   },
   extraReducers(builder) {
@@ -110,6 +118,7 @@ export const exportQueueSlice = createSlice({
     selectExportJobs: (state) => state.jobs,
     selectExportProgressPercent: (state) => state.progressPercent,
     selectIsExporting: (state, captureId: string) => isJobActive(findJob(state, captureId)),
+    selectIsSaveConfirmed: (state, captureId: string) => state.savedCaptureId === captureId,
     /** Undefined while a job is running. */
     selectNextExportJob: ({ jobs }) =>
       jobs.some(isJobRunning) ? undefined : jobs.find((job) => job.status === 'queued'),
@@ -133,11 +142,13 @@ export const {
   jobAdvanced,
   jobEnded,
   jobProgressed,
+  saveConfirmationExpired,
 } = exportQueueSlice.actions;
 export const {
   selectExportJob,
   selectExportJobs,
   selectExportProgressPercent,
   selectIsExporting,
+  selectIsSaveConfirmed,
   selectNextExportJob,
 } = exportQueueSlice.selectors;

@@ -13,7 +13,7 @@ import { spacing } from '@/ui/tokens';
 import { ExportButtons } from './exporting/ExportButtons';
 import { ExportNotice } from './exporting/ExportNotice';
 import { ExportProgress } from './exporting/ExportProgress';
-import { PictureHints } from './PictureHints';
+import { PictureHints, type CompareTrigger } from './PictureHints';
 import { ClipSound } from './player/ClipSound';
 import { useCapturePlayer } from './player/useCapturePlayer';
 import { ReviewPicture } from './ReviewPicture';
@@ -42,14 +42,14 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
   const [panel, setPanel] = useState<{ name: PanelName; isOpen: boolean } | null>(null);
   const [isPaused, setIsPaused] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
-  const [showsOriginal, setShowsOriginal] = useState(false);
+  const [compareTrigger, setCompareTrigger] = useState<CompareTrigger | null>(null);
   const openPanelName = panel?.isOpen ? panel.name : null;
   const isClip = capture.type === 'video';
   const isPlaying = isClip && isVisible && !isPaused && !isScrubbing && !isExporting;
 
   const { player, positionMs, videoRef } = useCapturePlayer(
     sourceUri,
-    { capture, policy, isPlaying, isVisible, showsOriginal },
+    { capture, policy, isPlaying, isVisible, showsOriginal: compareTrigger !== null },
     onError,
   );
 
@@ -58,7 +58,13 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
     if (scrubPositionMs !== null) player?.seekTo(scrubPositionMs);
   }
 
-  const compareTool = <CompareTool isOn={showsOriginal} onChange={setShowsOriginal} />;
+  const showEffect = () => setCompareTrigger(null);
+  const compareTool = (
+    <CompareTool
+      isOn={compareTrigger !== null}
+      onChange={(isOn) => setCompareTrigger(isOn ? 'button' : null)}
+    />
+  );
 
   return (
     <>
@@ -87,13 +93,13 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
         capture={capture}
         player={player}
         canMoveLight={!isClip && !isExporting}
-        onHoldChange={setShowsOriginal}
+        onHoldChange={(isHeld) => setCompareTrigger(isHeld ? 'hold' : null)}
       >
-        {player && !isExporting && (
+        {player && (
           <PictureHints
             capture={capture}
             output={player.output}
-            showsOriginal={showsOriginal}
+            compareTrigger={compareTrigger}
             isLightPanelOpen={openPanelName === 'light'}
           />
         )}
@@ -103,11 +109,7 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
       {!openPanelName && <ExportNotice capture={capture} />}
       <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         {openPanelName === 'effect' && player && (
-          <EffectPanel
-            capture={capture}
-            output={player.output}
-            onEdit={() => setShowsOriginal(false)}
-          >
+          <EffectPanel capture={capture} output={player.output} onEdit={showEffect}>
             {compareTool}
           </EffectPanel>
         )}
@@ -129,13 +131,13 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
               disabled={isExporting}
               closedPanelName={panel?.name}
               onOpenPanel={(name) => {
-                setShowsOriginal(false);
+                showEffect();
                 setPanel({ name, isOpen: true });
               }}
             >
               {compareTool}
             </MainTools>
-            <ExportButtons capture={capture} />
+            <ExportButtons capture={capture} onRequest={showEffect} />
           </>
         )}
       </View>

@@ -14,30 +14,33 @@ import { useAppSelector } from '@/store/hooks';
 import { Hint } from '@/ui/Hint';
 import { strings } from '@/ui/strings';
 
+export type CompareTrigger = 'hold' | 'button';
+
 interface PictureHintsProps {
   capture: Capture;
   output: RenderOutput;
-  showsOriginal: boolean;
+  compareTrigger: CompareTrigger | null;
   isLightPanelOpen: boolean;
 }
 
-/** At the top of the picture, which leaves the watermark visible. */
+/** At the top of the picture, clear of the watermark. An export's progress or notice replaces them. */
 export function PictureHints(props: PictureHintsProps) {
-  const { capture, output, showsOriginal, isLightPanelOpen } = props;
+  const { capture, output, compareTrigger, isLightPanelOpen } = props;
   const policy = useAppSelector(selectExportPolicy);
-  const hasNotice = useAppSelector((state) => selectExportJob(state, capture.id) !== undefined);
+  const hasExportJob = useAppSelector((state) => selectExportJob(state, capture.id) !== undefined);
   const isLocked = getExportLockReasons(capture, policy).length > 0;
   const effect = getCaptureEffect(capture);
   const { hints } = strings.review;
+  if (hasExportJob) return null;
 
   return (
     <View style={styles.hints}>
-      {showsOriginal ? (
-        <Hint icon={Eye} message={hints.original} />
+      {compareTrigger ? (
+        <Hint icon={Eye} message={hints.original[compareTrigger]} />
       ) : (
         <>
           {isLightPanelOpen && <Hint icon={Move} message={hints.moveLight} />}
-          {isLocked && !hasNotice && <Hint icon={Lock} message={hints.locked} />}
+          {isLocked && <Hint icon={Lock} message={hints.locked} />}
           {policy.isBackgroundOnlyEnabled ? (
             <BackgroundOnlyHint output={output} effect={effect} />
           ) : (

@@ -9,6 +9,7 @@ import {
 
 import { getCaptureTilt, type Capture } from '@/domain/capture';
 import { computeCroppedSize, computeCropRect, type Size } from '@/domain/geometry';
+import { CaptureThumbnail } from '@/features/captures/CaptureThumbnail';
 import { describeEffect } from '@/features/captures/describeCapture';
 import { useRenderStatus } from '@/features/effects/useRenderStatus';
 import type { RenderOutput } from '@/services/RenderService';
@@ -36,13 +37,20 @@ function fitPicture({ sourceSize, cropRect }: Capture, bounds: Size): Size {
   return computeCroppedSize(bounds, computeCropRect(bounds, width / height));
 }
 
-function RenderedPicture({ output, label }: { output: RenderOutput; label: string }) {
+/** Fills the picture's frame until the source is decoded. */
+function PicturePlaceholder({ capture }: { capture: Capture }) {
+  if (capture.thumbUri === null) return <LoadingIndicator />;
+  return <CaptureThumbnail capture={capture} style={styles.content} />;
+}
+
+function RenderedPicture({ capture, output }: { capture: Capture; output: RenderOutput }) {
   const { views } = useServices();
   const { hasFrame } = useRenderStatus(output);
+  const label = strings.review.formatPictureLabel(capture.type, describeEffect(capture));
   return (
     <View accessible role="img" aria-label={label} aria-busy={!hasFrame} style={styles.content}>
       <views.PreviewView output={output} testID="review-picture" style={StyleSheet.absoluteFill} />
-      {!hasFrame && <LoadingIndicator />}
+      {!hasFrame && <PicturePlaceholder capture={capture} />}
     </View>
   );
 }
@@ -68,7 +76,6 @@ export function ReviewPicture(props: PropsWithChildren<ReviewPictureProps>) {
     onDeactivate: (drag) => editCapture({ editedTilt: moveLight(tilt, drag) }),
   });
   const gesture = useCompetingGestures(holdGesture, lightGesture);
-  const label = strings.review.formatPictureLabel(capture.type, describeEffect(capture));
 
   return (
     <View
@@ -82,9 +89,9 @@ export function ReviewPicture(props: PropsWithChildren<ReviewPictureProps>) {
         <GestureDetector gesture={gesture}>
           <View style={[styles.picture, fitPicture(capture, bounds)]}>
             {player ? (
-              <RenderedPicture output={player.output} label={label} />
+              <RenderedPicture capture={capture} output={player.output} />
             ) : (
-              <LoadingIndicator />
+              <PicturePlaceholder capture={capture} />
             )}
           </View>
         </GestureDetector>

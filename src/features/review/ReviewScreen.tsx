@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -16,6 +16,9 @@ import { StatusMessage } from '@/ui/StatusMessage';
 import { strings } from '@/ui/strings';
 
 import { CaptureReview } from './CaptureReview';
+
+/** Horizontal drags trim and move the light, so on iOS only the screen edge swipes back. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function ReviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -49,6 +52,7 @@ export function ReviewScreen() {
   }
   return (
     <Screen>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {capture ? (
         <CaptureReview key={id} capture={capture} onDiscard={discardCapture} />
       ) : (

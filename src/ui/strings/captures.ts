@@ -8,7 +8,7 @@ export const captures = {
   formatDateAndTime: (date: Date) => `${DATE_FORMAT.format(date)}, ${TIME_FORMAT.format(date)}`,
   unknownLook: 'Unknown look',
   unknownGlow: 'Unknown glow',
-  deleteMessage: 'It is removed from this app. Copies that you saved or shared stay.',
+  deleteMessage: 'This cannot be undone. Copies that you saved or shared are kept.',
   notDeleted: 'That could not be deleted. Try again.',
   editNotSaved: 'Your edit could not be saved. Free up some space and try again.',
 };

@@ -7,6 +7,7 @@ export const exporting = {
     rendering: 'Exporting',
     cancelling: 'Cancelling',
   },
+  savedLabel: 'Saved',
   saved: 'Saved to your photo library.',
   downloaded: 'Saved to your downloads.',
   savedInstead: 'Sharing is not available here, so the file was saved instead.',

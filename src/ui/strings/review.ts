@@ -24,11 +24,10 @@ export const review = {
   animated: 'Added to your Gallery as a new clip.',
   formatAnimateError: (advice: string) => `The clip could not be made. ${advice}`,
   hints: {
-    original: 'Original. Hold the picture to see it any time',
+    original: { hold: 'Original', button: 'Original. Or just hold the picture' },
     moveLight: 'Drag to move the light',
     locked: 'Needs Pro to export',
-    wholeFrame:
-      'Background only is unavailable right now, so this exports with the effect on the whole frame',
+    wholeFrame: 'Background only is unavailable, so exports use the whole frame',
   },
   deleted: {
     title: 'This capture is gone',

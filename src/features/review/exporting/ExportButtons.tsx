@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
@@ -9,6 +10,7 @@ import {
   exportRequested,
   isJobActive,
   selectExportJob,
+  selectIsSaveConfirmed,
   type ExportTarget,
 } from '@/features/exportQueue/exportQueueSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -22,15 +24,28 @@ const TARGETS: Record<CaptureType, ExportTarget[]> = {
 };
 const TARGET_ICONS = { library: Download, share: Share, stories: CircleFadingPlus };
 
+/** It ignores presses, because a reused file is saved before the second press of a double tap. */
+const SAVE_CONFIRMATION_PROPS = {
+  icon: Check,
+  label: strings.exporting.savedLabel,
+  onPress: undefined,
+};
+
 /** The window width that one full-size button needs at the default text size. */
 const WIDTH_PER_BUTTON = 124;
 
-export function ExportButtons({ capture }: { capture: Capture }) {
+export function ExportButtons({ capture, onRequest }: { capture: Capture; onRequest: () => void }) {
   const dispatch = useAppDispatch();
   const job = useAppSelector((state) => selectExportJob(state, capture.id));
   const activeTarget = isJobActive(job) ? job?.target : undefined;
   const targets = TARGETS[capture.type];
   const { width, fontScale } = useWindowDimensions();
+  const isSaveConfirmed = useAppSelector((state) => selectIsSaveConfirmed(state, capture.id));
+
+  function requestExport(target: ExportTarget) {
+    onRequest();
+    dispatch(exportRequested({ captureId: capture.id, target }));
+  }
 
   return (
     <View style={styles.row}>
@@ -43,8 +58,9 @@ export function ExportButtons({ capture }: { capture: Capture }) {
           isCompact={width < targets.length * WIDTH_PER_BUTTON * fontScale}
           isBusy={target === activeTarget}
           disabled={activeTarget !== undefined && target !== activeTarget}
-          onPress={() => dispatch(exportRequested({ captureId: capture.id, target }))}
+          onPress={() => requestExport(target)}
           style={styles.button}
+          {...(target === 'library' && isSaveConfirmed && SAVE_CONFIRMATION_PROPS)}
         />
       ))}
     </View>
