@@ -4,7 +4,7 @@ import type { Size } from '@/domain/geometry';
 import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
 import { LANDMARKS } from '@/vision/faceTopology';
 
-import { rasterizeFaces, REGION_LEVELS } from './faceRaster';
+import { REGION_LEVELS } from './faceRaster';
 import type { FrameAnalysis } from './frameAnalysis';
 import { unrollDiscSamples } from './graphics/discSamples';
 import {
@@ -27,7 +27,7 @@ const FACE_MAP_PROGRAM: Program = {
   sksl: `
     uniform shader raster;
     uniform shader colorMap;
-    // Two entries for each face: both cheeks, then the forehead and the face's height.
+    // Two entries for each face: both cheeks, then the forehead, the height and the opacity.
     uniform float4 faces[${MAXIMUM_FACE_COUNT * 2}];
     const float SKIN_LEVEL = ${REGION_LEVELS.skin};
     // Soft limits on the length of the normal's xy.
@@ -58,13 +58,13 @@ const FACE_MAP_PROGRAM: Program = {
       float4 sum = center + 1e-4 * float4(0.5, 0.5, 0, 1);
       ${unrollDiscSamples(SMOOTHING_SAMPLE_COUNT, (point) => `sum += raster.eval(position + radius * ${point});`)}
       float3 smoothed = sum.rgb / sum.a;
-      float coverage = smoothstep(0.0, ${SMOOTHING_SAMPLE_COUNT + 1}.0, sum.a);
+      float coverage = smoothstep(0.0, ${SMOOTHING_SAMPLE_COUNT + 1}.0, sum.a / max(forehead.w, 0.01));
 
       // Around the outline, the face continues only where the picture has its colour.
       float4 skinSum = colorMap.eval(cheeks.xy) + colorMap.eval(cheeks.zw) + colorMap.eval(forehead.xy);
       float similarity = measureSimilarity(colorMap.eval(position).rgb, skinSum.rgb / 3.0);
-      float interior = smoothstep(0.0, SKIN_LEVEL, smoothed.b);
-      float faceWeight = coverage * mix(similarity, 1.0, interior);
+      float interior = smoothstep(0.0, SKIN_LEVEL, smoothed.b) * smoothstep(0.5, 1.0, coverage);
+      float faceWeight = forehead.w * coverage * mix(similarity, 1.0, interior);
       float featureWeight = center.a * smoothstep(0.72, 1.0, center.b / (center.a + 1e-4));
 
       // Grazing normals beside flat image normals would draw the outline as a ring of reflections.
@@ -82,7 +82,8 @@ function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
   );
   const forehead = locateLandmark(face, LANDMARKS.forehead, extent);
   const chin = locateLandmark(face, LANDMARKS.chin, extent);
-  return cheeks.concat(forehead, Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]), 0);
+  const height = Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]);
+  return cheeks.concat(forehead, height, face.opacity);
 }
 
 /** Returns the pixels of a map of `size` that the smoothed faces reach. */
@@ -108,16 +109,15 @@ function computeFaceBounds(faces: FaceMesh[], size: Size): Rect {
   };
 }
 
-/** Returns the texture that `decodeFace` reads. The meshes are drawn once for each `resultKey`. */
+/** Smooths and feathers `faceRaster` into the texture that `decodeFace` reads. */
 export function renderFaceMap(
   graphics: GraphicsContext,
   { size, colorMap }: FrameAnalysis,
   extent: Size,
   faces: FaceMesh[],
-  resultKey: string,
+  faceRaster: Texture,
 ): Texture {
-  const rasterTarget = { name: 'face/raster', size, contentKey: resultKey };
-  const textures = [rasterizeFaces(graphics, rasterTarget, extent, faces), colorMap];
+  const textures = [faceRaster, colorMap];
   const uniforms = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) =>
     listFaceUniforms(faces[index] ?? faces[0], extent),
   ).flat();

@@ -21,11 +21,17 @@ import {
 } from './graphics/graphicsContext';
 import { scaleSize } from './graphics/pictureSpace';
 import { ALPHA_PREMULTIPLIED, COLOR_ALPHA_8 } from './graphics/skiaConstants';
+import { computePersonZones, type PersonZones } from './personZones';
 import { LOCAL_COLOR_PROGRAM, MATTE_PROGRAM, TRIMAP_PROGRAM } from './shaders/personMatte';
 
 /** Sizes relative to the frame analysis. */
 const MATTE_SCALE = 1 / 2;
 const LOCAL_COLOR_SCALE = 1 / 6;
+
+/** The texture that `decodePerson` reads. */
+export interface PersonMatte extends Texture {
+  zones: PersonZones;
+}
 
 export interface MatteInputs {
   analysis: FrameAnalysis;
@@ -33,7 +39,7 @@ export interface MatteInputs {
   mask: PersonMask;
   /** Identifies `mask`, which is uploaded once. */
   resultKey: string;
-  faceMap: Texture | null;
+  faceRaster: Texture | null;
 }
 
 function createMaskImage(skia: SkiaApi, { width, height, values }: PersonMask): SkImage {
@@ -65,11 +71,11 @@ function renderTrimap(
   return createPictureTexture(image, extent);
 }
 
-/** Refines the mask against the current frame. Returns the texture that `decodePerson` reads. */
+/** Refines the mask against the current frame. */
 export function renderPersonMatte(
   graphics: GraphicsContext,
-  { analysis, extent, mask, resultKey, faceMap }: MatteInputs,
-): Texture {
+  { analysis, extent, mask, resultKey, faceRaster }: MatteInputs,
+): PersonMatte {
   const size = scaleSize(analysis.size, MATTE_SCALE);
   const trimapTarget = { name: 'person/trimap', size, contentKey: resultKey };
   const trimap = renderTrimap(graphics, trimapTarget, extent, mask);
@@ -84,10 +90,11 @@ export function renderPersonMatte(
         textures: [trimap, analysis.colorMap],
       },
     );
-  const textures = [trimap, renderLocalColor(1), renderLocalColor(0), faceMap ?? trimap];
-  return renderProgram(
+  const textures = [trimap, renderLocalColor(1), renderLocalColor(0), faceRaster ?? trimap];
+  const texture = renderProgram(
     graphics,
     { name: 'person/matte', size },
-    { program: MATTE_PROGRAM, extent, uniforms: [faceMap ? 1 : 0], textures },
+    { program: MATTE_PROGRAM, extent, uniforms: [faceRaster ? 1 : 0], textures },
   );
+  return { ...texture, zones: computePersonZones(mask, extent) };
 }

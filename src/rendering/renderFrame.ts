@@ -1,21 +1,21 @@
 'worklet';
 
 import { MAX_INTENSITY, type EffectSettings } from '@/domain/effects';
-import { limitSize, type Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 import type { Tilt } from '@/domain/tilt';
 
-import { prepareGlow, type GlowFrame } from './glowPass';
-import { createPictureTexture, drawProgram, type Texture } from './graphics/drawProgram';
-import { renderPass, type DrawCallback, type GraphicsContext } from './graphics/graphicsContext';
+import { prepareGlow } from './glowPass';
+import { drawProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
+import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
 import { getPixelsPerUnit } from './graphics/pictureSpace';
 import { computeLighting, type AnimationLoop } from './lighting';
 import { renderLookMaps, type LookOutput } from './lookPasses';
 import { getLookDefinition } from './looks';
+import { createPersonLayer } from './personLayer';
 import type { Scene } from './scene';
 import { createCompositeProgram } from './shaders/lookPrograms';
 import type { TrackingState } from './tracking/trackingState';
 
-const MAX_GLOW_MAP_SIZE = { width: 2048, height: 2048 };
 /** At their true size, most sprites would be smaller than a pixel of a tile. */
 const TILE_SPRITE_SCALE = 2;
 
@@ -50,31 +50,17 @@ function computeLookOpacity(intensity: number): number {
   return fraction * (1.7 - 0.7 * fraction);
 }
 
+function createSourceCall(extent: Size, { sourceMap }: FrameOutput): ProgramCall {
+  return { program: COPY_PROGRAM, extent, uniforms: [], textures: [sourceMap] };
+}
+
 /** Returns the final pass for the unchanged source. */
 export function renderSource(
   graphics: GraphicsContext,
   extent: Size,
-  { size, sourceMap }: FrameOutput,
-): DrawCallback {
-  const call = { program: COPY_PROGRAM, extent, uniforms: [], textures: [sourceMap] };
-  return (canvas) => drawProgram(graphics, canvas, size, call);
-}
-
-/** Behind a person, the glow is drawn to a texture so that the final pass can mask it. */
-function renderGlowMap(
-  graphics: GraphicsContext,
-  glowFrame: GlowFrame,
-  extent: Size,
   output: FrameOutput,
-): Texture {
-  const size = limitSize(output.size, MAX_GLOW_MAP_SIZE);
-  const name = output.isTile ? `tile/glow/${glowFrame.particleField.glowId}` : 'glow';
-  const drawGlow = prepareGlow(graphics, glowFrame, size);
-  const image = renderPass(graphics, { name, size }, (canvas) => {
-    canvas.clear(new Float32Array([0, 0, 0, 1]));
-    drawGlow(canvas);
-  });
-  return createPictureTexture(image, extent);
+): DrawCallback {
+  return (canvas) => drawProgram(graphics, canvas, output.size, createSourceCall(extent, output));
 }
 
 /**
@@ -99,29 +85,29 @@ export function renderFrame(
     output,
   );
 
-  const personPresence = tracking.personPresence?.weight ?? 0;
-  const personMap = effect.backgroundOnly && personPresence > 0 ? scene.personMatte : null;
+  const presence = effect.backgroundOnly ? (tracking.personPresence?.weight ?? 0) : 0;
+  const personLayer =
+    scene.personMatte && presence > 0
+      ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
+      : null;
   const spriteScale = output.isTile ? TILE_SPRITE_SCALE : 1;
-  const glowFrame = particleField && { particleField, timeMs, loop, lighting, spriteScale };
-  const glowMap = glowFrame && personMap && renderGlowMap(graphics, glowFrame, extent, output);
-  const drawGlow = glowFrame && !glowMap ? prepareGlow(graphics, glowFrame, output.size) : null;
+  const drawGlow =
+    particleField &&
+    prepareGlow(graphics, { particleField, timeMs, loop, lighting, spriteScale }, output.size);
 
   const composite = {
-    program: createCompositeProgram(look, personMap !== null),
+    program: createCompositeProgram(look),
     extent,
     uniforms: inputs.uniforms.concat(
       computeLookOpacity(effect.intensity),
       1 / getPixelsPerUnit(output.size),
-      personPresence,
-      glowMap ? 1 : 0,
     ),
-    textures: inputs.textures.concat(
-      output.sourceMap,
-      [materialMap, controlsMap, personMap, glowMap].map((texture) => texture ?? materialMap),
-    ),
+    textures: inputs.textures.concat(output.sourceMap, materialMap, controlsMap ?? materialMap),
+    area: personLayer?.effectArea,
   };
   return (canvas) => {
     drawProgram(graphics, canvas, output.size, composite);
     drawGlow?.(canvas);
+    personLayer?.calls.forEach((call) => drawProgram(graphics, canvas, output.size, call));
   };
 }

@@ -1,6 +1,13 @@
 'worklet';
 
-import type { SkCanvas, SkImage, SkRuntimeEffect, SkShader } from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkPoint,
+  SkRuntimeEffect,
+  SkShader,
+} from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
 
@@ -21,6 +28,7 @@ import {
   MIPMAP_NONE,
   TILE_CLAMP,
   TILE_REPEAT,
+  VERTEX_TRIANGLES,
 } from './skiaConstants';
 
 export interface Program {
@@ -46,6 +54,10 @@ export interface ProgramCall {
   uniforms: number[];
   /** In order of declaration. */
   textures: Texture[];
+  /** Limits drawing to these rectangles of picture space. */
+  area?: Rect[];
+  /** Draws the premultiplied result over the canvas. */
+  isBlended?: boolean;
 }
 
 export type TrackObject = <T extends { dispose(): void }>(object: T) => T;
@@ -88,6 +100,23 @@ export function clipToRect(skia: SkiaApi, canvas: SkCanvas, rect: Rect): void {
   });
 }
 
+/** Uses one draw call, because Skia sets up a runtime shader again for each. */
+function drawRects(skia: SkiaApi, canvas: SkCanvas, rects: Rect[], paint: SkPaint): void {
+  if (rects.length === 0) return;
+  const points: SkPoint[] = [];
+  for (const { x, y, width, height } of rects) {
+    const topRight = { x: x + width, y };
+    const bottomLeft = { x, y: y + height };
+    points.push({ x, y }, topRight, bottomLeft, bottomLeft, topRight, {
+      x: x + width,
+      y: y + height,
+    });
+  }
+  runWithDisposal((track) => {
+    canvas.drawVertices(track(skia.MakeVertices(VERTEX_TRIANGLES, points)), BLEND_SOURCE, paint);
+  });
+}
+
 function compileProgram(graphics: GraphicsContext, { key, sksl }: Program): SkRuntimeEffect {
   const effect =
     graphics.programs.get(key) ?? graphics.Skia.RuntimeEffect.Make([sksl].flat().join('\n'));
@@ -104,19 +133,20 @@ export function drawProgram(
   graphics: GraphicsContext,
   canvas: SkCanvas,
   size: Size,
-  { program, extent, uniforms, textures }: ProgramCall,
+  { program, extent, uniforms, textures, area, isBlended }: ProgramCall,
 ): void {
   const effect = compileProgram(graphics, program);
   runWithDisposal((track) => {
     const children = textures.map((texture) => createTextureShader(graphics.Skia, texture, track));
     const paint = track(graphics.Skia.Paint());
     paint.setShader(track(effect.makeShaderWithChildren(uniforms, children)));
-    paint.setBlendMode(BLEND_SOURCE);
+    if (!isBlended) paint.setBlendMode(BLEND_SOURCE);
     paint.setAntiAlias(false);
     canvas.save();
     canvas.translate(size.width / 2, size.height / 2);
     canvas.scale(size.width / extent.width, size.height / extent.height);
-    canvas.drawPaint(paint);
+    if (area) drawRects(graphics.Skia, canvas, area, paint);
+    else canvas.drawPaint(paint);
     canvas.restore();
   });
 }

@@ -85,6 +85,15 @@ describe('session', () => {
     expect(listCalls('setFrame')).toHaveLength(2);
   });
 
+  test('presents a background-only session only after its first mask', async () => {
+    const { session, execute } = createFixture();
+    await session.presentFrame(createRequest({ backgroundOnly: true }));
+    expect(execute.mock.calls.slice(-2).map(([name]) => name)).toEqual([
+      'setVisionResult',
+      'presentFrame',
+    ]);
+  });
+
   test('without the models, exports the whole frame but rejects background-only', async () => {
     const { session, analyzeFrame } = createFixture();
     analyzeFrame.mockRejectedValue(new Error('model missing'));

@@ -61,6 +61,10 @@ export function createRenderSession(
     clearTimeout(redrawTimer);
     presentedRequest = request;
     await frames.loadFrame(request);
+    // Without its first mask, the effect would flash over the person.
+    if (request.effect.backgroundOnly && !state.output.getStatus().hasFrame) {
+      await frames.startInference(request);
+    }
     const report = await execute('presentFrame', streamId, pickFrameParameters(request));
     state.reportFrame(report);
     if (report.hasPendingTiles) scheduleRedraw();

@@ -7,12 +7,8 @@ const DECLARATIONS_SKSL = `
   uniform shader sourceMap;
   uniform shader materialMap;
   uniform shader controlsMap;
-  uniform shader personMap;
-  uniform shader glowMap;
   uniform float intensity;
   uniform float pixelSize;
-  uniform float personPresence;
-  uniform float hasGlowMap;
   ${TINT_RANGE_SKSL}
 
   struct Detail {
@@ -54,13 +50,10 @@ const DETAIL_STEP_SKSL = `
     float3 detailed = shadeDetail(Detail(position, source, color, pattern, controls, face.faceWeight));
     color = mix(saturate(detailed), color, face.featureWeight);`;
 const INTENSITY_STEP_SKSL = 'color = mix(source, color, intensity);';
-const MASK_STEP_SKSL = `
-    if (hasGlowMap > 0.0) color = mix(color, float3(1), glowMap.eval(position).rgb);
-    color = mix(color, source, personPresence * decodePerson(personMap.eval(position), source));`;
 const END_SKSL = 'return float4(color, 1); }';
 
-/** Returns the parts of the full-resolution pass, with only the steps that this frame needs. */
-export function createCompositeSksl(look: LookDefinition, isMasked: boolean): string[] {
+/** Returns the parts of the full-resolution pass, with only the steps that the look needs. */
+export function createCompositeSksl(look: LookDefinition): string[] {
   return [
     DECLARATIONS_SKSL,
     look.detail ?? '',
@@ -69,7 +62,6 @@ export function createCompositeSksl(look: LookDefinition, isMasked: boolean): st
     look.controls ? CONTROLS_STEP_SKSL : '',
     look.detail ? DETAIL_STEP_SKSL : '',
     INTENSITY_STEP_SKSL,
-    isMasked ? MASK_STEP_SKSL : '',
     END_SKSL,
   ];
 }

@@ -63,9 +63,9 @@ export function createPatternProgram(lookId: string, pattern: string): Program {
   };
 }
 
-export function createCompositeProgram(look: LookDefinition, isMasked: boolean): Program {
+export function createCompositeProgram(look: LookDefinition): Program {
   return {
-    key: `composite/${look.id}/${isMasked ? 'masked' : 'whole'}`,
-    sksl: [declareBaseSaturation(look), PRELUDE_SKSL].concat(createCompositeSksl(look, isMasked)),
+    key: `composite/${look.id}`,
+    sksl: [declareBaseSaturation(look), PRELUDE_SKSL].concat(createCompositeSksl(look)),
   };
 }

@@ -2,9 +2,10 @@
 // its colour lies between the local colours of person and background. That is a linear function of
 // the colour, so small passes compute its coefficients and the output pass reads one texture.
 
+import { REGION_LEVELS } from '../faceRaster';
 import { unrollDiscSamples } from '../graphics/discSamples';
 import type { Program } from '../graphics/drawProgram';
-import { FACE_SAMPLER_SKSL } from './faceSampler';
+import { SUBJECT_SKSL } from './subject';
 
 /** How far the edge of the matte can be from the edge of the mask, in picture space. */
 export const EDGE_BAND_RADIUS = 0.04;
@@ -64,7 +65,9 @@ export const MATTE_PROGRAM: Program = {
     uniform shader trimap;
     uniform shader personColorMap;
     uniform shader backgroundColorMap;
-    ${FACE_SAMPLER_SKSL}
+    uniform shader faceRaster;
+    uniform float hasFace;
+    ${SUBJECT_SKSL}
     // Limits how much sensor noise reaches the matte, and keeps the slope within its encoding.
     const float MINIMUM_RAMP_LENGTH = 0.25;
     const float MASK_SHARPNESS = 1.5;
@@ -80,7 +83,8 @@ export const MATTE_PROGRAM: Program = {
       // Colour decides inside the edge band, as far as it separates the two sides. Not on a face,
       // whose highlights can have the colour of the background.
       float separation = smoothstep(0.7, 1.7, contrast / (person.a + background.a + 0.05));
-      float faceWeight = smoothstep(0.85, 1.0, sampleFace(position).faceWeight);
+      float faceWeight = hasFace
+        * smoothstep(${REGION_LEVELS.outline}, ${REGION_LEVELS.skin}, faceRaster.eval(position).b);
       float colorWeight = separation * (1.0 - smoothstep(0.85, 1.0, abs(depth)))
         * (1.0 - faceWeight * smoothstep(0.1, 0.4, depth));
 
@@ -95,7 +99,8 @@ export const MATTE_PROGRAM: Program = {
       // The mask supplies the part of the range that the ramp does not span.
       float maskWeight = saturate(1.0 - colorWeight * contrast / MINIMUM_RAMP_LENGTH);
       maskWeight = max(maskWeight, 1.0 - colorWeight);
-      float bias = mix(0.3 * depth * depth * depth, MASK_SHARPNESS * signedTrimap.x, maskWeight * maskWeight);
+      float depthBias = 0.4 * depth * depth * depth;
+      float bias = mix(depthBias, MASK_SHARPNESS * signedTrimap.x, maskWeight * maskWeight);
       float offset = bias - dot(slope, middleColor - 0.5);
       return (float4(slope, offset) * MATTE_LEVELS_PER_UNIT + 128.0) / 255.0;
     }`,
