@@ -6,13 +6,16 @@ export const ANIMATED_PHOTO_DURATION_MS = 4000;
 
 const SWEEP_ROLL_DEGREES = 28;
 const SWEEP_PITCH_DEGREES = 8;
-const SWEEP_EASING = 0.6;
+const SWEEP_EASING = 0.85;
 
 export function isAnimatedPhoto(capture: Capture): boolean {
   return capture.type === 'video' && capture.sourceType === 'photo';
 }
 
-/** A figure of eight around `centerTilt`. The light never stops, and is slowest where it loops. */
+/**
+ * A figure of eight around `centerTilt`. The light never stops, and is slowest where the clip loops,
+ * because the key frame there adds its own change.
+ */
 export function computeSweepTilt(centerTilt: Tilt, sourceTimeMs: number): Tilt {
   const loopRadians = (2 * Math.PI * sourceTimeMs) / ANIMATED_PHOTO_DURATION_MS;
   const phaseRadians = loopRadians - SWEEP_EASING * Math.sin(loopRadians);

@@ -17,6 +17,7 @@ import type { VideoInfo } from '@/services/MediaService';
 import { runDecoder } from './mediaErrors';
 
 const MAX_CACHE_BYTES = 8 << 20;
+const DURATION_TOLERANCE_SECONDS = 0.25;
 
 export interface ClipTracks {
   videoTrack: InputVideoTrack;
@@ -65,7 +66,7 @@ export function readClip<T>(uri: string, runTask: (tracks: ClipTracks) => Promis
 async function readEndSeconds(videoTrack: InputVideoTrack): Promise<number> {
   const packets = new EncodedPacketSink(videoTrack);
   const lastPacket = await packets.getPacket(Infinity);
-  if (!lastPacket) throw new Error('the video track is empty or truncated');
+  if (!lastPacket) throw new Error('the video track has no frames');
   const { timestamp, duration } = lastPacket;
   return timestamp + (duration || (await packets.getPacket(timestamp - 0.001))?.duration || 0);
 }
@@ -73,6 +74,12 @@ async function readEndSeconds(videoTrack: InputVideoTrack): Promise<number> {
 export function probeVideo(uri: string): Promise<VideoInfo> {
   return readClip(uri, async ({ videoTrack, audioTrack, originSeconds }) => {
     const videoEndSeconds = await readEndSeconds(videoTrack);
+    const statedEndSeconds = (await videoTrack.getDurationFromMetadata()) ?? 0;
+    if (statedEndSeconds > videoEndSeconds + DURATION_TOLERANCE_SECONDS) {
+      throw new Error(
+        `truncated at ${videoEndSeconds.toFixed(1)} of ${statedEndSeconds.toFixed(1)} s`,
+      );
+    }
     const audioEndSeconds = (await audioTrack?.computeDuration()) ?? 0;
     return {
       width: await videoTrack.getDisplayWidth(),

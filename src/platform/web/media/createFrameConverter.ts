@@ -14,17 +14,6 @@ export interface DecodedFrame extends Size {
 /** The result is valid until the next call. */
 export type ConvertFrame = (frame: DecodedFrame) => Promise<FrameHandle>;
 
-export function describeElementFrame(video: HTMLVideoElement): DecodedFrame {
-  const videoFrame: VideoFrame & { rotation?: number; flip?: boolean } = new VideoFrame(video);
-  return {
-    width: video.videoWidth,
-    height: video.videoHeight,
-    videoFrame,
-    isStoredUpright: !videoFrame.rotation && !videoFrame.flip,
-    drawUpright: (context, x, y) => context.drawImage(video, x, y),
-  };
-}
-
 /** Aligned to chroma samples, and as large as the exported video, so nothing is resampled. */
 function computePixelRect(frameSize: Size, cropRect: CropRect) {
   return {
