@@ -29,7 +29,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'media',
-          include: ['tests/media/**/*.test.ts'],
+          include: [`tests/media/${process.env.MEDIA_DIRECTORY ? '*' : 'generated'}/*.test.ts`],
+          globalSetup: 'tests/media/support/reportSampleDirectory.ts',
           fileParallelism: false,
           testTimeout: 600_000,
           hookTimeout: 1_200_000,
