@@ -21,17 +21,17 @@ export const rainbowSheen: LookDefinition = {
       // The embossing varies across the grating, which breaks the band into streaks.
       float streaks = computeWave(5.0 * sweep) * (0.55 + 0.45 * computeWave(17.0 * sweep + 0.4 * point.y));
       float3 spectrum = sampleRainbow(0.6 + 2.0 * angle + 0.1 * streaks + 0.1 * surface.highlight);
-      spectrum = protectSkin(spectrum, 0.3 + 0.7 * surface.skinWeight);
+      spectrum = protectSkin(spectrum, 0.4 + 0.6 * surface.skinWeight);
       float glare = computeBump((offset + 0.11) / 0.05) + 0.6 * computeBump((offset - 0.17) / 0.022);
 
       float reflectance = smoothstep(0.02, 0.55, surface.tone);
       float sheet = reflectance * (1.0 - 0.88 * surface.skinWeight);
       float coverage = sheet * (0.25 + 0.75 * band);
       // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
-      float3 diffracted = surface.tone * mix(spectrum, float3(1), 0.12) * (0.8 + 0.22 * streaks);
+      float3 diffracted = smoothstep(-0.1, 0.85, surface.tone) * mix(spectrum, float3(1), 0.24);
       Material material = mixMaterials(
-        createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), 0.82 * coverage);
-      float3 reflected = 0.3 * coverage * streaks * spectrum + 0.55 * sheet * glare;
+        createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage * (0.56 + 0.4 * streaks));
+      float3 reflected = 0.2 * coverage * streaks * spectrum + 0.62 * sheet * glare;
       material = addLight(material, reflected * surface.tone);
 
       // On the subject, the spectrum rides on highlights and on slopes that face the light.
