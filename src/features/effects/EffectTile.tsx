@@ -1,7 +1,6 @@
-import { memo, useMemo } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import { selectTier } from '@/features/entitlement/entitlementSlice';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
@@ -11,34 +10,23 @@ import { Text } from '@/ui/Text';
 import { colors, gradients, radii, spacing } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 
-import type { EffectControlProps } from './EffectControlProps';
-
 const SELECTION_RING_WIDTH = 3;
 
-interface EffectTileProps
-  extends
-    Omit<EffectControlProps, 'effect'>,
-    Omit<EffectSettings, 'intensity'>,
-    Pick<TouchableProps, 'ref' | 'style' | 'tabIndex'> {
-  /** The setting that a press changes to this tile's value. */
-  settingName: 'lookId' | 'glowId';
+export interface EffectTileProps extends Pick<
+  TouchableProps,
+  'disabled' | 'ref' | 'style' | 'tabIndex'
+> {
   name: string;
   isFree: boolean;
   isSelected: boolean;
-  isPaused?: boolean;
+  onSelect: () => void;
 }
 
-/** A live thumbnail of one effect. Its intensity is fixed, so that tiles differ at intensity 0 too. */
-export const EffectTile = memo(function EffectTile(props: EffectTileProps) {
-  const { output, lookId, glowId, backgroundOnly, settingName, onChange, ...tileProps } = props;
-  const { name, isFree, isSelected, isPaused, style, ...touchableProps } = tileProps;
-  const { views, haptics } = useServices();
+/** A selectable look or glow. `children` is its picture. A locked effect can still be selected. */
+export function EffectTile(props: PropsWithChildren<EffectTileProps>) {
+  const { name, isFree, isSelected, onSelect, style, children, ...touchableProps } = props;
+  const { haptics } = useServices();
   const isLocked = useAppSelector(selectTier) === 'free' && !isFree;
-  const effect = useMemo(
-    () => ({ ...DEFAULT_EFFECT_SETTINGS, lookId, glowId, backgroundOnly }),
-    [lookId, glowId, backgroundOnly],
-  );
-
   return (
     <Touchable
       role="radio"
@@ -46,18 +34,13 @@ export const EffectTile = memo(function EffectTile(props: EffectTileProps) {
       label={isLocked ? strings.effects.formatLockedName(name) : name}
       onPress={() => {
         haptics.playHaptic('selection');
-        onChange({ [settingName]: effect[settingName] });
+        onSelect();
       }}
       style={[styles.tile, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       <View style={styles.picture}>
-        <views.EffectTileView
-          output={output}
-          effect={effect}
-          isPaused={isPaused}
-          style={StyleSheet.absoluteFill}
-        />
+        {children}
         <View style={styles.caption}>
           <Text variant="caption" numberOfLines={2} adjustsFontSizeToFit style={styles.name}>
             {name}
@@ -68,7 +51,7 @@ export const EffectTile = memo(function EffectTile(props: EffectTileProps) {
       <View style={[styles.outline, isSelected && styles.selectedOutline]} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: { padding: SELECTION_RING_WIDTH, borderRadius: radii.md + SELECTION_RING_WIDTH },

@@ -5,26 +5,26 @@ import { strings } from '@/ui/strings';
 
 import type { EffectControlProps } from './EffectControlProps';
 import { EffectTile } from './EffectTile';
+import { GlowIllustration } from './GlowIllustration';
 import { TileGrid } from './TileGrid';
 
 const GLOW_OPTIONS = [{ id: null, name: strings.effects.glowOff, isFree: true }, ...GLOWS];
 
-export function GlowPicker({ effect, ...tileProps }: EffectControlProps) {
+export function GlowPicker({ effect, onChange, disabled }: Omit<EffectControlProps, 'output'>) {
   return (
     <TileGrid label={strings.effects.glow}>
       {GLOW_OPTIONS.map(({ id, name, isFree }) => (
         <EffectTile
           key={name}
-          settingName="glowId"
-          lookId={effect.lookId}
-          glowId={id}
-          backgroundOnly={effect.backgroundOnly}
           name={name}
           isFree={isFree}
           isSelected={id === effect.glowId}
+          disabled={disabled}
+          onSelect={() => onChange({ glowId: id })}
           style={styles.tile}
-          {...tileProps}
-        />
+        >
+          <GlowIllustration glowId={id} />
+        </EffectTile>
       ))}
     </TileGrid>
   );

@@ -4,23 +4,19 @@ import { LOOKS } from '@/rendering/looks';
 import { strings } from '@/ui/strings';
 
 import type { EffectControlProps } from './EffectControlProps';
-import { EffectTile } from './EffectTile';
+import { LookTile } from './LookTile';
 import { TileGrid } from './TileGrid';
 
 /** `onChange` is also called for the selected look, so that any press can close the sheet. */
 export function LookGrid({ effect, ...tileProps }: EffectControlProps) {
   return (
     <TileGrid label={strings.effects.allLooks}>
-      {LOOKS.map(({ id, name, isFree }) => (
-        <EffectTile
-          key={id}
-          settingName="lookId"
-          lookId={id}
-          glowId={null}
+      {LOOKS.map((look) => (
+        <LookTile
+          key={look.id}
+          look={look}
           backgroundOnly={effect.backgroundOnly}
-          name={name}
-          isFree={isFree}
-          isSelected={id === effect.lookId}
+          isSelected={look.id === effect.lookId}
           style={styles.tile}
           {...tileProps}
         />

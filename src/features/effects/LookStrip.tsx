@@ -1,15 +1,16 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { EffectSettings } from '@/domain/effects';
 import { clampValue } from '@/domain/math';
 import { LOOKS } from '@/rendering/looks';
 import { strings } from '@/ui/strings';
 import { spacing } from '@/ui/tokens';
 
 import type { EffectControlProps } from './EffectControlProps';
-import { EffectTile } from './EffectTile';
+import { LookTile } from './LookTile';
 
 const TILE_WIDTH = 70;
 const TILE_HEIGHT = 82;
@@ -23,7 +24,8 @@ interface LookStripProps extends EffectControlProps {
   isPaused?: boolean;
 }
 
-export function LookStrip({ effect, onOpenGrid, isPaused, ...tileProps }: LookStripProps) {
+export function LookStrip(props: LookStripProps) {
+  const { output, effect, onChange, onOpenGrid, isPaused, disabled } = props;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const selectedTileRef = useRef<ComponentRef<typeof View>>(null);
   const shouldMoveFocus = useRef(false);
@@ -48,62 +50,77 @@ export function LookStrip({ effect, onOpenGrid, isPaused, ...tileProps }: LookSt
     event.preventDefault();
     shouldMoveFocus.current = true;
     const look = LOOKS[clampValue(selectedIndex + indexStep, 0, LOOKS.length - 1)];
-    tileProps.onChange({ lookId: look.id });
+    onChange({ lookId: look.id });
   };
 
+  // A browser ends a mouse swipe with a click on the tile where it began.
+  const isSwiping = useRef(false);
+  const handleTileChange = useCallback(
+    (changes: Partial<EffectSettings>) => {
+      if (!isSwiping.current) onChange(changes);
+    },
+    [onChange],
+  );
   const swipeGesture = usePanGesture({
-    enabled: !tileProps.disabled,
+    enabled: !disabled,
     activeOffsetY: -SWIPE_THRESHOLD,
     failOffsetX: [-SWIPE_THRESHOLD, SWIPE_THRESHOLD],
     runOnJS: true,
-    onActivate: onOpenGrid,
+    onActivate() {
+      isSwiping.current = true;
+      onOpenGrid();
+    },
+    onDeactivate: () => void setTimeout(() => (isSwiping.current = false)),
   });
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      testID="look-strip"
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={32}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      onScroll={({ nativeEvent }) =>
-        setFirstVisibleIndex(Math.floor((nativeEvent.contentOffset.x - spacing.sm) / TILE_WIDTH))
-      }
-      style={styles.strip}
-    >
-      <GestureDetector gesture={swipeGesture} touchAction="pan-x">
-        <View
-          role="radiogroup"
-          aria-label={strings.effects.looks}
-          onKeyDown={handleKeyDown}
-          style={styles.tiles}
+    <GestureDetector gesture={swipeGesture}>
+      <View collapsable={false}>
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          testID="look-strip"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onScroll={({ nativeEvent }) =>
+            setFirstVisibleIndex(
+              Math.floor((nativeEvent.contentOffset.x - spacing.sm) / TILE_WIDTH),
+            )
+          }
+          style={styles.strip}
         >
-          {LOOKS.map(({ id, name, index, isFree }) => (
-            <EffectTile
-              key={id}
-              ref={index === selectedIndex ? selectedTileRef : undefined}
-              tabIndex={index === selectedIndex ? 0 : -1}
-              settingName="lookId"
-              lookId={id}
-              glowId={null}
-              backgroundOnly={effect.backgroundOnly}
-              name={name}
-              isFree={isFree}
-              isSelected={index === selectedIndex}
-              isPaused={isPaused || index < firstVisibleIndex || index > lastVisibleIndex}
-              style={styles.tile}
-              {...tileProps}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-    </ScrollView>
+          <View
+            role="radiogroup"
+            aria-label={strings.effects.looks}
+            onKeyDown={handleKeyDown}
+            style={styles.tiles}
+          >
+            {LOOKS.map((look, index) => (
+              <LookTile
+                key={look.id}
+                ref={index === selectedIndex ? selectedTileRef : undefined}
+                tabIndex={index === selectedIndex ? 0 : -1}
+                output={output}
+                look={look}
+                backgroundOnly={effect.backgroundOnly}
+                isSelected={index === selectedIndex}
+                isPaused={isPaused || index < firstVisibleIndex || index > lastVisibleIndex}
+                disabled={disabled}
+                onChange={handleTileChange}
+                style={styles.tile}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  // `touchAction` keeps a browser from taking the upward swipe as a scroll.
+  strip: { flexGrow: 0, touchAction: 'pan-x' },
   tiles: { flexDirection: 'row', paddingHorizontal: spacing.sm },
   tile: { width: TILE_WIDTH, height: TILE_HEIGHT },
 });

@@ -25,9 +25,9 @@ export const camera = {
   formatOption: (name: string, value: string) => `${name}: ${value}`,
 
   formatVideoLock: (names: string) => `Video needs Pro for ${names}`,
-  microphoneOff: 'The microphone is off, so clips are silent',
+  microphoneOff: 'Mic off: clips are silent',
   turnOnMicrophone: 'Turn on',
-  microphoneUnavailable: 'The microphone is unavailable, so clips are silent',
+  microphoneUnavailable: 'Mic unavailable: clips are silent',
   storageLow: 'Not enough space to record. Clips need at least 200 MB free.',
   clipReplacedByPhoto: 'The clip could not be recorded, so a photo was taken instead.',
   captureFailed: 'Nothing was captured. Try again.',
@@ -49,6 +49,6 @@ export const camera = {
     },
     powerNames: { low: 'Low', medium: 'Medium', high: 'High' },
     formatSummary: (color: string, power: string) => `${color} light, ${power.toLowerCase()}`,
-    rearCameraNote: 'The light faces you, so it works best with the front camera',
+    rearCameraNote: 'The light faces you, not the scene',
   },
 };

@@ -6,7 +6,7 @@ export const effects = {
   intensity: 'Intensity',
   backgroundOnly: 'Background only',
   backgroundOnlyUnavailable: 'Background only is unavailable right now',
-  noPerson: 'No person found, so the effect fills the frame',
+  noPerson: 'No person found',
   lockExplanation: 'A lock means Pro for video. Photos are free.',
   longClip: 'a clip over 8 s',
   formatLockedName: (name: string) => `${name}, locked for video`,

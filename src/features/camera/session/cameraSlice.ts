@@ -18,7 +18,7 @@ interface CameraState {
   /** From the latest start. It outlives a stop, so that controls do not move during a restart. */
   info: CameraInfo | null;
   isPreviewLive: boolean;
-  /** Whether the camera was restarted because of a black preview, and has shown no frame since. */
+  /** Whether the camera was restarted after an error or a black preview, and has shown no frame since. */
   hasRestartedAutomatically: boolean;
   /** Set in status `failed`, and in status `running` while the preview stays black. */
   errorCode: CameraErrorCode | null;

@@ -75,14 +75,19 @@ test('a failed start reports its cause until Retry succeeds', async () => {
   expect(selectCanStartCapture(app.store.getState())).toBe(true);
 });
 
-test('the camera restarts by itself after a call', async () => {
+test('an error restarts the camera once, and a second error waits for the foreground', async () => {
   app.services.camera.failCamera('camera-busy');
+  await advanceTime(0);
+  expect(selectCanStartCapture(app.store.getState())).toBe(true);
+  app.services.camera.failCamera('camera-busy');
+  expect(getErrorCode()).toBe('camera-busy');
   await returnToForeground('inactive');
   expect(selectCanStartCapture(app.store.getState())).toBe(true);
 });
 
 test('a camera permission that is revoked while the camera runs leads to the gate', async () => {
   app.services.permissions.statuses.camera = 'denied';
+  app.services.camera.startErrorCode = 'camera-denied';
   app.services.camera.failCamera('camera-failed');
   await advanceTime(0);
   expect(selectIsGatePassed(app.store.getState())).toBe(false);

@@ -56,7 +56,12 @@ function addFailureListeners(startListening: StartListening): void {
     actionCreator: appLaunched,
     effect(_action, { dispatch, getState, extra }) {
       extra.services.camera.subscribeToErrors((error) => {
-        if (selectIsCameraOn(getState())) dispatch(cameraFailed(error.code));
+        if (!selectIsCameraOn(getState())) return;
+        // When a call has taken only the microphone, a restart gives a silent camera.
+        const canRestartHelp = !getState().camera.hasRestartedAutomatically;
+        dispatch(
+          canRestartHelp ? cameraRestartRequested({ isAutomatic: true }) : cameraFailed(error.code),
+        );
       });
     },
   });
@@ -65,7 +70,7 @@ function addFailureListeners(startListening: StartListening): void {
     actionCreator: cameraFailed,
     async effect(_action, { dispatch, extra }) {
       await extra.services.camera.stopCamera();
-      // A browser reports a revoked permission only as a track that ended.
+      // The cause can be a permission that was revoked while the camera ran.
       await dispatch(checkPermissions());
     },
   });

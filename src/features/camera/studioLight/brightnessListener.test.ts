@@ -16,6 +16,11 @@ async function getSettledBrightness() {
   return app.services.brightness.level;
 }
 
+function unplugCamera() {
+  app.services.camera.startErrorCode = 'camera-missing';
+  app.services.camera.failCamera('camera-failed');
+}
+
 beforeEach(async () => {
   vi.useFakeTimers();
   app = await launchTestCamera();
@@ -28,7 +33,7 @@ test.each([
   ['an inactive app', () => app.services.appState.setAppState('inactive')],
   ['the background', () => app.services.appState.setAppState('background')],
   ['another screen', () => app.store.dispatch(cameraVisibilityChanged(false))],
-  ['a camera error', () => app.services.camera.failCamera('camera-failed')],
+  ['a camera error', unplugCamera],
 ])('after low and high power, %s restores the original brightness', async (_cause, endLight) => {
   changeLight({ on: true, power: 'low' });
   expect(await getSettledBrightness()).toBe(0.6);
