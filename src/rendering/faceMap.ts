@@ -4,7 +4,7 @@ import type { Size } from '@/domain/geometry';
 import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
 import { LANDMARKS } from '@/vision/faceTopology';
 
-import { REGION_LEVELS } from './faceRaster';
+import { rasterizeFaces, REGION_LEVELS } from './faceRaster';
 import type { FrameAnalysis } from './frameAnalysis';
 import { unrollDiscSamples } from './graphics/discSamples';
 import {
@@ -76,14 +76,17 @@ const FACE_MAP_PROGRAM: Program = {
     }`,
 };
 
-function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
-  const cheeks = locateLandmark(face, LANDMARKS.leftCheek, extent).concat(
-    locateLandmark(face, LANDMARKS.rightCheek, extent),
-  );
+/** From forehead to chin, in picture space. */
+export function measureFaceHeight(face: FaceMesh, extent: Size): number {
   const forehead = locateLandmark(face, LANDMARKS.forehead, extent);
   const chin = locateLandmark(face, LANDMARKS.chin, extent);
-  const height = Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]);
-  return cheeks.concat(forehead, height, face.opacity);
+  return Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]);
+}
+
+function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
+  return [LANDMARKS.leftCheek, LANDMARKS.rightCheek, LANDMARKS.forehead]
+    .flatMap((landmark) => locateLandmark(face, landmark, extent))
+    .concat(measureFaceHeight(face, extent), face.opacity);
 }
 
 /** Returns the pixels of a map of `size` that the smoothed faces reach. */
@@ -109,15 +112,16 @@ function computeFaceBounds(faces: FaceMesh[], size: Size): Rect {
   };
 }
 
-/** Smooths and feathers `faceRaster` into the texture that `decodeFace` reads. */
+/** Returns the texture that `decodeFace` reads. The meshes are drawn once for each `resultKey`. */
 export function renderFaceMap(
   graphics: GraphicsContext,
   { size, colorMap }: FrameAnalysis,
   extent: Size,
   faces: FaceMesh[],
-  faceRaster: Texture,
+  resultKey: string,
 ): Texture {
-  const textures = [faceRaster, colorMap];
+  const rasterTarget = { name: 'face/raster', size, contentKey: resultKey };
+  const textures = [rasterizeFaces(graphics, rasterTarget, extent, faces), colorMap];
   const uniforms = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) =>
     listFaceUniforms(faces[index] ?? faces[0], extent),
   ).flat();

@@ -3,8 +3,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
-import type { PersonMask } from '@/domain/vision';
+import { clampValue } from '@/domain/math';
+import type { FaceMesh, PersonMask } from '@/domain/vision';
 
+import { measureFaceHeight } from './faceMap';
 import type { FrameAnalysis } from './frameAnalysis';
 import {
   createPictureTexture,
@@ -23,10 +25,16 @@ import { scaleSize } from './graphics/pictureSpace';
 import { ALPHA_PREMULTIPLIED, COLOR_ALPHA_8 } from './graphics/skiaConstants';
 import { computePersonZones, type PersonZones } from './personZones';
 import { LOCAL_COLOR_PROGRAM, MATTE_PROGRAM, TRIMAP_PROGRAM } from './shaders/personMatte';
+import { listSkinRegionUniforms } from './skinRegions';
 
 /** Sizes relative to the frame analysis. */
 const MATTE_SCALE = 1 / 2;
-const LOCAL_COLOR_SCALE = 1 / 6;
+const LOCAL_COLOR_SCALE = 1 / 7;
+/** How far the edge of the matte can be from the edge of the mask, in picture space. */
+const MINIMUM_BAND_RADIUS = 1 / 56;
+const MAXIMUM_BAND_RADIUS = 1 / 32;
+const BAND_RADIUS_PER_FACE_HEIGHT = 0.1;
+const SEARCH_RADIUS_PER_BAND_RADIUS = 2.8;
 
 /** The texture that `decodePerson` reads. */
 export interface PersonMatte extends Texture {
@@ -39,7 +47,7 @@ export interface MatteInputs {
   mask: PersonMask;
   /** Identifies `mask`, which is uploaded once. */
   resultKey: string;
-  faceRaster: Texture | null;
+  faces: FaceMesh[];
 }
 
 function createMaskImage(skia: SkiaApi, { width, height, values }: PersonMask): SkImage {
@@ -51,20 +59,37 @@ function createMaskImage(skia: SkiaApi, { width, height, values }: PersonMask): 
   return image;
 }
 
+/** On a distant person, a wide band would cover the whole head. */
+function computeBandRadius(faces: FaceMesh[], extent: Size): number {
+  if (faces.length === 0) return MAXIMUM_BAND_RADIUS;
+  const faceHeight = Math.max(...faces.map((face) => measureFaceHeight(face, extent)));
+  return clampValue(
+    faceHeight * BAND_RADIUS_PER_FACE_HEIGHT,
+    MINIMUM_BAND_RADIUS,
+    MAXIMUM_BAND_RADIUS,
+  );
+}
+
+/** For sums of many samples, where filtering costs time and adds nothing. */
+function disableFiltering(texture: Texture): Texture {
+  return { ...texture, filter: 'nearest' };
+}
+
 function renderTrimap(
   graphics: GraphicsContext,
   target: PassTarget,
   extent: Size,
   mask: PersonMask,
+  bandRadius: number,
 ): Texture {
   const image = renderPass(graphics, target, (canvas) => {
     runWithDisposal((track) => {
-      const textures = [createPictureTexture(track(createMaskImage(graphics.Skia, mask)), extent)];
+      const maskMap = createPictureTexture(track(createMaskImage(graphics.Skia, mask)), extent);
       drawProgram(graphics, canvas, target.size, {
         program: TRIMAP_PROGRAM,
         extent,
-        uniforms: [],
-        textures,
+        uniforms: [bandRadius],
+        textures: [maskMap, disableFiltering(maskMap)],
       });
     });
   });
@@ -74,11 +99,12 @@ function renderTrimap(
 /** Refines the mask against the current frame. */
 export function renderPersonMatte(
   graphics: GraphicsContext,
-  { analysis, extent, mask, resultKey, faceRaster }: MatteInputs,
+  { analysis, extent, mask, resultKey, faces }: MatteInputs,
 ): PersonMatte {
   const size = scaleSize(analysis.size, MATTE_SCALE);
   const trimapTarget = { name: 'person/trimap', size, contentKey: resultKey };
-  const trimap = renderTrimap(graphics, trimapTarget, extent, mask);
+  const bandRadius = computeBandRadius(faces, extent);
+  const trimap = renderTrimap(graphics, trimapTarget, extent, mask, bandRadius);
   const renderLocalColor = (side: number) =>
     renderProgram(
       graphics,
@@ -86,15 +112,15 @@ export function renderPersonMatte(
       {
         program: LOCAL_COLOR_PROGRAM,
         extent,
-        uniforms: [side],
-        textures: [trimap, analysis.colorMap],
+        uniforms: [side, bandRadius * SEARCH_RADIUS_PER_BAND_RADIUS],
+        textures: [trimap, analysis.colorMap].map(disableFiltering),
       },
     );
-  const textures = [trimap, renderLocalColor(1), renderLocalColor(0), faceRaster ?? trimap];
+  const textures = [trimap, renderLocalColor(1), renderLocalColor(0)];
   const texture = renderProgram(
     graphics,
     { name: 'person/matte', size },
-    { program: MATTE_PROGRAM, extent, uniforms: [faceRaster ? 1 : 0], textures },
+    { program: MATTE_PROGRAM, extent, uniforms: listSkinRegionUniforms(faces, extent), textures },
   );
-  return { ...texture, zones: computePersonZones(mask, extent) };
+  return { ...texture, zones: computePersonZones(mask, extent, bandRadius) };
 }

@@ -4,7 +4,6 @@ import type { Size } from '@/domain/geometry';
 import type { PersonMask } from '@/domain/vision';
 
 import type { Rect } from './graphics/pictureSpace';
-import { EDGE_BAND_RADIUS } from './shaders/personMatte';
 
 /** A partition of the picture, in picture space. The matte varies only within `edge`. */
 export interface PersonZones {
@@ -17,8 +16,6 @@ const GRID_DIMENSION = 32;
 const SAMPLES_PER_CELL_SIDE = 3;
 /** A mask value within this many levels of 0 or 255 saturates the matte. */
 const CERTAINTY_LEVELS = 32;
-/** The band, and one texel of the matte for filtering. */
-const EDGE_REACH = EDGE_BAND_RADIUS + 0.012;
 
 const HAS_BACKGROUND = 1;
 const HAS_PERSON = 2;
@@ -39,9 +36,9 @@ function classifyCells({ width, height, values }: PersonMask): Uint8Array {
   return cells;
 }
 
-/** Spreads each cell's flags over `EDGE_REACH` along the axis whose cells are `stride` apart. */
-function dilateCells(cells: Uint8Array, stride: number, cellLength: number): Uint8Array {
-  const reach = Math.ceil(EDGE_REACH / cellLength);
+/** Spreads each cell's flags over `cellCount` cells, along the axis whose cells are `stride` apart. */
+function dilateCells(cells: Uint8Array, stride: number, cellCount: number): Uint8Array {
+  const reach = Math.ceil(cellCount);
   return cells.map((_, index) => {
     const position = ((index / stride) | 0) % GRID_DIMENSION;
     const lastOffset = Math.min(reach, GRID_DIMENSION - 1 - position);
@@ -53,13 +50,17 @@ function dilateCells(cells: Uint8Array, stride: number, cellLength: number): Uin
   });
 }
 
-export function computePersonZones(mask: PersonMask, extent: Size): PersonZones {
+export function computePersonZones(
+  mask: PersonMask,
+  extent: Size,
+  bandRadius: number,
+): PersonZones {
   const cellWidth = extent.width / GRID_DIMENSION;
   const cellHeight = extent.height / GRID_DIMENSION;
   const cells = dilateCells(
-    dilateCells(classifyCells(mask), 1, cellWidth),
+    dilateCells(classifyCells(mask), 1, bandRadius / cellWidth),
     GRID_DIMENSION,
-    cellHeight,
+    bandRadius / cellHeight,
   );
 
   const zones: PersonZones = { background: [], edge: [], person: [] };

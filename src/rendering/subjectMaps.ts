@@ -3,7 +3,6 @@
 import type { VisionResult } from '@/domain/vision';
 
 import { renderFaceMap } from './faceMap';
-import { rasterizeFaces } from './faceRaster';
 import type { FrameAnalysis } from './frameAnalysis';
 import type { Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
@@ -26,17 +25,10 @@ export function renderSubjectMaps(
 ): SubjectMaps {
   if (!visionResult) return { faceMap: null, personMatte: null };
   const { faces, personMask: mask, isPersonDetected } = visionResult;
-  const rasterTarget = { name: 'face/raster', size: analysis.size, contentKey: resultKey };
-  const faceRaster =
-    faces.length > 0 ? rasterizeFaces(graphics, rasterTarget, extent, faces) : null;
   // Behind a person, only the feathered border of a face would show, as a halo.
-  const isFaceCovered = mask !== null && isPersonDetected;
+  const hasVisibleFace = faces.length > 0 && !(mask && isPersonDetected);
   return {
-    faceMap:
-      faceRaster && !isFaceCovered
-        ? renderFaceMap(graphics, analysis, extent, faces, faceRaster)
-        : null,
-    personMatte:
-      mask && renderPersonMatte(graphics, { analysis, extent, mask, resultKey, faceRaster }),
+    faceMap: hasVisibleFace ? renderFaceMap(graphics, analysis, extent, faces, resultKey) : null,
+    personMatte: mask && renderPersonMatte(graphics, { analysis, extent, mask, resultKey, faces }),
   };
 }

@@ -2,24 +2,24 @@
 // its colour lies between the local colours of person and background. That is a linear function of
 // the colour, so small passes compute its coefficients and the output pass reads one texture.
 
-import { REGION_LEVELS } from '../faceRaster';
+import { SUBJECT_SKSL } from './subject';
 import { unrollDiscSamples } from '../graphics/discSamples';
 import type { Program } from '../graphics/drawProgram';
-import { SUBJECT_SKSL } from './subject';
+import { SKIN_REGION_SKSL } from '../skinRegions';
 
-/** How far the edge of the matte can be from the edge of the mask, in picture space. */
-export const EDGE_BAND_RADIUS = 0.04;
 const BAND_SAMPLE_COUNT = 12;
-const COLOR_SAMPLE_COUNT = 24;
+const COLOR_SAMPLE_COUNT = 20;
 
-/** Writes the mask to r, and to g the share of person within `EDGE_BAND_RADIUS`. */
+/** Writes the mask to r, and to g the share of person within `bandRadius`. */
 export const TRIMAP_PROGRAM: Program = {
   key: 'person/trimap',
   sksl: `
     uniform shader mask;
+    uniform shader unfilteredMask;
+    uniform float bandRadius;
 
     float sampleSide(float2 position, float2 point) {
-      return smoothstep(0.2, 0.8, mask.eval(position + ${EDGE_BAND_RADIUS} * point).a);
+      return smoothstep(0.2, 0.8, unfilteredMask.eval(position + bandRadius * point).a);
     }
 
     float4 main(float2 position) {
@@ -36,10 +36,10 @@ export const LOCAL_COLOR_PROGRAM: Program = {
     uniform shader trimap;
     uniform shader colorMap;
     uniform float side;
-    const float SEARCH_RADIUS = 0.1;
+    uniform float searchRadius;
 
     void addSample(float2 center, float2 point, inout float4 sum, inout float squareSum) {
-      float2 position = center + SEARCH_RADIUS * point;
+      float2 position = center + searchRadius * point;
       float certainty = 1.0 - abs(trimap.eval(position).g - side);
       // Uncertain samples count only where there is no other, as on a finger.
       float weight = smoothstep(0.7, 1.0, certainty) + 0.001 * certainty + 1e-6;
@@ -65,8 +65,7 @@ export const MATTE_PROGRAM: Program = {
     uniform shader trimap;
     uniform shader personColorMap;
     uniform shader backgroundColorMap;
-    uniform shader faceRaster;
-    uniform float hasFace;
+    ${SKIN_REGION_SKSL}
     ${SUBJECT_SKSL}
     // Limits how much sensor noise reaches the matte, and keeps the slope within its encoding.
     const float MINIMUM_RAMP_LENGTH = 0.25;
@@ -83,10 +82,9 @@ export const MATTE_PROGRAM: Program = {
       // Colour decides inside the edge band, as far as it separates the two sides. Not on a face,
       // whose highlights can have the colour of the background.
       float separation = smoothstep(0.7, 1.7, contrast / (person.a + background.a + 0.05));
-      float faceWeight = hasFace
-        * smoothstep(${REGION_LEVELS.outline}, ${REGION_LEVELS.skin}, faceRaster.eval(position).b);
+      float faceWeight = smoothstep(0.45, 0.75, computeSkinRegion(position));
       float colorWeight = separation * (1.0 - smoothstep(0.85, 1.0, abs(depth)))
-        * (1.0 - faceWeight * smoothstep(0.1, 0.4, depth));
+        * (1.0 - faceWeight * smoothstep(0.2, 0.5, depth));
 
       // The ramp starts and ends one deviation inside the two means.
       float start = min(background.a, 0.3 * contrast) + 0.08 * contrast;
@@ -99,7 +97,9 @@ export const MATTE_PROGRAM: Program = {
       // The mask supplies the part of the range that the ramp does not span.
       float maskWeight = saturate(1.0 - colorWeight * contrast / MINIMUM_RAMP_LENGTH);
       maskWeight = max(maskWeight, 1.0 - colorWeight);
-      float depthBias = 0.4 * depth * depth * depth;
+      // The more varied a side is, the more of its pixels have the colour of the other.
+      float deviation = depth > 0.0 ? person.a : background.a;
+      float depthBias = (0.1 + 1.4 * min(deviation / contrast, 0.6)) * depth * abs(depth);
       float bias = mix(depthBias, MASK_SHARPNESS * signedTrimap.x, maskWeight * maskWeight);
       float offset = bias - dot(slope, middleColor - 0.5);
       return (float4(slope, offset) * MATTE_LEVELS_PER_UNIT + 128.0) / 255.0;

@@ -9,8 +9,9 @@ import type { Size } from '@/domain/geometry';
 import type { DrawCallback, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
 import { describePixels } from '@/rendering/graphics/graphicsContext';
 
-import { createCanvasContext } from '../camera/createCanvasContext';
+import { createVerticesFactory } from './createVerticesFactory';
 import type { WebGlDevice } from './createWebGlDevice';
+import { createCanvasContext } from '../camera/createCanvasContext';
 
 const JPEG_QUALITY = 0.93;
 
@@ -55,7 +56,10 @@ export function createWebRenderHost(
 
   return {
     // The package declares its types twice, and TypeScript compares their enums by identity.
-    Skia: JsiSkApi(canvasKit) as unknown as RenderHost['Skia'],
+    Skia: {
+      ...(JsiSkApi(canvasKit) as unknown as RenderHost['Skia']),
+      MakeVertices: createVerticesFactory(canvasKit),
+    },
     createSurface(width, height) {
       const surface = device.createSurface(width, height);
       return surface && new JsiSkSurface(canvasKit, surface);
