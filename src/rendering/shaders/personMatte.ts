@@ -2,6 +2,7 @@
 // its colour lies between the local colours of person and background. That is a linear function of
 // the colour, so small passes compute its coefficients and the output pass reads one texture.
 
+import { MATH_SKSL } from './math';
 import { SUBJECT_SKSL } from './subject';
 import { unrollDiscSamples } from '../graphics/discSamples';
 import type { Program } from '../graphics/drawProgram';
@@ -65,6 +66,7 @@ export const MATTE_PROGRAM: Program = {
     uniform shader trimap;
     uniform shader personColorMap;
     uniform shader backgroundColorMap;
+    ${MATH_SKSL}
     ${SKIN_REGION_SKSL}
     ${SUBJECT_SKSL}
     // Limits how much sensor noise reaches the matte, and keeps the slope within its encoding.
