@@ -38,8 +38,6 @@ export interface GlowFrame {
   timeMs: number;
   loop: AnimationLoop | null;
   lighting: Lighting;
-  /** An integer that enlarges the sprites, and thins them out to match. */
-  spriteScale: number;
 }
 
 interface SpriteMesh {
@@ -114,13 +112,13 @@ function appendSprite(mesh: SpriteMesh, sprite: Sprite, anchor: SkPoint, scale: 
 }
 
 function createSpriteMesh(glow: GlowDefinition, frame: GlowFrame, size: Size): SpriteMesh {
-  const { particleField, spriteScale } = frame;
+  const { particleField } = frame;
   const mesh: SpriteMesh = { positions: [], textureCoordinates: [], colors: [], indices: [] };
   const fraction = clampValue((frame.timeMs - particleField.timeMs) / PARTICLE_INTERVAL_MS, 0, 1);
-  const scale = spriteScale * getPixelsPerUnit(size);
+  const scale = getPixelsPerUnit(size);
   for (const particle of particleField.particles) {
     const age = computeAge(particle, frame);
-    if (age <= 0 || age >= 1 || particle.randomSeed % spriteScale !== 0) continue;
+    if (age <= 0 || age >= 1) continue;
     const anchor = {
       x: size.width * interpolateLinear(particle.previousX, particle.x, fraction),
       y: size.height * interpolateLinear(particle.previousY, particle.y, fraction),

@@ -16,9 +16,6 @@ import type { Scene } from './scene';
 import { createCompositeProgram } from './shaders/lookPrograms';
 import type { TrackingState } from './tracking/trackingState';
 
-/** At their true size, most sprites would be smaller than a pixel of a tile. */
-const TILE_SPRITE_SCALE = 2;
-
 const COPY_PROGRAM = {
   key: 'copy',
   sksl: `
@@ -90,10 +87,8 @@ export function renderFrame(
     scene.personMatte && presence > 0
       ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
       : null;
-  const spriteScale = output.isTile ? TILE_SPRITE_SCALE : 1;
   const drawGlow =
-    particleField &&
-    prepareGlow(graphics, { particleField, timeMs, loop, lighting, spriteScale }, output.size);
+    particleField && prepareGlow(graphics, { particleField, timeMs, loop, lighting }, output.size);
 
   const composite = {
     program: createCompositeProgram(look),

@@ -103,6 +103,6 @@ export interface EffectTileViewProps extends PreviewViewProps {
 /** Each view scales its picture to cover its bounds, and updates without a React render. */
 export interface RenderViews {
   PreviewView: ComponentType<PreviewViewProps>;
-  /** A small live view of `output`'s current frame with another effect. Tiles share its analysis. */
+  /** A small live view of `output`'s frame with another look and no glow. Tiles share its analysis. */
   EffectTileView: ComponentType<EffectTileViewProps>;
 }

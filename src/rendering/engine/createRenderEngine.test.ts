@@ -11,6 +11,7 @@ import {
 } from '../../../tests/support/rendering/createCpuHost';
 import {
   createPicture,
+  createSquarePainter,
   measureDifference,
   paintBall,
   readColor,
@@ -23,6 +24,7 @@ import { PREVIEW_STREAM_ID, type CameraFrame, type FrameParameters } from './eng
 const skia = await loadCpuSkia();
 const SIZE = { width: 96, height: 96 };
 const BALL = createPicture(SIZE, paintBall);
+const paintSquare = createSquarePainter(0.25, 0.25, 0.5);
 const NO_EFFECT = createFrameParameters({ intensity: 0 });
 
 function openSession(picture: TestPicture, options: Partial<RenderSessionOptions> = {}) {
@@ -87,15 +89,19 @@ describe('preview', () => {
 
   test('a larger still with other noise matches the preview through its snapshot', () => {
     const parameters = createFrameParameters({ glowId: 'sparkles' });
-    const preview = openPreview(parameters);
-    preview.submitFrame(createPicture(SIZE, paintBall, 1, 1));
-    const { picture } = preview.submitFrame(createPicture(SIZE, paintBall, 1, 2), { timeMs: 350 });
-    const { timeMs, ...options } = JSON.parse(
+    const preview = openPreview(NO_EFFECT);
+    preview.submitFrame(BALL);
+    preview.commands.setPreviewParameters(parameters.effect, 1);
+    const { picture } = preview.submitFrame(createPicture(SIZE, paintSquare, 1, 1), {
+      timeMs: 350,
+    });
+    const { timeMs, trackingSnapshot } = JSON.parse(
       JSON.stringify(preview.commands.getPreviewSnapshot()),
     );
 
-    const still = createPicture({ width: 288, height: 288 }, paintBall, 1, 3);
-    const { renderPicture } = openSession(still, { ...options, startTimeMs: timeMs });
+    // The session has another randomSeed, so only the snapshot can give it the same sparkles.
+    const still = createPicture({ width: 288, height: 288 }, paintSquare, 1, 2);
+    const { renderPicture } = openSession(still, { trackingSnapshot, startTimeMs: timeMs });
     const withoutGlow = renderPicture(createFrameParameters({}, { timeMs }));
     const difference = measureDifference(renderPicture({ ...parameters, timeMs }), picture);
     expect(difference).toBeLessThan(2);
@@ -124,7 +130,10 @@ describe('session', () => {
   });
 
   test('a loop ends where it starts, and compiles each program once', () => {
-    const { renderPicture } = openSession(BALL, { startTimeMs: 1234, loopDurationMs: 4000 });
+    const { renderPicture } = openSession(createPicture(SIZE, paintSquare), {
+      startTimeMs: 1234,
+      loopDurationMs: 4000,
+    });
     const renderAtTime = (timeMs: number) =>
       renderPicture(createFrameParameters({ glowId: 'sparkles' }, { timeMs }));
     const start = renderAtTime(1234);

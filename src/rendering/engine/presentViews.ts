@@ -2,28 +2,17 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { EffectSettings, GlowId } from '@/domain/effects';
-import type { ParticleField } from '@/domain/trackingSnapshot';
+import type { EffectSettings } from '@/domain/effects';
 import { isPersonMissing } from '@/vision/personPresence';
 
 import { clipToRect } from '../graphics/drawProgram';
 import type { Rect } from '../graphics/pictureSpace';
 import { getLookDefinition } from '../looks';
 import { renderFrame, type RenderParameters } from '../renderFrame';
-import { createMaterialProgram } from '../shaders/lookPrograms';
-import { updateParticleField } from '../tracking/particleField';
-import type { TrackingState } from '../tracking/trackingState';
 import type { FrameParameters, FrameReport, RenderHost, ViewDescription } from './engineTypes';
-import {
-  advanceTracking,
-  getEdgeMap,
-  getLoop,
-  getScene,
-  getSource,
-  renderStream,
-  type Stream,
-} from './stream';
+import { advanceTracking, getLoop, getScene, getSource, renderStream, type Stream } from './stream';
 import { computeCoverSize, createTileLayout, createViewLayout } from './viewLayout';
+import { createMaterialProgram } from '../shaders/lookPrograms';
 
 /** Compiling all looks in the frame that opens the grid would block input. */
 const MAX_NEW_LOOKS_PER_FRAME = 2;
@@ -31,22 +20,6 @@ const MAX_NEW_LOOKS_PER_FRAME = 2;
 const TILE_TOP_CROP_FRACTION = 0.38;
 
 type TileView = ViewDescription & { tileEffect: EffectSettings };
-
-function updateTileParticles(
-  stream: Stream,
-  glowId: GlowId,
-  tracking: TrackingState,
-): ParticleField {
-  if (tracking.particleField?.glowId === glowId) return tracking.particleField;
-  const previous = stream.tileParticleFields.get(glowId);
-  const field = updateParticleField(
-    previous && previous.timeMs <= tracking.timeMs ? previous : undefined,
-    { glowId, randomSeed: stream.options.randomSeed, getEdgeMap: () => getEdgeMap(stream) },
-    tracking.timeMs,
-  );
-  stream.tileParticleFields.set(glowId, field);
-  return field;
-}
 
 function drawTile(
   stream: Stream,
@@ -86,22 +59,12 @@ function presentTiles(
   parameters: FrameParameters,
   tiles: TileView[],
 ): void {
-  const tracking = advanceTracking(stream, parameters);
-  const tileParameters = tiles.map(({ tileEffect: effect }) => {
-    const particleField = effect.glowId
-      ? updateTileParticles(stream, effect.glowId, tracking)
-      : undefined;
-    return {
-      ...parameters,
-      effect,
-      loop: getLoop(stream),
-      tracking: { ...tracking, particleField },
-    };
-  });
+  const tracking = { ...advanceTracking(stream, parameters), particleField: undefined };
+  const sharedParameters = { ...parameters, tracking, loop: getLoop(stream) };
   const layout = createTileLayout(tiles);
   host.presentViews(layout, (canvas) => {
     layout.regions.forEach(({ rect }, index) => {
-      drawTile(stream, canvas, tileParameters[index], rect);
+      drawTile(stream, canvas, { ...sharedParameters, effect: tiles[index].tileEffect }, rect);
     });
   });
 }

@@ -8,11 +8,11 @@ import type { VisionInput } from '@/domain/vision';
 import { getImageSize } from '../graphics/graphicsContext';
 import { isEffectVisible } from '../renderFrame';
 import { computeUprightSize, createSource, type Source } from '../source';
-import { createTrackingSnapshot } from '../tracking/trackingState';
 import type { CameraFrame, RenderCommands, RenderEngine, RenderHost } from './engineTypes';
 import { presentViews } from './presentViews';
 import { readVisionPicture } from './readPictures';
 import { setSource, setVisionResult, type Stream } from './stream';
+import { createTrackingSnapshot } from '../tracking/trackingState';
 
 /** Tiles show every second frame of a 30 fps camera. */
 export const MIN_TILE_INTERVAL_MS = 55;
@@ -89,7 +89,6 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
       resetPreview() {
         setVisionResult(stream, null);
         stream.tracking = null;
-        stream.tileParticleFields.clear();
       },
     },
   };

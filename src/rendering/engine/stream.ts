@@ -1,8 +1,6 @@
 'worklet';
 
-import type { GlowId } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
-import type { ParticleField } from '@/domain/trackingSnapshot';
 import type { VisionResult } from '@/domain/vision';
 import type { RenderSessionOptions } from '@/services/RenderService';
 
@@ -42,8 +40,6 @@ export interface Stream {
   scene: Scene | null;
   edgeMap: EdgeMap | null;
   tracking: TrackingState | null;
-  /** The particles of tiles that show another glow than the stream. */
-  tileParticleFields: Map<GlowId, ParticleField>;
 }
 
 export function createStream(shared: GraphicsContext, options: RenderSessionOptions): Stream {
@@ -59,7 +55,6 @@ export function createStream(shared: GraphicsContext, options: RenderSessionOpti
     scene: null,
     edgeMap: null,
     tracking: null,
-    tileParticleFields: new Map(),
   };
 }
 

@@ -2,8 +2,8 @@
 
 import { limitSize, type Size } from '@/domain/geometry';
 
-import { createFullRect, scaleSize } from '../graphics/pictureSpace';
 import type { ViewDescription, ViewLayout } from './engineTypes';
+import { createFullRect, scaleSize } from '../graphics/pictureSpace';
 
 const MAX_VIEW_SIZE = { width: 2048, height: 2048 };
 /** A smaller source is scaled up to this, so that sprites and patterns stay sharp. */

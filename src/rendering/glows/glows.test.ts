@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
+import { getGlowDefinition, GLOWS } from '.';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import { createCpuHost } from '../../../tests/support/rendering/createCpuHost';
 import { prepareGlow } from '../glowPass';
 import { computeLighting } from '../lighting';
 import { updateParticleField } from '../tracking/particleField';
-import { getGlowDefinition, GLOWS } from '.';
 
 const SIZE = { width: 96, height: 96 };
 const skia = await loadCpuSkia();
@@ -31,7 +31,6 @@ describe.each(GLOWS)('$id', ({ id: glowId }) => {
         timeMs: 50,
         loop: null,
         lighting,
-        spriteScale: 1,
       };
       const drawGlow = prepareGlow(host, frame, SIZE);
       return host.createVideoPayload(SIZE, (canvas) => {

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { FULL_FRAMING } from '@/domain/geometry';
 
+import { getLookDefinition, LOOKS } from '.';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import {
   createCpuHost,
@@ -18,7 +19,6 @@ import { DRIFT_PERIOD_MS } from '../lighting';
 import { renderFrame } from '../renderFrame';
 import { createSource, prepareSourceTexture } from '../source';
 import { restoreTrackingState } from '../tracking/trackingState';
-import { getLookDefinition, LOOKS } from '.';
 
 const SIZE = { width: 48, height: 48 };
 const SEVEN_DAYS_MS = 7 * 24 * 3_600_000;

@@ -4,9 +4,9 @@ import type { VisionInput } from '@/domain/vision';
 import type { InferenceService } from '@/services/InferenceService';
 import type { LivePreview } from '@/services/RenderService';
 
-import { PREVIEW_STREAM_ID, type ExecuteCommand, type PreviewReport } from '../engine/engineTypes';
 import { createOutputState, type OutputState } from './createOutputState';
 import { createVisionClient } from './createVisionClient';
+import { PREVIEW_STREAM_ID, type ExecuteCommand, type PreviewReport } from '../engine/engineTypes';
 
 /** What the platform calls as its camera delivers frames. */
 export interface PreviewEvents {

@@ -4,12 +4,12 @@ import type { EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
 import type { VisionInput, VisionResult } from '@/domain/vision';
 
+import { createRenderCore } from './createRenderCore';
 import {
   createFrameParameters,
   SESSION_OPTIONS,
 } from '../../../tests/support/rendering/createCpuHost';
 import type { ExecuteCommand } from '../engine/engineTypes';
-import { createRenderCore } from './createRenderCore';
 
 const SIZE = { width: 2, height: 2 };
 const FRAME = { ...SIZE, payload: null };

@@ -2,14 +2,14 @@ import type { Unsubscribe } from '@/domain/emitter';
 import type { InferenceService } from '@/services/InferenceService';
 import type { RenderOutput, RenderService } from '@/services/RenderService';
 
+import { createLivePreview, type PreviewEvents } from './createLivePreview';
+import type { OutputState } from './createOutputState';
+import { createRenderSession, type SessionController } from './createRenderSession';
 import {
   PREVIEW_STREAM_ID,
   type ExecuteCommand,
   type ViewDescription,
 } from '../engine/engineTypes';
-import { createLivePreview, type PreviewEvents } from './createLivePreview';
-import type { OutputState } from './createOutputState';
-import { createRenderSession, type SessionController } from './createRenderSession';
 
 export interface RenderCore extends PreviewEvents {
   service: RenderService;

@@ -3,9 +3,9 @@ import { createTaskQueue } from '@/domain/taskQueue';
 import type { InferenceService } from '@/services/InferenceService';
 import type { RenderRequest, RenderSession, RenderSessionOptions } from '@/services/RenderService';
 
-import type { ExecuteCommand, FrameParameters } from '../engine/engineTypes';
 import { createOutputState, type OutputState } from './createOutputState';
 import { createSessionFrames } from './createSessionFrames';
+import type { ExecuteCommand, FrameParameters } from '../engine/engineTypes';
 
 /** Longer than a video frame, so that playback supersedes a redraw instead of adding to it. */
 const REDRAW_DELAY_MS = 40;

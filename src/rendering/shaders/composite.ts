@@ -1,7 +1,7 @@
 'worklet';
 
-import type { LookDefinition } from '../looks/lookDefinition';
 import { TINT_RANGE_SKSL } from './material';
+import type { LookDefinition } from '../looks/lookDefinition';
 
 const DECLARATIONS_SKSL = `
   uniform shader sourceMap;

@@ -1,7 +1,5 @@
 'worklet';
 
-import type { Program } from '../graphics/drawProgram';
-import type { LookDefinition } from '../looks/lookDefinition';
 import { createCompositeSksl } from './composite';
 import { FACE_SAMPLER_SKSL } from './faceSampler';
 import { MATERIAL_MAIN_SKSL, MATERIAL_SKSL } from './material';
@@ -9,6 +7,8 @@ import { MATH_SKSL } from './math';
 import { NOISE_SKSL } from './noise';
 import { OPTICS_SKSL } from './optics';
 import { SURFACE_SKSL } from './surface';
+import type { Program } from '../graphics/drawProgram';
+import type { LookDefinition } from '../looks/lookDefinition';
 
 /** Starts every program that runs per frame. `renderLookMaps` supplies its values in this order. */
 const PRELUDE_SKSL = `
