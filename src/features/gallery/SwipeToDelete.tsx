@@ -14,6 +14,12 @@ import { Touchable } from '@/ui/Touchable';
 
 import { DELETE_BUTTON_WIDTH, resolveSwipe, type SwipeOutcome } from './swipeOutcome';
 
+/**
+ * Lets a browser scroll the list by touch. The gesture accepts this option although its type omits
+ * it. The same prop on `GestureDetector` is reset by every update of the gesture.
+ */
+const WEB_SCROLL_CONFIG = { touchAction: 'pan-y' };
+
 interface SwipeToDeleteProps {
   isRevealed: boolean;
   onRevealedChange: (isRevealed: boolean) => void;
@@ -61,6 +67,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
     enabled: phase !== 'deleting',
     activeOffsetX: isRevealed ? [-spacing.md, spacing.md] : -spacing.md,
     failOffsetY: [-spacing.md, spacing.md],
+    ...WEB_SCROLL_CONFIG,
     onBegin() {
       'worklet';
       hasSwiped.set(false);
@@ -84,7 +91,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
 
   return (
     <View onLayout={(event) => width.set(event.nativeEvent.layout.width)} style={styles.container}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <Animated.View style={contentStyle}>
           {children(guardPress)}
           <View style={styles.action}>

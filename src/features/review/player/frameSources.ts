@@ -41,15 +41,5 @@ export async function openClipSource(
   player: VideoRef,
 ): Promise<FrameSource> {
   const reader = await media.openPlaybackReader({ uri, cropRect, player });
-  return {
-    ...reader,
-    // Chromium can report that the element has data before it has a first frame.
-    readCurrentFrame: () =>
-      reader
-        .readCurrentFrame()
-        .catch((error: Error) =>
-          error.name === 'InvalidStateError' ? null : Promise.reject(error),
-        ),
-    seekPlayer: (positionMs) => player.seek(positionMs / 1000, 0),
-  };
+  return { ...reader, seekPlayer: (positionMs) => player.seek(positionMs / 1000, 0) };
 }
