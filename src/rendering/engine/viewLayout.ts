@@ -3,7 +3,7 @@
 import { limitSize, type Size } from '@/domain/geometry';
 
 import type { ViewDescription, ViewLayout } from './engineTypes';
-import { createFullRect, scaleSize } from '../graphics/pictureSpace';
+import { createFullRect, getPixelsPerUnit, scaleSize } from '../graphics/pictureSpace';
 
 const MAX_VIEW_SIZE = { width: 2048, height: 2048 };
 /** A smaller source is scaled up to this, so that sprites and patterns stay sharp. */
@@ -14,7 +14,12 @@ const ATLAS_COLUMN_COUNT = 4;
 /** Returns `pictureSize` scaled to just cover `bounds`. */
 export function computeCoverSize(pictureSize: Size, bounds: Size): Size {
   const scale = Math.max(bounds.width / pictureSize.width, bounds.height / pictureSize.height);
-  return scaleSize(pictureSize, scale);
+  const size = scaleSize(pictureSize, scale);
+  // Rounding a crop to whole pixels changes its aspect ratio by up to this fraction. Keeping that
+  // excess would make the platform resample the whole picture.
+  const roundingError = 1 / getPixelsPerUnit(pictureSize);
+  const excess = Math.max(size.width / bounds.width, size.height / bounds.height) - 1;
+  return excess <= roundingError ? { width: bounds.width, height: bounds.height } : size;
 }
 
 /** Lays out the whole picture, with no more pixels than the view shows or the source provides. */
