@@ -1,12 +1,11 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { FakeState } from '../fakes/fakeState';
 import { useFakeState, type FakesProps } from './useFakeState';
+import type { FakeState } from '../fakes/fakeState';
 
 export function PanelSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (

@@ -1,13 +1,12 @@
-import Download from 'lucide-react-native/icons/download';
-import { StyleSheet } from 'react-native';
-
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { colors, radii } from '@/ui/tokens';
+import Download from 'lucide-react-native/icons/download';
+import { StyleSheet } from 'react-native';
 
-import type { OutputFile, OutputTarget } from '../fakes/fakeState';
 import { FieldRow, PanelRow, PanelSection } from './PanelRows';
 import { useFakeState, type FakesProps } from './useFakeState';
+import type { OutputFile, OutputTarget } from '../fakes/fakeState';
 
 const TARGET_LABELS: Record<OutputTarget, string> = {
   library: 'Photo library',

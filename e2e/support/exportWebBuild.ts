@@ -11,11 +11,11 @@ export type EntryPoint = keyof typeof PROJECT_DIRECTORIES;
 export async function exportWebBuild(entryPoint: EntryPoint): Promise<string> {
   const projectDirectory = PROJECT_DIRECTORIES[entryPoint];
   const outputDirectory = join(projectDirectory, '.cache/web-build');
-  await promisify(execFile)(process.execPath, [
+  const nodeArguments = [
     `--env-file=${join(ROOT_DIRECTORY, 'config/expo.env')}`,
     join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli'),
-    ...['export', projectDirectory, '--platform', 'web'],
-    ...['--source-maps', '--output-dir', outputDirectory],
-  ]);
+    ...['export', '--platform', 'web', '--source-maps', '--output-dir', outputDirectory],
+  ];
+  await promisify(execFile)(process.execPath, nodeArguments, { cwd: projectDirectory });
   return outputDirectory;
 }

@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import type { FakeState } from '../../dev/fakes/fakeState';
 import { startFakeBackend, type FakeBackend } from './backend';
 import { presetFakeState } from './fakes';
+import type { FakeState } from '../../dev/fakes/fakeState';
 
 interface Fixtures {
   backend: FakeBackend;

@@ -1,12 +1,12 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { createWebCameraService, RECORDER_START_TIMEOUT_MS } from './createWebCameraService';
+import type { RecordedClip } from './startClipRecorder';
 import { createFakeFileService } from '../../../../dev/fakes/createFakeFileService';
 import {
   createFakeCaptureApis,
   RECORDED_BYTES,
 } from '../../../../tests/support/web/createFakeCaptureApis';
-import { createWebCameraService, RECORDER_START_TIMEOUT_MS } from './createWebCameraService';
-import type { RecordedClip } from './startClipRecorder';
 
 const VIDEO_CONFIGURATION = { facing: 'front', mode: 'video', isAudioEnabled: true } as const;
 const RECORDING_OPTIONS = { outputPath: 'clip.mp4', maxDurationMs: 8000 };

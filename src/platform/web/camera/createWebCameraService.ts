@@ -7,13 +7,13 @@ import { awaitWithTimeout } from '@/domain/timeout';
 import type { CameraConfiguration, CameraInfo, CameraService } from '@/services/CameraService';
 import type { FileService } from '@/services/FileService';
 
-import type { PreviewSink } from '../render/createWebRenderService';
 import type { CameraDevices } from './cameraDevices';
 import { openCameraTrack, openMicrophoneTrack, type CameraTrack } from './cameraTracks';
 import { encodePhoto } from './encodePhoto';
 import { playVideoTrack, type PlaybackApis, type TrackPlayer } from './playVideoTrack';
 import { startClipRecorder, type ClipRecorder, type RecordedClip } from './startClipRecorder';
 import { MAX_ZOOM_FACTOR } from './zoom';
+import type { PreviewSink } from '../render/createWebRenderService';
 
 export interface WebCameraDependencies {
   browser: PlaybackApis & { MediaRecorder: typeof MediaRecorder };
