@@ -7,7 +7,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 const LINUX_GPU_ARGUMENTS = ['--use-gl=angle', '--use-angle=gl-egl', '--ignore-gpu-blocklist'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = '' } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const searchPath: string = process.env.PATH ?? '';
   if (configuredPath) {
     if (existsSync(configuredPath)) return configuredPath;
     throw new Error(`CHROMIUM_PATH (${configuredPath}) does not exist`);

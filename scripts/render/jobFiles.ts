@@ -14,7 +14,7 @@ export async function readJobFile(jobFilePath: string): Promise<unknown[]> {
     return jobs;
   } catch (cause) {
     const expectation = `jobFilePath (${jobFilePath}) must be a UTF-8 JSON array of jobs`;
-    throw new Error(`${expectation}: ${getErrorMessage(cause)}`, { cause });
+    throw new Error(`${expectation}: ${getErrorMessage(cause).replace(/\s+/g, ' ')}`, { cause });
   }
 }
 

@@ -1,9 +1,9 @@
 import { getErrorMessage } from '@/domain/errors';
+import { executeExportPlan } from '@/export/executeExportPlan';
 import { createWebMediaService } from '@/platform/web/media/createWebMediaService';
 
-import { renderContactSheet } from './renderContactSheet';
 import { createJobPlan, type InputFile } from './createJobPlan';
-import { executeExportPlan } from '@/export/executeExportPlan';
+import { renderContactSheet } from './renderContactSheet';
 import { createFakeFileService } from '../../../dev/fakes/createFakeFileService';
 import { loadRenderService } from '../../browser/page/loadRenderService';
 import type { RenderJob } from '../renderJob';

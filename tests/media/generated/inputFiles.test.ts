@@ -35,10 +35,13 @@ test('the output carries no EXIF data', async () => {
 });
 
 test('a 72 MP photo is turned upright and scaled down as it is decoded', async () => {
-  const image = createImage(36_000, 2000).withMetadata({ orientation: 6 });
+  const image = createImage(30_000, 2000)
+    .extend({ left: 6000, background: 'white' })
+    .withMetadata({ orientation: 6 });
   const inputPath = writeFixture('panorama.jpg', await image.jpeg().toBuffer());
   const output = await decodeImage(await renderFile(inputPath, 'jpg', { intensity: 0 }));
   expect([output.width, output.height]).toEqual([455, 8192]);
+  expect(computeColorError(getPixel(output, 454, 0), [255, 255, 255])).toBeLessThanOrEqual(4);
   expect(computeColorError(getPixel(output, 454, 8191), COLOR)).toBeLessThanOrEqual(4);
 });
 

@@ -4,8 +4,8 @@ import { join, resolve } from 'node:path';
 
 import { afterAll } from 'vitest';
 
-import type { RenderJobInput } from '../../../scripts/render/renderJob';
 import { createJobRunner } from '../../../scripts/render/createJobRunner';
+import type { RenderJobInput } from '../../../scripts/render/renderJob';
 
 export const FRAME_DURATION_MS = 1000 / 30;
 

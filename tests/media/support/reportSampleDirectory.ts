@@ -1,8 +1,8 @@
 export function setup(): void {
-  const { MEDIA_DIRECTORY } = process.env;
+  const mediaDirectory = process.env.MEDIA_DIRECTORY;
   console.log(
-    MEDIA_DIRECTORY
-      ? `tests/media/samples reads MEDIA_DIRECTORY (${MEDIA_DIRECTORY})`
+    mediaDirectory
+      ? `tests/media/samples reads MEDIA_DIRECTORY (${mediaDirectory})`
       : 'MEDIA_DIRECTORY is not set, so tests/media/samples is not included',
   );
 }

@@ -19,9 +19,8 @@ const MAX_BITMAP_PIXEL_COUNT = MAX_PHOTO_DIMENSION_PX ** 2;
 /** A photo within the import limits, of which only the header has been parsed. */
 interface PhotoFile {
   blob: Blob;
-  element: HTMLImageElement;
   uprightSize: Size;
-  isOpaque: boolean;
+  isJpeg: boolean;
 }
 
 export async function readImageHeader(
@@ -54,34 +53,45 @@ export function openPhotoFile(uri: string): Promise<PhotoFile> {
     const element = await loadImageElement(blob);
     const uprightSize = { width: element.naturalWidth, height: element.naturalHeight };
     assertPhotoDimensions(uprightSize);
-    return { blob, element, uprightSize, isOpaque: header?.type === 'jpeg' };
+    return { blob, uprightSize, isJpeg: header?.type === 'jpeg' };
   });
 }
 
-function drawOverBlack(source: CanvasImageSource, size: Size): ImageBitmap {
+/** Closes `source`. */
+function drawOverBlack(source: ImageBitmap | VideoFrame, size: Size): ImageBitmap {
   const context = createCanvasContext(size);
   context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, size.width, size.height);
+  source.close();
   return context.canvas.transferToImageBitmap();
 }
 
+/** JPEG decodes at any multiple of 1/8 of its size, without ever holding the whole image. */
+async function decodeScaledJpeg(
+  { blob, uprightSize }: PhotoFile,
+  size: Size,
+): Promise<ImageBitmap> {
+  const scale = Math.ceil((8 * size.width) / uprightSize.width) / 8;
+  const decoder = new ImageDecoder({
+    type: 'image/jpeg',
+    data: await blob.arrayBuffer(),
+    desiredWidth: Math.ceil(uprightSize.width * scale),
+    desiredHeight: Math.ceil(uprightSize.height * scale),
+  });
+  const { image } = await decoder.decode().finally(() => decoder.close());
+  return drawOverBlack(image, size);
+}
+
 async function decodeBitmap(file: PhotoFile, size: Size): Promise<ImageBitmap> {
-  const { blob, element, uprightSize, isOpaque } = file;
-  // Drawing an element blocks the thread, but lets the decoder work at the reduced size.
-  if (uprightSize.width * uprightSize.height > MAX_BITMAP_PIXEL_COUNT) {
-    return drawOverBlack(element, size);
-  }
+  const { blob, uprightSize, isJpeg } = file;
+  const isVeryLarge = uprightSize.width * uprightSize.height > MAX_BITMAP_PIXEL_COUNT;
+  if (isJpeg && isVeryLarge && 'ImageDecoder' in globalThis) return decodeScaledJpeg(file, size);
   const bitmap = await createImageBitmap(blob, {
     resizeWidth: size.width,
     resizeHeight: size.height,
     resizeQuality: 'high',
   });
-  if (isOpaque) return bitmap;
-  try {
-    return drawOverBlack(bitmap, size);
-  } finally {
-    bitmap.close();
-  }
+  return isJpeg ? bitmap : drawOverBlack(bitmap, size);
 }
 
 export async function decodePhoto(uri: string, maxDimensionPx: number): Promise<DecodedPhoto> {
