@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import type { PgInsertBase } from 'drizzle-orm/pg-core';
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgInsertBase } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
 
 import type { Database } from './database/connection.ts';
 import { events, gates } from './database/schema.ts';
@@ -9,6 +10,8 @@ import { eventSchema, type BatchAcknowledgement } from '../../src/domain/eventSc
 
 type BatchInsert = Pick<PgInsertBase<typeof events, NodePgQueryResultHKT>, 'prepare' | 'toSQL'>;
 type StoreBatch = (installId: string, batch: unknown[]) => Promise<BatchAcknowledgement>;
+
+const compiledEventSchema = z.compile(eventSchema);
 
 /**
  * One statement for every batch size, with the parameters `installId`, `bucket` and `eventsJson`.
@@ -29,7 +32,7 @@ export function prepareBatchInsert(database: Database): StoreBatch {
 
   return async (installId, batch) => {
     const validEvents = batch
-      .map((event) => eventSchema.safeParse(event).data)
+      .map((event) => compiledEventSchema.safeParse(event).data)
       .filter((event) => event !== undefined);
     const { rowCount } = await statement.execute({
       installId,
