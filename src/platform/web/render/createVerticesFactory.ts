@@ -1,4 +1,4 @@
-import type { SkPoint } from '@shopify/react-native-skia';
+import type { SkColor, SkPoint } from '@shopify/react-native-skia';
 import { JsiSkVertices } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkVertices';
 import type { CanvasKit } from 'canvaskit-wasm';
 
@@ -13,6 +13,12 @@ function packPoints(points: SkPoint[]): Float32Array {
   return values;
 }
 
+function packColors(colors: SkColor[]): Float32Array {
+  const values = new Float32Array(colors.length * 4);
+  colors.forEach((color, index) => values.set(color, index * 4));
+  return values;
+}
+
 /** Replaces the package's web `MakeVertices`, which packs colours in quadratic time. */
 export function createVerticesFactory(canvasKit: CanvasKit): SkiaApi['MakeVertices'] {
   const { Triangles, TrianglesStrip, TriangleFan } = canvasKit.VertexMode;
@@ -22,9 +28,7 @@ export function createVerticesFactory(canvasKit: CanvasKit): SkiaApi['MakeVertic
       modes[mode],
       packPoints(positions),
       textureCoordinates && packPoints(textureCoordinates),
-      colors?.map((color) =>
-        canvasKit.ColorAsInt(color[0] * 255, color[1] * 255, color[2] * 255, color[3] * 255),
-      ),
+      colors && packColors(colors),
       indices,
       isVolatile,
     );
