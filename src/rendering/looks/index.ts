@@ -1,9 +1,23 @@
 import { isLookFree, type Look } from '@/domain/effects';
 
+import { anodisedMetal } from './anodisedMetal';
+import { beetleShell } from './beetleShell';
+import { bismuth } from './bismuth';
 import { chrome } from './chrome';
+import { compactDisc } from './compactDisc';
+import { crystal } from './crystal';
+import { dichroicGlass } from './dichroicGlass';
+import { foil } from './foil';
+import { frost } from './frost';
+import { liquidGold } from './liquidGold';
 import type { LookDefinition } from './lookDefinition';
+import { nacre } from './nacre';
+import { oilSlick } from './oilSlick';
+import { opal } from './opal';
 import { pearl } from './pearl';
+import { prism } from './prism';
 import { rainbowSheen } from './rainbowSheen';
+import { soapFilm } from './soapFilm';
 
 /** In display order. */
 // prettier-ignore
@@ -11,6 +25,20 @@ const LOOK_DEFINITIONS: readonly LookDefinition[] = [
   rainbowSheen,
   chrome,
   pearl,
+  oilSlick,
+  foil,
+  prism,
+  frost,
+  nacre,
+  anodisedMetal,
+  opal,
+  soapFilm,
+  compactDisc,
+  liquidGold,
+  bismuth,
+  beetleShell,
+  dichroicGlass,
+  crystal,
 ];
 
 export const LOOKS: readonly Look[] = LOOK_DEFINITIONS.map(({ id, name }, index) => ({
