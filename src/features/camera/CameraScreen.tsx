@@ -11,7 +11,7 @@ import { CameraError } from './CameraError';
 import { BottomBar } from './controls/BottomBar';
 import { CameraHints } from './controls/CameraHints';
 import { CaptureProgress } from './controls/CaptureProgress';
-import { TOP_BAR_HEIGHT, TopBar } from './controls/TopBar';
+import { TopBar } from './controls/TopBar';
 import { selectCameraErrorCode, selectViewportSize, viewportMeasured } from './session/cameraSlice';
 import { useCameraNavigation } from './useCameraNavigation';
 import { useCaptureSetting } from './useCaptureSetting';
@@ -40,7 +40,7 @@ export function CameraScreen() {
       {viewportSize && <Viewfinder viewportSize={viewportSize} />}
       {!isLit && (
         <View style={styles.scrims}>
-          <View style={[styles.topScrim, { height: insets.top + TOP_BAR_HEIGHT }]} />
+          <View style={[styles.topScrim, { height: 2 * insets.top }]} />
           <View style={styles.bottomScrim} />
         </View>
       )}
@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  topScrim: { opacity: 0.35, backgroundImage: gradients.topScrim },
-  bottomScrim: { height: 280, opacity: 0.55, backgroundImage: gradients.bottomScrim },
+  topScrim: { opacity: 0.6, backgroundImage: gradients.topScrim },
+  bottomScrim: { height: 280, opacity: 0.4, backgroundImage: gradients.bottomScrim },
   errorBackground: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   controls: { flex: 1, width: '100%', maxWidth: sizes.contentWidth, pointerEvents: 'box-none' },
 });

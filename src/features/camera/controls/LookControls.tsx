@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeLockReasons } from '@/features/effects/describeLockReasons';
 import { IntensitySlider } from '@/features/effects/IntensitySlider';
@@ -8,7 +8,7 @@ import { LookStrip } from '@/features/effects/LookStrip';
 import { useAppSelector } from '@/store/hooks';
 import { Hint } from '@/ui/Hint';
 import { strings } from '@/ui/strings';
-import { spacing } from '@/ui/tokens';
+import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
 import { selectCaptureLockReasons } from '../session/cameraSelectors';
 import { openCameraSheet } from '../sheets/sheetRoutes';
@@ -20,6 +20,7 @@ const openLookGrid = () => openCameraSheet('looks');
 export function LookControls({ isPaused }: { isPaused: boolean }) {
   const { output, ...controlProps } = useEffectControlProps();
   const lockReasons = useAppSelector(selectCaptureLockReasons);
+  const isWideWindow = useWindowDimensions().width > sizes.contentWidth;
   return (
     <>
       {lockReasons.length > 0 && (
@@ -34,13 +35,28 @@ export function LookControls({ isPaused }: { isPaused: boolean }) {
         <IntensitySlider {...controlProps} />
         <LookGridButton disabled={controlProps.disabled} onPress={openLookGrid} />
       </View>
-      <LookStrip output={output} isPaused={isPaused} onOpenGrid={openLookGrid} {...controlProps} />
+      <View style={isWideWindow && styles.tray}>
+        <LookStrip
+          output={output}
+          isPaused={isPaused}
+          onOpenGrid={openLookGrid}
+          {...controlProps}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   lockHint: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  // Gives the strip an edge to scroll under where it does not reach the edges of the window.
+  tray: {
+    marginHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.lg,
+    backgroundColor: colors.overlay,
+    overflow: 'hidden',
+  },
   intensityRow: {
     flexDirection: 'row',
     gap: spacing.sm,

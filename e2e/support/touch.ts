@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import { interpolateLinear } from '@/domain/math';
+
+type Point = [x: number, y: number];
+
+const STEP_COUNT = 8;
+
+/** Moves one finger along each path, all at the same time. The context needs `hasTouch`. */
+export async function dragFingers(
+  page: Page,
+  ...paths: { from: Point; to: Point }[]
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: paths.map(({ from, to }, id) => ({
+        id,
+        x: interpolateLinear(from[0], to[0], step / STEP_COUNT),
+        y: interpolateLinear(from[1], to[1], step / STEP_COUNT),
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
