@@ -84,4 +84,16 @@ export const NOISE_SKSL = `
     }
     return nearest;
   }
+
+  // Carries point along an incompressible flow, which marbles whatever is sampled there. Bridson et
+  // al., "Curl-Noise for Procedural Fluid Flow" (2007). It takes 128 hashes, so bake its result.
+  float2 advectPoint(float2 point, float duration) {
+    for (int stepIndex = 0; stepIndex < 16; stepIndex++) {
+      // A second, rotated lattice hides the axes of the first.
+      float2 rotated = computeNoiseWithGradient(rotatePoint(1.3 * point, float2(0.8, 0.6)) + 9.0).yz;
+      float2 slope = computeNoiseWithGradient(point).yz + rotatePoint(rotated, float2(0.8, -0.6));
+      point += duration / 16.0 * float2(slope.y, -slope.x);
+    }
+    return point;
+  }
 `;
