@@ -14,12 +14,6 @@ import { Touchable } from '@/ui/Touchable';
 
 import { DELETE_BUTTON_WIDTH, resolveSwipe, type SwipeOutcome } from './swipeOutcome';
 
-/**
- * Lets a browser scroll the list by touch. The gesture accepts this option although its type omits
- * it. The same prop on `GestureDetector` is reset by every update of the gesture.
- */
-const WEB_SCROLL_CONFIG = { touchAction: 'pan-y' };
-
 interface SwipeToDeleteProps {
   isRevealed: boolean;
   onRevealedChange: (isRevealed: boolean) => void;
@@ -67,7 +61,9 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
     enabled: phase !== 'deleting',
     activeOffsetX: isRevealed ? [-spacing.md, spacing.md] : -spacing.md,
     failOffsetY: [-spacing.md, spacing.md],
-    ...WEB_SCROLL_CONFIG,
+    // Lets a browser scroll by touch. The same prop on `GestureDetector` is reset on every update.
+    // @ts-expect-error The gesture reads this option, but its public type omits it.
+    touchAction: 'pan-y',
     onBegin() {
       'worklet';
       hasSwiped.set(false);
