@@ -1,6 +1,7 @@
 import { isLookFree, type Look } from '@/domain/effects';
 
 import { anodisedMetal } from './anodisedMetal';
+import { aurora } from './aurora';
 import { beetleShell } from './beetleShell';
 import { bismuth } from './bismuth';
 import { chrome } from './chrome';
@@ -9,14 +10,20 @@ import { crystal } from './crystal';
 import { dichroicGlass } from './dichroicGlass';
 import { foil } from './foil';
 import { frost } from './frost';
+import { glitter } from './glitter';
+import { hologram } from './hologram';
+import { lenticular } from './lenticular';
 import { liquidGold } from './liquidGold';
 import type { LookDefinition } from './lookDefinition';
+import { morpho } from './morpho';
 import { nacre } from './nacre';
 import { oilSlick } from './oilSlick';
 import { opal } from './opal';
 import { pearl } from './pearl';
 import { prism } from './prism';
 import { rainbowSheen } from './rainbowSheen';
+import { sequins } from './sequins';
+import { silk } from './silk';
 import { soapFilm } from './soapFilm';
 
 /** In display order. */
@@ -31,14 +38,21 @@ const LOOK_DEFINITIONS: readonly LookDefinition[] = [
   frost,
   nacre,
   anodisedMetal,
+  silk,
   opal,
   soapFilm,
   compactDisc,
+  hologram,
   liquidGold,
   bismuth,
+  aurora,
   beetleShell,
+  morpho,
   dichroicGlass,
+  glitter,
+  sequins,
   crystal,
+  lenticular,
 ];
 
 export const LOOKS: readonly Look[] = LOOK_DEFINITIONS.map(({ id, name }, index) => ({

@@ -1,0 +1,63 @@
+import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import type { LookDefinition } from './lookDefinition';
+
+const VIEW_SKSL = `
+  // One view, printed in three inks. Its neighbours leak into it as copies displaced toward direction.
+  float3 printView(Surface surface, float direction, float3 shadowInk, float3 middleInk, float3 lightInk) {
+    float2 parallax = float2(direction * (0.055 + 0.006 * drift.y) + 0.02 * tilt.x, 0);
+    float nearTone = computeTone(computeLuminance(sampleColor(surface.position - parallax)));
+    float farTone = computeTone(computeLuminance(sampleColor(surface.position - 2.0 * parallax)));
+    float level = 0.3 * surface.tone + 0.42 * nearTone + 0.28 * farTone - 0.1 * surface.position.y;
+    float3 ink = mix(mix(shadowInk, middleInk, smoothstep(0.3, 0.65, level)), lightInk, smoothstep(0.62, 0.95, level));
+    return ink * smoothstep(-0.1, 0.8, surface.tone);
+  }
+`;
+
+/** A flip card: cylindrical lenses over a warm and a cool view, interlaced in strips. */
+export const lenticular: LookDefinition = {
+  id: 'lenticular',
+  name: 'Lenticular',
+  baseSaturation: 1,
+  shading: `
+    ${BACKDROP_SHADING_SKSL}
+    ${VIEW_SKSL}
+    const float3 SHADOW_INK = float3(0.55, 0.02, 0.6);
+    const float3 MIDDLE_INK = float3(1.0, 0.14, 0.48);
+    const float3 LIGHT_INK = float3(1.0, 0.72, 0.4);
+
+    Material shadeSurface(Surface surface) {
+      return mixMaterials(
+        applyCrossLight(surface, float3(1.0, 0.4, 0.6), float3(0.1, 0.55, 1.2)),
+        paintSurface(surface, printView(surface, -1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.85),
+        computeBackdropWeight(surface));
+    }
+  `,
+  controls: `
+    ${BACKDROP_SKSL}
+    ${VIEW_SKSL}
+    const float3 SHADOW_INK = float3(0.16, 0.06, 0.7);
+    const float3 MIDDLE_INK = float3(0.0, 0.5, 1.0);
+    const float3 LIGHT_INK = float3(0.35, 1.0, 0.92);
+
+    // The cool view in xyz, and the share of each lens that shows it in w.
+    float4 computeControls(Surface surface) {
+      float viewAngle = huePhase + dot(surface.position, float2(0.72, 0.3)) + 0.03 * drift.x - 0.25;
+      float share = smoothstep(0.05, 0.95, computeWave(viewAngle));
+      return float4(printView(surface, 1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.92 * share * computeBackdropWeight(surface));
+    }
+  `,
+  detail: `
+    const float LENSES_PER_UNIT = 46.0;
+
+    float3 shadeDetail(Detail detail) {
+      float visibility = saturate(2.0 - 4.0 * LENSES_PER_UNIT * pixelSize);
+      float lens = LENSES_PER_UNIT * detail.position.x;
+      float strip = saturate(5.0 * detail.controls.a - abs(8.0 * fract(lens) - 4.0));
+      float3 color = mix(detail.color, detail.controls.rgb, mix(detail.controls.a, strip, visibility));
+      // Each lens has a glint on its crest and darkens toward the groove.
+      float slope = abs(2.0 * fract(lens + 0.2) - 1.0);
+      float3 relief = saturate(1.0 - 3.0 * slope) * 0.3 * getMaxChannel(color) - 0.45 * slope * slope * color;
+      return color + relief * visibility * (1.0 - 0.9 * detail.faceWeight);
+    }
+  `,
+};
