@@ -1,12 +1,26 @@
 import { isGlowFree, type GlowEffect } from '@/domain/effects';
 
+import { bokeh } from './bokeh';
+import { bubbles } from './bubbles';
+import { dust } from './dust';
+import { flakes } from './flakes';
+import { glint } from './glint';
 import type { GlowDefinition } from './glowDefinition';
 import { sparkles } from './sparkles';
+import { stars } from './stars';
+import { streaks } from './streaks';
 
 /** In display order. */
 // prettier-ignore
 const GLOW_DEFINITIONS: readonly GlowDefinition[] = [
   sparkles,
+  bokeh,
+  stars,
+  streaks,
+  bubbles,
+  glint,
+  flakes,
+  dust,
 ];
 
 export const GLOWS: readonly GlowEffect[] = GLOW_DEFINITIONS.map(({ id, name }) => ({

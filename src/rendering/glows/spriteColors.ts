@@ -19,3 +19,13 @@ export function computeHueColor(phase: number): RgbColor {
     Math.min(1, 0.6 + 0.6 * Math.cos(2 * Math.PI * (phase - offset)));
   return [computeChannel(0), computeChannel(1 / 3), computeChannel(2 / 3)];
 }
+
+/** Scales `color` to full brightness. An `exponent` above 1 also raises its saturation. */
+export function intensifyColor(color: RgbColor, exponent: number): RgbColor {
+  const peak = Math.max(color[0], color[1], color[2], 1e-6);
+  return [
+    (color[0] / peak) ** exponent,
+    (color[1] / peak) ** exponent,
+    (color[2] / peak) ** exponent,
+  ];
+}

@@ -1,0 +1,76 @@
+import type { Lighting } from '../lighting';
+import { getRandomValue, hashIntegers } from '../random';
+import type { GlowDefinition, ParticleSample, Sprite } from './glowDefinition';
+import { computeHueColor, intensifyColor, mixColors, WHITE } from './spriteColors';
+import { computeEnvelope, computeSine, createSprite, getSignedRandomValue } from './sprites';
+
+const SHAPE_COUNT = 3;
+const FLASH_VARIANT = SHAPE_COUNT;
+
+function createFlake(particle: ParticleSample, lighting: Lighting, seed: number): Sprite[] {
+  'worklet';
+  const { age } = particle;
+  const radius = 0.015 + 0.03 * getRandomValue(seed, 0) ** 2;
+  const tumbleTurns = getRandomValue(seed, 1) + age * (0.8 + getRandomValue(seed, 2));
+  const facing = Math.abs(computeSine(tumbleTurns));
+  const flash = Math.max(0, computeSine(tumbleTurns + 0.05 + 0.1 * lighting.tilt[0])) ** 14;
+  const hue = computeHueColor(getRandomValue(seed, 3) + lighting.huePhase + 0.25 * facing);
+  const color = intensifyColor(mixColors(particle.color, hue, 0.65), 1);
+  const spread = 0.045 + 0.04 * age;
+  const envelope = computeEnvelope(age, 4);
+  const foil = createSprite(radius, {
+    offsetX: spread * getSignedRandomValue(seed, 4) + 0.008 * computeSine(tumbleTurns),
+    offsetY: spread * getSignedRandomValue(seed, 5) + 0.09 * (age - 0.35),
+    halfHeight: radius * (0.15 + 0.85 * facing),
+    rotationRadians:
+      2 * Math.PI * getRandomValue(seed, 6) + 3 * age * getSignedRandomValue(seed, 7),
+    variantIndex: Math.floor(SHAPE_COUNT * getRandomValue(seed, 8)),
+    color: mixColors(color, WHITE, 0.8 * flash),
+    opacity: envelope,
+  });
+  if (flash < 0.02) return [foil];
+  const bloom = { halfWidth: 2.4 * radius, halfHeight: 2.4 * radius, variantIndex: FLASH_VARIANT };
+  return [foil, { ...foil, ...bloom, opacity: envelope * flash }];
+}
+
+function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
+  'worklet';
+  return [0, 1].flatMap((index) =>
+    createFlake(particle, lighting, hashIntegers(particle.randomSeed, index)),
+  );
+}
+
+/** Torn pieces of holographic foil that tumble as they fall. */
+export const flakes: GlowDefinition = {
+  id: 'flakes',
+  name: 'Flakes',
+  particleCount: 46,
+  minLifetimeMs: 2000,
+  maxLifetimeMs: 3600,
+  variantCount: SHAPE_COUNT + 1,
+  sprite: `
+    float3 bakeFoil(float2 point, float variantIndex) {
+      float sideCount = 3.0 + variantIndex;
+      float outside = -1.0;
+      for (int index = 0; index < 5; index++) {
+        float side = mod(float(index), sideCount);
+        float4 random = hashCell(float2(side, variantIndex));
+        float2 direction = computeDirection((side + 0.3 * random.x) / sideCount);
+        outside = max(outside, dot(point, direction) - (0.36 + 0.11 * variantIndex + 0.12 * random.y));
+      }
+      // Two creases divide the piece into facets, each of which catches its own share of light.
+      float2 facet = smoothstep(-0.02, 0.02, float2(point.x + 0.5 * point.y - 0.1, point.y - 0.7 * point.x - 0.25));
+      float sheen = computeWave(0.55 * point.x - 0.3 * point.y + 0.35 * facet.x + 0.2 * facet.y);
+      float3 color = mix(sampleRainbow(0.5 * point.y + 0.3 * facet.x + 0.3 * variantIndex), float3(1), 0.6 + 0.4 * sheen);
+      color = color * (0.62 + 0.42 * sheen) + 0.35 * smoothstep(-0.1, -0.03, outside);
+      return saturate(color) * (1.0 - smoothstep(-0.02, 0.02, outside));
+    }
+
+    float3 bakeSprite(float2 point, float variantIndex) {
+      if (variantIndex < ${FLASH_VARIANT}.0) return bakeFoil(point, variantIndex);
+      float radius = length(point);
+      return float3(1.2 * exp(-3.0 * radius) * computeBump(radius));
+    }
+  `,
+  createSprites,
+};
