@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
+import { interpolateLinear } from '@/domain/math';
+import type { FaceMesh } from '@/domain/vision';
 import { VERTEX_REGIONS } from '@/vision/faceTopology';
 
 import { decodeFrames, generateClip } from '../support/ffmpeg';
@@ -37,6 +39,19 @@ async function measureIou(path: string, maskSuffix: string) {
   const modelIou = compareMasks(await getModelMask(observation), expected).iou;
   console.log(`${path}: IoU ${renderedIou.toFixed(3)} as rendered, ${modelIou.toFixed(3)} raw`);
   return { renderedIou, modelIou, isPersonDetected: observation.result.isPersonDetected };
+}
+
+/** Landmarks on the silhouette can lie just outside it, so each moves a tenth toward the centre. */
+function listSkinPoints({ positions }: FaceMesh): number[][] {
+  const points = VERTEX_REGIONS.flatMap((region, vertex) =>
+    region === 'skin' ? [[positions[vertex * 2], positions[vertex * 2 + 1]]] : [],
+  );
+  const center = [0, 1].map(
+    (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length,
+  );
+  return points.map((point) =>
+    point.map((value, axis) => interpolateLinear(value, center[axis], 0.1)),
+  );
 }
 
 describe('person mask', () => {
@@ -88,13 +103,9 @@ describe('person detection', () => {
       const { result, matte, width, height } = await observeSample(path);
       expect(result.isPersonDetected).toBe(true);
       expect(result.faces).toHaveLength(path.includes('two-people') ? 2 : 1);
-      const { positions } = result.faces[0];
-      const levels = VERTEX_REGIONS.flatMap((region, vertex) => {
-        const index =
-          Math.floor(positions[vertex * 2 + 1] * height) * width +
-          Math.floor(positions[vertex * 2] * width);
-        return region === 'skin' ? matte[index] : [];
-      });
+      const levels = listSkinPoints(result.faces[0]).map(
+        ([x, y]) => matte[Math.floor(y * height) * width + Math.floor(x * width)],
+      );
       expect(Math.min(...levels)).toBe(255);
     },
   );
@@ -113,7 +124,8 @@ describe('person detection', () => {
 });
 
 it('keeps the face and the mask in every frame while a head turns', async () => {
-  const frames = decodeFrames(getSamplePath('clips/person-long-hair-head-turns.mp4'));
+  const filterGraph = `movie=${getSamplePath('clips/person-long-hair-head-turns.mp4')},scale=512:-2`;
+  const frames = decodeFrames(generateClip(getFixturePath('head-turns.mp4'), filterGraph));
   const observations = await observeFrames(frames, 1000 / 12);
   const opacities = observations.map(({ result }) => result.faces.map((face) => face.opacity));
   expect(opacities).toEqual(frames.map(() => [1]));

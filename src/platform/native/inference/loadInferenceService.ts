@@ -6,11 +6,14 @@ import type { InferenceService } from '@/services/InferenceService';
 import type { ModelName } from '@/vision/models';
 
 import { createNativeInferenceService } from './createNativeInferenceService';
+import faceDetectionAssetId from '../../../../assets/models/face-detection.tflite';
+import faceLandmarksAssetId from '../../../../assets/models/face-landmarks.tflite';
+import personSegmentationAssetId from '../../../../assets/models/person-segmentation.tflite';
 
 const MODEL_ASSET_IDS: Record<ModelName, number> = {
-  'face-detection': require('../../../../assets/models/face-detection.tflite'),
-  'face-landmarks': require('../../../../assets/models/face-landmarks.tflite'),
-  'person-segmentation': require('../../../../assets/models/person-segmentation.tflite'),
+  'face-detection': faceDetectionAssetId,
+  'face-landmarks': faceLandmarksAssetId,
+  'person-segmentation': personSegmentationAssetId,
 };
 
 /** fast-tflite cannot open a resource of an Android release build; expo-asset copies it to a file. */
