@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { BufferSource, Input, MP4 } from 'mediabunny';
+import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 
 import type { Size } from '@/domain/geometry';
 
@@ -26,28 +26,48 @@ export async function probeClip(bytes: Uint8Array): Promise<ClipInfo> {
   };
 }
 
-/** Returns the frame at `timeMs` as a PNG file. It uses the browser's player, not the app's decoder. */
-export function extractClipFrame(
+/** Returns the frame at `timeMs` as a PNG file, decoded by WebCodecs in the page. */
+export async function extractClipFrame(
   page: Page,
   bytes: Uint8Array,
   timeMs: number,
 ): Promise<Uint8Array> {
+  const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
+  const track = (await input.getPrimaryVideoTrack())!;
+  const config = (await track.getDecoderConfig())!;
+  config.description &&= new Uint8Array(config.description as Uint8Array);
+  const sink = new EncodedPacketSink(track);
+  const timeSeconds = Math.max(timeMs / 1000, await track.getFirstTimestamp());
+  const framePacket = (await sink.getPacket(timeSeconds))!;
+  const chunks: EncodedVideoChunkInit[] = [];
+  for await (const packet of sink.packets((await sink.getKeyPacket(timeSeconds))!)) {
+    const { type, microsecondTimestamp: timestamp } = packet;
+    chunks.push({ type, timestamp, data: new Uint8Array(packet.data) });
+    if (packet.sequenceNumber === framePacket.sequenceNumber) break;
+  }
+
   return page.evaluate(
     async (clip) => {
-      const video = document.createElement('video');
-      video.muted = true;
-      video.src = URL.createObjectURL(new Blob([clip.bytes]));
-      await new Promise((resolve, reject) => {
-        video.addEventListener('error', () => reject(new Error(video.error?.message)));
-        video.addEventListener('loadeddata', () => (video.currentTime = clip.timeMs / 1000));
-        video.addEventListener('seeked', resolve);
+      let canvas: OffscreenCanvas | undefined;
+      const decoder = new VideoDecoder({
+        output(frame) {
+          if (frame.timestamp === clip.timestamp) {
+            canvas = new OffscreenCanvas(frame.displayWidth, frame.displayHeight);
+            canvas.getContext('2d', { willReadFrequently: true })!.drawImage(frame, 0, 0);
+          }
+          frame.close();
+        },
+        // `flush` rejects with the same error.
+        error() {},
       });
-      const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-      canvas.getContext('2d', { willReadFrequently: true })!.drawImage(video, 0, 0);
-      URL.revokeObjectURL(video.src);
+      decoder.configure(clip.config);
+      for (const chunk of clip.chunks) decoder.decode(new EncodedVideoChunk(chunk));
+      await decoder.flush();
+      decoder.close();
+      if (!canvas) throw new Error(`No frame has timestamp (${clip.timestamp})`);
       return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
     },
-    { bytes: new Uint8Array(bytes), timeMs },
+    { config, chunks, timestamp: framePacket.microsecondTimestamp },
   );
 }
 

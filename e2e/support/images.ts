@@ -10,7 +10,8 @@ export interface RgbImage extends Size {
 /** Decodes a JPEG or PNG file, scaled to `size` if that is given. */
 export async function decodeImage(bytes: Uint8Array, size?: Size): Promise<RgbImage> {
   const { data, info } = await sharp(bytes)
-    .resize({ width: size?.width, height: size?.height, fit: 'fill' })
+    // The GPU's filter. The default, Lanczos, sharpens edges.
+    .resize({ width: size?.width, height: size?.height, fit: 'fill', kernel: 'linear' })
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
