@@ -1,4 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SKSL } from '../shaders/bust';
 
 /** Brushed titanium under an oxide that thickens from bronze through purple to blue. */
 export const anodisedMetal: LookDefinition = {
@@ -12,46 +13,47 @@ export const anodisedMetal: LookDefinition = {
       // Half the reflectance of the grooves, whose walls lean toward bronze or blue.
       float4 bakePattern(float2 position) {
         float2 point = rotatePoint(position, float2(0.94, -0.342));
-        float groove = 0.22 * computeNoise(float2(1.5, 110.0) * point)
-          + 0.36 * computeNoise(float2(4.0, 290.0) * point)
-          + 0.42 * computeNoise(float2(11.0, 610.0) * point);
-        return float4(0.5 + (groove - 0.5) * float3(0.52, 0.5, 0.36), 1);
+        float groove = 0.16 * computeNoise(float2(1.5, 130.0) * point)
+          + 0.34 * computeNoise(float2(4.0, 340.0) * point)
+          + 0.5 * computeNoise(float2(11.0, 720.0) * point);
+        return float4(0.5 + (groove - 0.5) * float3(0.4, 0.4, 0.3), 1);
       }
     `,
   },
   shading: `
+    ${BUST_SKSL}
     const float2 GRAIN = float2(0.94, 0.342);
-    const float BRONZE_THICKNESS_NM = 24.0;
-    const float BLUE_THICKNESS_NM = 60.0;
+    const float BRONZE_THICKNESS_NM = 27.0;
+    const float BLUE_THICKNESS_NM = 55.0;
 
     Material shadeSurface(Surface surface) {
-      float bodyWeight = max(surface.faceWeight, 0.9 * surface.skinWeight);
+      float sheetWeight = computeBackdropWeight(surface);
       float2 point = rotatePoint(surface.position, GRAIN * float2(1, -1));
       // The sheet is rolled along the grain, and the grooves stretch each highlight across it.
-      float roll = 1.35 * point.x + 0.3 * dot(surface.normal.xy, GRAIN) + 0.2 * surface.smoothTone
-        - 0.5 * dot(lightDirection.xy, GRAIN) + 0.1;
+      float roll = 1.35 * point.x + 0.2 * surface.smoothTone + dot(0.15 * surface.normal.xy - 0.5 * lightDirection.xy, GRAIN) + 0.1;
       float offset = fract(roll + 0.5) - 0.5;
-      float sheetGleam = 1.0 / (1.0 + 260.0 * offset * offset);
-      float faceGleam = computeAnisotropicSpecular(surface.normal, lightDirection, GRAIN, float2(0.13, 0.6));
-      float gleam = mix(sheetGleam, 0.7 * faceGleam * surface.faceWeight, bodyWeight);
-      float lit = mix(computeWave(roll), computeSpecular(surface.normal, lightDirection, 0.65), bodyWeight);
+      float faceGleam = computeAnisotropicSpecular(surface.normal, lightDirection, GRAIN, float2(0.1, 0.6));
+      float gleam = mix(0.4 * faceGleam * surface.faceWeight, 0.9 / (1.0 + 260.0 * offset * offset), sheetWeight);
+      float sheetBrightness = (0.26 + 0.7 * computeWave(roll)) * smoothstep(0.0, 0.9, surface.tone);
+      float brightness = mix(1.4 * computeCastBrightness(surface), sheetBrightness, 0.85 * sheetWeight);
 
-      // A face stays bronze where it meets the light, and runs through the sequence as it turns away.
-      float sheetHeat = computeWave(0.62 * point.y + 0.2 * point.x + 0.3 * surface.smoothTone + 0.12 * surface.normal.y + 0.2 * tilt.y + 0.1);
-      float faceHeat = smoothstep(0.12, 0.85, length(surface.normal.xy - 0.4 * lightDirection.xy));
-      float thicknessNm = mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, mix(sheetHeat, faceHeat, bodyWeight));
-      float3 oxide = sampleMetalOxide(thicknessNm + 3.0 * computeWave(huePhase + 0.5), 1.0);
-      oxide /= 0.25 + 0.75 * getMaxChannel(oxide);
+      // A face is bronze on the side of the light, and runs through the sequence as it turns away.
+      float heatPhase = 0.5 * point.y - 0.12 * point.x + 0.16 * surface.smoothTone + 0.15 * surface.normal.y + 0.2 * tilt.y;
+      float faceHeat = 0.8 * smoothstep(-0.6, 0.85, dot(computeFormSlope(surface), GRAIN) - 0.15 * tilt.x);
+      float heat = mix(abs(2.0 * fract(heatPhase + 0.17) - 1.0), faceHeat, smoothstep(0.15, 0.8, surface.skinWeight));
+      float3 oxide = sampleMetalOxide(mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, heat) + 2.0 * computeWave(huePhase + 0.5), 1.0);
+      // Light bounces twice in a groove, which deepens the colour.
+      oxide /= getMaxChannel(oxide) + 0.01;
+      oxide *= oxide * mix(float3(1), float3(1.0, 0.88, 1.0), surface.skinWeight);
 
-      float cavity = smoothstep(0.4, 1.0, surface.tone / (surface.smoothTone + 0.01));
-      float occlusion = smoothstep(0.0, mix(0.9, 0.75, bodyWeight), surface.tone) * (0.35 + 0.65 * cavity);
-      Material material = paintSurface(surface, occlusion * (0.08 + oxide) * (0.42 + 0.5 * lit), 0.9);
-      return addLight(material, occlusion * (0.85 * gleam + 0.4 * surface.highlight) * mix(oxide, float3(1), 0.75));
+      Material material = paintSurface(surface, min(brightness, 1.0) * (0.03 + oxide), 0.9);
+      float glare = gleam * smoothstep(0.05, 0.8, surface.tone) + 0.7 * smoothstep(0.7, 1.5, brightness);
+      return addLight(material, glare * mix(oxide, float3(1), 0.8));
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return detail.color * mix(2.0 * detail.pattern.rgb, float3(1), 0.8 * detail.faceWeight);
+      return detail.color * mix(2.0 * detail.pattern.rgb, float3(1), 0.75 * detail.faceWeight);
     }
   `,
 };

@@ -1,14 +1,13 @@
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SHADING_SKSL, BUST_SKSL } from '../shaders/bust';
 
-const SHELL_SKSL = `
-  // Counts ribs from the central seam. They are meridians, which converge above and below the picture.
-  float computeRibCoordinate(float2 position) {
-    float latitude = (position.y + 0.2) / (halfExtent.y + 0.42);
-    return 3.3 * position.x / (halfExtent.x * sqrt(1.0 - latitude * latitude));
+const WING_CASE_WEIGHT_SKSL = `
+  float computeWingCaseWeight(Surface surface) {
+    return smoothstep(0.25, 0.9, computeBackdropWeight(surface) * (1.0 - 0.75 * computeTorsoWeight(surface.position)));
   }
 `;
 
-/** A jewel beetle's wing cases: ribbed, pitted emerald multilayers under hard lacquer. */
+/** Overlapping wing cases of jewel beetles: pitted emerald multilayers under hard lacquer. */
 export const beetleShell: LookDefinition = {
   id: 'beetle-shell',
   name: 'Beetle Shell',
@@ -17,59 +16,89 @@ export const beetleShell: LookDefinition = {
     pixelsPerUnit: 1080,
     filter: 'nearest',
     sksl: `
-      ${SHELL_SKSL}
-      const float3 PIT_WALL_COLOR = float3(0.7, 0.42, 0.2);
+      const float2 SPACING = float2(0.34, 0.25);
+      const float2 RADII = float2(0.205, 0.4);
 
-      // Half the reflectance. Each pit has one wall in shadow and one that catches the light.
+      // point is 1 long at the outline of a pair of wing cases.
+      float4 bakeWingCases(float2 point, float2 lean) {
+        float meridian = point.x * inversesqrt(1.0 - 0.85 * point.y * point.y);
+        float2 slope = point * (0.55 + 0.3 * dot(point, point)) + lean;
+        slope.x -= 0.9 * point.x * computeBump(point.x / 0.3);
+        // Each pit has one wall in shadow and one in the light, as do the grooves along the meridians.
+        float2 pitPoint = 105.0 * RADII * point;
+        float2 pit = (pitPoint - findVoronoiCell(pitPoint).center) / 0.48;
+        float relief = computeBump(length(pit)) * (pit.x + pit.y - 0.2) - 0.2 * computeBump(8.0 * fract(4.0 * meridian + 0.5) - 4.0);
+        float seam = smoothstep(0.004, 0.026, abs(point.x));
+        return float4(0.5 + 0.5 * slope, 0.5 + relief, seam * (1.0 - smoothstep(0.97, 1.0, length(point))));
+      }
+
+      // The slope, the fine relief and the occlusion. Upper rows cover and shadow lower rows.
       float4 bakePattern(float2 position) {
-        float2 point = 62.0 * position;
-        VoronoiCell pit = findVoronoiCell(point);
-        float2 offset = (point - pit.center) / (0.26 + 0.2 * hashCell(pit.cell).z);
-        float wall = computeBump(length(offset)) * (1.7 * (offset.x + offset.y) - 0.35);
-        float groove = computeBump((fract(computeRibCoordinate(position) + 0.5) - 0.5) / 0.035);
-        return float4((0.5 + wall * PIT_WALL_COLOR) * (1.0 - 0.85 * groove), 1);
+        position = rotatePoint(position, float2(0.92, 0.392));
+        float occlusion = 1.0;
+        for (int rowOffset = -1; rowOffset <= 2; rowOffset++) {
+          for (int columnOffset = 0; columnOffset <= 1; columnOffset++) {
+            float row = floor(position.y / SPACING.y) + float(rowOffset);
+            float2 cell = float2(floor(position.x / SPACING.x - 0.5 * row) + float(columnOffset) + 0.5 * row, row);
+            float4 random = hashCell(2.0 * cell) - 0.5;
+            float2 point = rotatePoint(position - cell * SPACING, computeDirection(0.07 * random.z)) / RADII;
+            point.x *= 1.0 + 0.25 * point.y;
+            if (length(point) < 1.0) return bakeWingCases(point, 0.25 * random.xy) * float4(1, 1, 1, occlusion);
+            occlusion *= mix(0.15, 1.0, smoothstep(1.0, 1.22, length(point)));
+          }
+        }
+        return float4(0.5, 0.5, 0.5, 0);
       }
     `,
   },
   shading: `
-    ${SHELL_SKSL}
-    const float3 LIME = float3(0.4, 0.95, 0.2);
-    const float3 EMERALD = float3(0.0, 0.62, 0.3);
-    const float3 COPPER = float3(1.0, 0.45, 0.12);
-    const float3 VIOLET = float3(0.45, 0.1, 0.85);
+    ${BUST_SHADING_SKSL}
+    ${WING_CASE_WEIGHT_SKSL}
+    const float3 LIME = float3(0.45, 1.0, 0.3);
+    const float3 EMERALD = float3(0.0, 0.62, 0.36);
+    const float3 TEAL = float3(0.0, 0.15, 0.17);
+    const float3 COPPER = float3(1.0, 0.55, 0.18);
+    const float3 VIOLET = float3(0.5, 0.2, 1.0);
 
-    float3 computeCuticleColor(float slope) {
-      float3 color = mix(LIME, EMERALD, smoothstep(0.0, 0.3, slope)) * (1.0 - 0.55 * smoothstep(0.2, 0.5, slope));
-      color = mix(color, 0.8 * COPPER, smoothstep(0.52, 0.72, slope));
-      return mix(color, 0.6 * VIOLET, smoothstep(0.7, 0.9, slope));
+    float3 computeCuticleColor(float grazing) {
+      float3 color = mix(LIME, EMERALD, smoothstep(0.0, 0.3, grazing));
+      color = mix(color, TEAL, smoothstep(0.22, 0.56, grazing));
+      color = mix(color, 0.9 * COPPER, smoothstep(0.54, 0.76, grazing));
+      return mix(color, 0.85 * VIOLET, smoothstep(0.72, 0.92, grazing));
     }
 
     Material shadeSurface(Surface surface) {
-      float across = 2.0 * fract(computeRibCoordinate(surface.position)) - 1.0;
-      float crest = 1.0 - smoothstep(0.8, 1.0, abs(across));
-      float2 dome = float2(0.3, 0.42) * surface.position / halfExtent;
-      float3 normal = perturbNormal(surface.normal, dome + float2(0.5 * across * crest, 0));
-      float2 offset = normal.xy - 0.3 * lightDirection.xy;
-      float gloss = computeSoftbox(normal.xy - 0.55 * lightDirection.xy, float2(0.02, 0.1), 0.08);
-      float3 shell = computeCuticleColor(length(offset)) * (0.5 + 0.5 * crest);
-      shell = mix(shell, float3(0.9, 1.0, 0.9), min(0.85 * gloss + 0.3 * surface.highlight, 1.0));
-
+      surface = liftCoolShadows(surface);
+      // One large dome replaces the wing cases on the subject, so that its outline stays clear.
+      float2 dome = 0.9 * surface.normal.xy + float2(0.8, 0.3) * surface.position - 0.15;
+      float2 wingCases = 2.3 * samplePattern(surface.position).rg - float2(1.15, 1.6);
+      float2 slope = mix(dome, wingCases, computeWingCaseWeight(surface));
+      float3 cuticle = computeCuticleColor(length(slope - 0.3 * lightDirection.xy));
       // Skin takes only the copper and violet of the sequence.
-      float skinAngle = computeWave(huePhase + 0.6 * surface.normal.x - 0.25);
       return mixMaterials(
-        createClearCoat(surface, sqrt(COPPER), mix(COPPER, VIOLET, skinAngle), 0.11),
-        paintSurface(surface, shell * smoothstep(-0.05, 0.8, surface.tone), 0.9),
-        (1.0 - surface.skinWeight) * smoothstep(0.12, 0.5, surface.tone));
+        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, cuticle),
+        paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),
+        computeBackdropWeight(surface) * smoothstep(0.1, 0.5, surface.tone));
     }
   `,
   controls: `
+    ${BUST_SKSL}
+    ${WING_CASE_WEIGHT_SKSL}
+
+    // The opacity of the outlines and gloss, and of the pits.
     float4 computeControls(Surface surface) {
-      return float4((1.0 - smoothstep(0.15, 0.7, surface.skinWeight)) * smoothstep(0.15, 0.55, surface.tone));
+      surface = liftCoolShadows(surface);
+      float2 opacities = float2(computeWingCaseWeight(surface), computeBackdropWeight(surface));
+      return float4(opacities * smoothstep(0.1, 0.65, surface.tone), 0, 1);
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return detail.color * mix(float3(1), 2.0 * detail.pattern.rgb, detail.controls.r);
+      // The lacquer mirrors the light with a hard edge, which the pits break up.
+      float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - (float2(0.5, 0.73) + 0.24 * lightDirection.xy);
+      float gloss = 0.75 * saturate(1.7 - dot(offset * offset, float2(3000, 380)));
+      float relief = 1.0 + (detail.pattern.b - 0.5) * detail.controls.g;
+      return (detail.color * relief + gloss * detail.controls.r) * mix(1.0, detail.pattern.a, detail.controls.r);
     }
   `,
 };

@@ -1,4 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SKSL } from '../shaders/bust';
 
 /** A pool of molten gold, in which slow rings spread from behind the subject. */
 export const liquidGold: LookDefinition = {
@@ -6,13 +7,14 @@ export const liquidGold: LookDefinition = {
   name: 'Liquid Gold',
   baseSaturation: 0,
   shading: `
+    ${BUST_SKSL}
     const float2 RING_CENTER = float2(0.0, -0.14);
 
     // Dim light has bounced several times and lost more blue each time, so shadows are red-brown.
     float3 computeGoldColor(float brightness) {
       float level = saturate(brightness);
       float square = level * level;
-      return float3(min(level * (2.15 - 1.15 * level), 1.0), level * (1.08 - 0.1 * level), 0.12 * level + 0.66 * square * square);
+      return float3(level * (2.0 - level), level * (1.08 - 0.1 * level), 0.16 * level + 0.66 * square * square);
     }
 
     Material shadeSurface(Surface surface) {
@@ -20,19 +22,14 @@ export const liquidGold: LookDefinition = {
       float2 offset = surface.position - RING_CENTER;
       float ring = 9.0 * sqrt(length(offset) + 0.1) + 0.42 * swell.x + 0.6 * surface.smoothTone - driftPhase;
       float2 ripple = 0.4 * sin(TAU * ring) * (offset / (length(offset) + 0.08) + 0.35 * swell.yz) + 0.25 * swell.yz;
-      float flatness = 1.0 - 0.6 * smoothstep(0.0, 0.25, computeGrazing(surface.normal));
-      ripple *= flatness * smoothstep(0.1, 0.55, surface.smoothTone);
+      float3 normal = normalizeSafely(float3(0.55 * surface.normal.xy + 1.45 * ripple + 0.1 * lightDirection.xy, 1));
+      float studio = sampleStudio(normal, lightDirection, 0.04);
+      float pool = 0.05 + 0.74 * studio * studio + 0.34 * computeSpecular(normal, lightDirection, 0.38);
 
-      float bodyWeight = max(surface.faceWeight, 0.8 * surface.skinWeight);
-      float3 normal = perturbNormal(surface.normal, mix(ripple, 0.2 * lightDirection.xy, bodyWeight) - 0.14 * surface.normal.xy);
-      float studio = sampleStudio(normal, lightDirection, 0.03 + 0.08 * bodyWeight);
-      float reflection = 0.14 + 0.64 * studio + 0.22 * computeSpecular(normal, lightDirection, 0.4);
-
-      // The picture's own shading stays as occlusion, so the subject remains recognisable.
-      float cavity = smoothstep(0.4, 1.0, surface.tone / (surface.smoothTone + 0.01));
-      float occlusion = smoothstep(0.0, mix(0.85, 0.7, bodyWeight), surface.tone) * (0.35 + 0.65 * cavity);
-      float brightness = occlusion * (mix(reflection, 0.6 * surface.tone, 0.3 * bodyWeight) + 0.25 * surface.highlight);
-      return paintSurface(surface, computeGoldColor(brightness), mix(0.95, 0.6, bodyWeight * occlusion));
+      float poolWeight = computeBackdropWeight(surface) * smoothstep(0.1, 0.5, surface.tone)
+        * (1.0 - 0.5 * computeTorsoWeight(surface.position));
+      float brightness = mix(computeCastBrightness(surface), pool * smoothstep(-0.05, 0.8, surface.tone), poolWeight);
+      return paintSurface(surface, computeGoldColor(brightness), 0.95 - 0.35 * surface.tone);
     }
   `,
 };

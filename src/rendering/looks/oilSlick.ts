@@ -1,6 +1,7 @@
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SHADING_SKSL } from '../shaders/bust';
 
-/** Ribbons of oil on black water. Each interference colour is a contour of the film's thickness. */
+/** Folds of wet black oil. Each interference colour is a contour of the film's thickness. */
 export const oilSlick: LookDefinition = {
   id: 'oil-slick',
   name: 'Oil Slick',
@@ -9,45 +10,51 @@ export const oilSlick: LookDefinition = {
     pixelsPerUnit: 256,
     filter: 'linear',
     sksl: `
-      float computeHeight(float2 position) {
-        float2 point = advectPoint(2.1 * position + float2(4.0, 1.5), 0.6);
-        return 0.5 + 0.5 * computeRipples(0.4 * point, 0.0).x;
+      float computeFoldPhase(float2 position) {
+        float2 point = advectPoint(2.8 * position + float2(14.0, 3.5), 0.66);
+        return dot(point, float2(0.75, 1.05));
       }
 
-      // The height of the film, and its slope.
+      // The phase of the folds as a vector, which can be filtered, and its compressed gradient.
       float4 bakePattern(float2 position) {
-        float height = computeHeight(position);
-        float2 rise = float2(computeHeight(position + float2(0.004, 0)), computeHeight(position + float2(0, 0.004))) - height;
-        return float4(height, 0.5 + 0.5 * rise / (length(rise) + 0.012), 1);
+        const float2 STEP = float2(0.004, 0);
+        float phase = computeFoldPhase(position);
+        float2 rise = float2(computeFoldPhase(position + STEP), computeFoldPhase(position + STEP.yx)) - phase;
+        return 0.5 + 0.5 * float4(computeDirection(phase), rise / (length(rise) + 0.01));
       }
     `,
   },
   shading: `
-    const float3 WATER_COLOR = float3(0.04, 0.05, 0.085);
+    ${BUST_SHADING_SKSL}
+    const float3 SKY_COLOR = float3(0.8, 0.88, 1.0);
 
     Material shadeSurface(Surface surface) {
-      float3 swell = computeRipples(1.2 * surface.position + 0.2 * surface.smoothTone, driftPhase);
-      float4 flow = samplePattern(0.92 * surface.position + 0.016 * swell.yz + 0.02 * surface.normal.xy);
-      // Tone counts as height, so the ribbons break at outlines and wrap around forms.
-      float level = 1.7 * flow.r + 0.55 * surface.smoothTone + huePhase;
-      float depth = abs(2.0 * fract(level) - 1.0);
-      float3 film = sampleThinFilm(mix(-20.0, 520.0, depth) + 40.0 * swell.x, surface.normal.z);
-      film *= film * float3(0.95, 0.8, 1.0) * smoothstep(0.22, 0.62, depth);
+      surface = liftCoolShadows(surface);
+      float backdrop = computeBackdropWeight(surface);
+      float3 swell = computeRipples(1.1 * surface.position + 2.0, driftPhase);
+      float4 flow = 2.0 * samplePattern(0.92 * surface.position + 0.014 * swell.yz) - 1.0;
+      // Tone counts as height, so the folds break at outlines and wrap around forms.
+      float2 fold = rotatePoint(flow.xy, computeDirection(0.45 * surface.smoothTone));
+      float2 slope = 0.75 * fold.y * flow.zw + 0.14 * swell.yz + 0.3 * surface.normal.xy;
+      float facing = dot(slope, normalizeSafely(lightDirection.xy + float2(0, -1.1)));
 
-      float2 slope = (flow.gb - 0.5) * (2.0 * computeWave(level + 0.25) - 1.0);
-      float3 normal = perturbNormal(surface.normal, 0.7 * slope + 0.25 * swell.yz);
-      float skylight = computeSpecular(normal, lightDirection, 0.55);
-      float glint = smoothstep(0.2, 0.8, computeSpecular(normal, lightDirection, 0.1));
-      float3 oil = WATER_COLOR * skylight + film * (0.22 + 0.9 * skylight) + 0.8 * glint;
-      oil = smoothstep(0.0, 0.85, surface.tone) * (oil + 0.4 * surface.highlight * surface.tone);
+      float thicknessNm = 270.0 + 175.0 * fold.x + 45.0 * fold.y + 125.0 * swell.x + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
+      float3 film = sampleThinFilm(thicknessNm, 1.0);
+      film = mix(film * film, film, 0.6) * float3(0.95, 0.76, 0.84) + float3(0.03, 0.1, 0.17);
+      // Oil is black, and shows its film only where it mirrors the sky.
+      float skylight = smoothstep(-0.75, 0.4, facing) * smoothstep(-1.0, -0.3, fold.x) * smoothstep(70.0, 170.0, thicknessNm);
+      float glint = computeBump((facing - 0.46 - 0.08 * lightDirection.y) / 0.17) * smoothstep(0.2, 0.7, fold.x);
+      float3 oil = film * (0.03 + 0.85 * skylight) + 0.75 * glint * glint * SKY_COLOR;
+      oil *= smoothstep(-0.1, 0.8, surface.tone);
 
-      float angle = huePhase + 0.7 * surface.normal.x + 0.5 * surface.normal.y;
-      float3 sheenColor = sampleThinFilm(mix(345.0, 430.0, computeWave(angle)), 1.0);
-      float3 rimColor = sampleThinFilm(mix(385.0, 455.0, computeWave(angle + 0.3)), 1.0);
+      float3 objectFilm = sampleThinFilm(130.0 + 320.0 * surface.smoothTone + 70.0 * (swell.x + computeWave(huePhase)), surface.normal.z);
+      float angle = computeWave(huePhase + 0.4 * surface.normal.y + 0.3);
+      float3 keyColor = mix(float3(1.0, 0.7, 0.3), float3(1.0, 0.25, 0.8), angle);
+      float3 rimColor = mix(float3(0.3, 0.35, 1.0), float3(0.6, 0.25, 1.0), angle);
       return mixMaterials(
-        createClearCoat(surface, sheenColor, rimColor, 0.12),
-        paintSurface(surface, oil, 0.9),
-        (1.0 - surface.skinWeight) * smoothstep(0.1, 0.45, surface.tone));
+        coatObject(glazeSubject(surface, keyColor, rimColor, 0.12), surface, 0.7 * objectFilm * objectFilm),
+        paintSurface(surface, oil, 0.85 * sqrt(surface.tone)),
+        backdrop * smoothstep(0.0, 0.35, surface.tone));
     }
   `,
 };

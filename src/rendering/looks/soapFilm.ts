@@ -1,4 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SHADING_SKSL } from '../shaders/bust';
 
 /** The picture inside a soap bubble, whose wall drains into bands that convection curls. */
 export const soapFilm: LookDefinition = {
@@ -11,12 +12,13 @@ export const soapFilm: LookDefinition = {
     sksl: `
       // The height by which convection has moved the film.
       float4 bakePattern(float2 position) {
-        float2 point = 5.0 * position + 20.0;
-        return float4(0.5 + 0.45 * (advectPoint(point, 1.1).y - point.y));
+        float2 point = 9.0 * position + 20.0;
+        return float4(0.5 + 0.42 * (advectPoint(point, 1.0).y - point.y));
       }
     `,
   },
   shading: `
+    ${BUST_SHADING_SKSL}
     float3 computeFilmColor(float level) {
       return mix(sampleThinFilm(mix(225.0, 600.0, abs(2.0 * fract(level) - 1.0)), 1.0), float3(1.1), 0.22);
     }
@@ -28,18 +30,18 @@ export const soapFilm: LookDefinition = {
       return computeSoftbox(polar, float2(0.035, 0.07), 0.025) * (0.75 + 0.25 * offset.x);
     }
 
-    Material addBubble(Material material, Surface surface, float2 center, float radius) {
+    Material addBubble(Material material, Surface surface, float backdrop, float2 center, float radius) {
       float2 point = (surface.position - center) / radius;
       float sine = length(point);
       float wallDistance = (1.0 - sine) * radius;
       float cosine = sqrt(saturate(1.0 - sine * sine));
       // Stereographic coordinates crowd the swirls toward the rim.
       float2 wall = point / (1.0 + 0.7 * cosine);
-      float swirl = samplePattern(0.56 * sqrt(radius) * wall + 0.025 * drift).r;
-      float level = 0.9 * wall.y - 0.35 * cosine + 0.62 * swirl + 0.12 * surface.smoothTone + huePhase - driftPhase;
+      float swirl = samplePattern((0.1 + 0.44 * radius) * wall + 0.025 * drift).r;
+      float level = (0.4 + 1.5 * radius) * wall.y - 0.25 * cosine + 0.55 * swirl + 0.12 * surface.smoothTone + huePhase - driftPhase;
       float3 film = protectSkin(computeFilmColor(level), 0.5);
 
-      float visibility = smoothstep(0.0, 0.008, wallDistance) * (1.0 - surface.skinWeight);
+      float visibility = smoothstep(0.0, 0.008, wallDistance) * mix(backdrop, 1.0 - surface.skinWeight, 0.25);
       float fresnel = smoothstep(0.3, 0.95, sine);
       float backlight = mix(smoothstep(0.1, 0.75, surface.tone), 1.0, 0.6 * fresnel * fresnel * fresnel);
       Material reflection = paintSurface(surface, film * (0.8 + 0.28 * surface.tone), 0.6 * surface.tone);
@@ -49,16 +51,17 @@ export const soapFilm: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      float skinAngle = computeWave(huePhase + 0.9 * surface.normal.y);
-      float3 sheenColor = sqrt(sampleThinFilm(mix(350.0, 440.0, skinAngle), 1.0));
-      Material material = createClearCoat(surface, sheenColor, sheenColor, 0.14);
-      float daylight = (1.0 - surface.skinWeight) * smoothstep(0.35, 0.9, surface.tone);
-      material = addLight(material, daylight * float3(0.36, 0.46, 0.56));
+      surface = liftCoolShadows(surface);
+      float backdrop = computeBackdropWeight(surface);
+      float3 keyColor = mix(float3(1.0, 0.8, 0.5), float3(1.0, 0.55, 0.9), computeWave(huePhase + 0.7 * surface.normal.y));
+      Material material = glazeSubject(surface, keyColor, float3(0.65, 0.6, 1.0), 0.14);
+      float daylight = backdrop * smoothstep(0.3, 0.85, surface.tone);
+      material = addLight(material, daylight * float3(0.42, 0.56, 0.72));
 
       float cornerDistance = length(halfExtent);
-      material = addBubble(material, surface, 0.008 * drift, 0.78 * cornerDistance);
-      material = addBubble(material, surface, float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx, 0.25 * cornerDistance);
-      return addBubble(material, surface, float2(0.78, -0.82) * halfExtent - 0.015 * drift, 0.18 * cornerDistance);
+      material = addBubble(material, surface, backdrop, 0.008 * drift, 0.76 * cornerDistance);
+      material = addBubble(material, surface, backdrop, float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx, 0.25 * cornerDistance);
+      return addBubble(material, surface, backdrop, float2(0.78, -0.82) * halfExtent - 0.015 * drift, 0.18 * cornerDistance);
     }
   `,
 };

@@ -40,18 +40,6 @@ export const MATERIAL_SKSL = `
     float3 gain = detailAmount * color / (base + 0.02);
     return Material(gain, color - gain * base);
   }
-
-  // The picture in its own colours under a clear coat, which reflects sheenColor in its highlights
-  // and rimColor at grazing angles. The coat absorbs what it reflects, so skin does not lighten.
-  Material createClearCoat(Surface surface, float3 sheenColor, float3 rimColor, float roughness) {
-    float reflectance = smoothstep(0.03, 0.55, surface.tone);
-    float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, roughness);
-    float sheen = min(0.6 * surface.highlight + 0.4 * sqrt(gleam), 1.0);
-    float rim = smoothstep(0.1, 0.5, computeGrazing(surface.normal));
-    Material material = createMaterial((1.0 - 0.3 * sheen) * (1.0 - rim * (0.55 - 0.35 * rimColor)));
-    material = addLight(material, reflectance * (0.55 * sheen * sheenColor + 0.42 * rim * rimColor));
-    return addLight(material, float3(reflectance * gleam * (0.15 + 0.6 * surface.highlight)));
-  }
 `;
 
 export const MATERIAL_MAIN_SKSL = `
