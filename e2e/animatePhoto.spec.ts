@@ -1,0 +1,48 @@
+import { probeClip } from './support/clips';
+import { decodeClipFrames } from './support/decodeClipFrames';
+import { expect, test } from './support/fixtures';
+import { computeMeanDifference } from './support/images';
+import {
+  createScenePhoto,
+  importPhoto,
+  saveCapture,
+  SCENE_PHOTO_SIZE,
+  waitForReviewPicture,
+} from './support/reviewSteps';
+import { getButton, selectGlow } from './support/steps';
+
+const FRAME_COUNT = 120;
+
+test('Animate makes a separate 4 s clip that loops without a jump', async ({ page, openApp }) => {
+  await openApp({}, '/gallery');
+  await importPhoto(page, await createScenePhoto());
+  await getButton(page, 'Edit').click();
+  await selectGlow(page, 'Sparkles');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Animate').click();
+  await getButton(page, 'Pause').click();
+  const clipUrl = page.url();
+
+  const clip = await saveCapture(page);
+  expect(await probeClip(clip)).toMatchObject({
+    ...SCENE_PHOTO_SIZE,
+    durationMs: 4000,
+    frameCount: FRAME_COUNT,
+  });
+
+  const frames = await decodeClipFrames(page, clip);
+  const [loopDifference, ...neighborDifferences] = frames.map((frame, frameIndex) =>
+    computeMeanDifference(frame, frames.at(frameIndex - 1)!),
+  );
+  expect(loopDifference).toBeLessThanOrEqual(Math.max(...neighborDifferences));
+  const sweepDifference = computeMeanDifference(frames[0], frames[FRAME_COUNT / 4]);
+  expect(sweepDifference).toBeGreaterThan(2 * loopDifference);
+
+  await getButton(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(getButton(page, 'Animate')).toBeVisible();
+  await page.reload();
+  await waitForReviewPicture(page);
+  await page.goto(clipUrl);
+  await expect(page.getByRole('alert')).toContainText('This capture is gone');
+});
