@@ -21,7 +21,7 @@ declare global {
   var observeFrame: (png: Uint8Array<ArrayBuffer>, timeMs: number) => Promise<FrameObservation>;
 }
 
-/** Together these change every pixel, whatever its colour. */
+/** Together these change almost every pixel. */
 const PROBE_LOOK_IDS = ['chrome', 'pearl'];
 
 const inference = createInferenceService();
@@ -88,9 +88,10 @@ globalThis.observeFrame = async (png, timeMs) => {
       squares[index >> 2] += (source[index] - value) ** 2;
     });
   }
-  const matte = Uint8ClampedArray.from(
-    products,
-    (product, index) => (255 * product) / squares[index],
-  );
+  const matte = new Uint8ClampedArray(width * height);
+  squares.forEach((square, index) => {
+    // A pixel that no look changes reveals nothing, and takes its neighbour's value.
+    matte[index] = square > 0 ? (255 * products[index]) / square : matte[index - 1];
+  });
   return { width, height, result: lastMaskResult, matte: new Uint8Array(matte.buffer) };
 };
