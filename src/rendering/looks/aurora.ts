@@ -1,11 +1,14 @@
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
 
 const SKY_SKSL = `
-  // The upper part of the backdrop becomes the sky.
-  float computeSkyWeight(Surface surface) {
-    float altitude = 1.0 - smoothstep(0.15, 0.85, surface.position.y / halfExtent.y);
-    return altitude * computeBackdropWeight(surface) * mix(0.4, 1.0, smoothstep(0.15, 0.65, surface.tone));
+  // The upper part of the backdrop becomes the sky, and dark objects stand in front of it.
+  float computeSkyWeight(Surface surface, MaterialRegion region) {
+    float altitude = 1.0 - smoothstep(0.2, 0.8, surface.position.y / halfExtent.y);
+    // Without a face, plain surfaces are sky even near the centre.
+    float plainness = (1.0 - faceOpacities[0]) * (1.0 - smoothstep(0.0, 0.12, computeGrazing(surface.normal)));
+    float coverage = max(region.coverage, plainness * smoothstep(0.3, 0.55, computeFrameRadius(surface.position)));
+    return altitude * coverage * (1.0 - region.torsoWeight) * mix(0.3, 1.0, smoothstep(0.2, 0.7, region.brightness));
   }
 `;
 
@@ -15,76 +18,105 @@ export const aurora: LookDefinition = {
   name: 'Aurora',
   baseSaturation: 1,
   pattern: {
-    pixelsPerUnit: 1080,
-    period: 0.6,
-    filter: 'nearest',
+    pixelsPerUnit: 200,
+    filter: 'linear',
     sksl: `
-      // Stars, most of them faint.
+      const int STEP_COUNT = 64;
+      const float HORIZON = 0.62;
+
+      // A thin sheet that meanders from the horizon to overhead. elevation is that of its lower edge.
+      float computeSheetDensity(float azimuth, float elevation, float phase, float center) {
+        float meander = 8.6 * sqrt(elevation) + phase;
+        float path = center + 0.72 * sin(meander) + 0.13 * sin(3.7 * meander) + 0.04 * sin(9.0 * meander);
+        return computeBump((azimuth - path) / 0.15);
+      }
+
+      // Integrates the emission of oxygen (x) and nitrogen (y) along the line of sight.
       float4 bakePattern(float2 position) {
-        float2 point = 30.0 * position;
-        float4 star = hashCell(floor(point));
-        float magnitude = star.z * star.z * star.z * star.w;
-        float radius = distance(fract(point), 0.2 + 0.6 * star.xy);
-        return float4(min(4.0 * magnitude, 1.0) * computeGaussian(radius / (0.03 + 0.05 * magnitude)));
+        float2 point = position / halfExtent;
+        float azimuth = point.x / (1.0 + 0.16 * point.y);
+        float elevation = max(HORIZON - point.y - 0.22 * point.x, 0.0);
+        float2 emission = float2(0);
+        for (int index = 0; index < STEP_COUNT; index++) {
+          float fraction = (float(index) + 0.5) / float(STEP_COUNT);
+          float altitude = fraction * fraction;
+          float edgeElevation = max((elevation + 0.25) / (1.0 + 0.62 * altitude) - 0.25, 0.0);
+          float density = computeSheetDensity(azimuth, edgeElevation, 2.7, -0.35)
+            + 0.8 * computeSheetDensity(azimuth, edgeElevation, 3.2, 0.75);
+          emission += fraction * density * float2(13.0 * exp(-5.5 * altitude), 3.0 * computeBump((altitude - 0.55) / 0.45));
+        }
+        return float4(sqrt(emission / float(STEP_COUNT)), 0, 1);
       }
     `,
   },
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${MATERIAL_REGION_SHADING_SKSL}
     ${SKY_SKSL}
-    const float3 OXYGEN_COLOR = float3(0.08, 1.0, 0.42);
-    const float3 NITROGEN_COLOR = float3(0.62, 0.12, 0.95);
-    const float3 NIGHT_COLOR = float3(0.0, 0.03, 0.15);
-    const float3 MOONLIGHT_COLOR = float3(0.26, 0.42, 0.62);
+    const float3 OXYGEN_COLOR = float3(0.15, 1.0, 0.42);
+    const float3 NITROGEN_COLOR = float3(0.56, 0.06, 1.0);
+    const float3 ZENITH_COLOR = float3(0.0, 0.005, 0.17);
+    const float3 HORIZON_COLOR = float3(0.0, 0.17, 0.33);
+    const float3 MOONLIGHT_COLOR = float3(0.1, 0.36, 0.7);
 
-    // The curtain's lower edge winds around the line y = intercept + slope * x.
-    float3 computeCurtain(float2 position, float intercept, float slope, float height, float seed) {
+    float3 computeEmission(float2 position) {
       // Rays follow the magnetic field, and converge above the frame.
-      float along = 2.0 * (position.x - 0.15) / max(position.y + 2.2, 0.5) + 0.22 * tilt.x;
-      float fold = 7.0 * along + 9.0 * seed + 0.5 * drift.x;
-      float edge = intercept + slope * along + 0.07 * sin(fold + 0.8 * sin(fold)) + 0.02 * sin(17.0 * along + seed + drift.y);
-      float rayPosition = along + 0.06 * cos(fold) + 0.02 * drift.y;
-      float rays = 0.6 * computeNoise(float2(22.0 * rayPosition, seed)) + 0.4 * computeNoise(float2(67.0 * rayPosition, seed));
-      float rise = (edge + 0.1 * tilt.y - position.y + 0.02 * rays) / height;
-      // A fold is brighter where it is seen edge-on.
-      float density = (0.72 + 0.45 * cos(fold)) * smoothstep(-0.05, 0.07, rise);
-      float altitude = max(rise, 0.0) / (0.35 + 1.1 * rays);
-      float3 emission = (1.9 * OXYGEN_COLOR + float3(0.9, 0.8, 0.6) * exp(-7.0 * altitude)) * exp(-3.2 * altitude)
-        + 0.6 * NITROGEN_COLOR * computeBump((altitude - 0.95) / 0.8);
-      return density * (0.4 + 1.1 * rays) * emission + float3(0.0, 0.09, 0.09) * computeBump(rise / 0.7);
+      float azimuth = position.x / (1.0 + 0.16 * position.y / halfExtent.y) + 0.1 * tilt.x;
+      float rays = 0.55 * computeNoise(float2(24.0 * azimuth, 1.5 * position.y) + drift)
+        + 0.45 * computeNoise(float2(75.0 * azimuth, 2.0 * position.y) - 1.5 * drift);
+      float ripple = 0.035 * computeWave(driftPhase + 1.6 * azimuth) + 0.035 * rays;
+      float2 curtain = samplePattern(0.92 * position + 0.1 * tilt + float2(0, ripple - 0.035)).xy;
+      float activity = 0.7 + 0.5 * computeWave(huePhase + 0.8 * azimuth + 0.3);
+      curtain *= curtain * activity * (float2(1.7, 0.9) + 15.0 * rays * rays * rays);
+      return 1.0 - exp(-curtain.x * OXYGEN_COLOR - curtain.y * NITROGEN_COLOR);
+    }
+
+    // High just inside an outline that has brighter sky above and beside it.
+    float computeRimWeight(Surface surface) {
+      float2 outward = normalizeSafely(surface.position - float2(0, 0.3));
+      float3 beyond = sampleColor(surface.position + 0.012 * outward) + sampleColor(surface.position + 0.03 * outward)
+        + sampleColor(surface.position + 0.055 * outward);
+      return smoothstep(0.04, 0.5, computeTone(computeLuminance(beyond) / 3.0) - surface.smoothTone) * surface.tone;
     }
 
     Material shadeSurface(Surface surface) {
-      float3 emission = computeCurtain(surface.position, -0.52 * halfExtent.y, -0.42, 0.36, 1.0)
-        + 0.85 * computeCurtain(surface.position, 0.0, -0.25, 0.27, 4.0);
-      float skyWeight = computeSkyWeight(surface);
-      float skinWeight = smoothstep(0.15, 0.75, surface.skinWeight);
-
-      // Without a face the scene is the subject, so more of it shows through the sky.
+      MaterialRegion region = computeMaterialRegion(surface);
+      float skyWeight = computeSkyWeight(surface, region);
+      float3 sky = mix(ZENITH_COLOR, HORIZON_COLOR, smoothstep(-0.6, 0.5, surface.position.y / halfExtent.y));
       float3 moonlit = MOONLIGHT_COLOR * surface.tone * mix(float3(surface.tone), exposureGain * surface.color, 0.4);
-      float3 night = mix(moonlit, NIGHT_COLOR, skyWeight * mix(0.6, 0.95, faceOpacities[0]));
-      Material subject = applyCrossLight(surface, float3(0.45, 0.9, 1.0), NITROGEN_COLOR);
-      subject.gain *= float3(0.86, 0.87, 0.98);
-      Material material = mixMaterials(subject, paintSurface(surface, night, 1.0), computeBackdropWeight(surface));
+      moonlit *= 1.0 - 0.45 * saturate(surface.position.y / halfExtent.y);
+      float3 rimColor = mix(float3(0.1, 0.85, 0.7), NITROGEN_COLOR, smoothstep(-0.2, 0.3, surface.position.x));
+      // Without a face the scene is the subject, so more of it shows through the sky.
+      float3 night = mix(moonlit, sky, skyWeight * mix(0.75, 0.95, faceOpacities[0]));
+      night += skyWeight * computeEmission(surface.position) * (1.0 - night);
 
-      float3 rimColor = mix(OXYGEN_COLOR, NITROGEN_COLOR, smoothstep(-0.3, 0.5, surface.position.x + surface.normal.x));
-      material = addLight(material, 0.4 * (1.0 - skinWeight) * surface.highlight * rimColor);
-      Material sky = paintSurface(surface, skyWeight * (1.0 - exp(-1.3 * emission)) * (1.0 - night), 0.6);
-      return Material(material.gain + sky.gain, material.offset + sky.offset);
+      // Green light stays off skin.
+      float headWeight = computeHeadProximity(surface.position, 1.3, 2.2);
+      Material subject = glazeSubject(surface, mix(float3(0.3, 1.1, 0.9), float3(0.6, 0.62, 1.0), headWeight), float3(0.6, 0.2, 0.95), 0.25);
+      subject.gain *= mix(float3(0.66, 0.95, 1.25), float3(0.94, 0.89, 0.92), headWeight);
+      Material material = mixMaterials(subject, paintOpaque(surface, night, 0.85), max(region.coverage, skyWeight));
+      float rim = computeRimWeight(surface) * (1.0 - skyWeight) * (1.0 - smoothstep(0.15, 0.5, surface.skinWeight));
+      return addLight(material, 1.5 * rim * rimColor);
     }
   `,
   controls: `
-    ${BACKDROP_SKSL}
+    ${MATERIAL_REGION_SKSL}
     ${SKY_SKSL}
+    const float STARS_PER_UNIT = 20.0;
 
+    // The offset from this cell's star in xy, which interpolates exactly, and its brightness in z.
     float4 computeControls(Surface surface) {
-      float twinkle = computeWave(4.0 * driftPhase + dot(surface.position, float2(7, 11)));
-      return float4(smoothstep(0.3, 1.0, computeSkyWeight(surface)) * (0.6 + 0.4 * twinkle));
+      float2 point = STARS_PER_UNIT * rotatePoint(surface.position, float2(0.8, 0.6));
+      float4 star = hashCell(floor(point));
+      float2 offset = fract(point) - 0.25 - 0.5 * star.xy;
+      float brightness = star.z * star.z * star.z * (0.6 + 0.4 * computeWave(4.0 * driftPhase + star.w));
+      float skyWeight = smoothstep(0.3, 0.9, computeSkyWeight(surface, computeMaterialRegion(surface)));
+      return float4(0.5 + offset, brightness * skyWeight * step(length(offset), 0.2), 1);
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return detail.color + detail.pattern.r * detail.controls.r;
+      float2 offset = detail.controls.xy - 0.5;
+      return detail.color + detail.controls.z * saturate(1.2 - 420.0 * dot(offset, offset));
     }
   `,
 };

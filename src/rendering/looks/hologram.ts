@@ -1,3 +1,4 @@
+import { BUST_SKSL } from '../shaders/bust';
 import type { LookDefinition } from './lookDefinition';
 
 /** A projection in cyan light. Plain surfaces are transparent; faces, texture and outlines emit. */
@@ -6,38 +7,52 @@ export const hologram: LookDefinition = {
   name: 'Hologram',
   baseSaturation: 0,
   shading: `
-    const float3 AMBIENT_COLOR = float3(0.0, 0.012, 0.06);
+    ${BUST_SKSL}
+    const float3 AMBIENT_COLOR = float3(0.0, 0.0, 0.09);
     const float3 GHOST_COLOR = float3(0.5, 0.16, 1.0);
 
     // Blue saturates first and red last, so brighter light turns from blue through cyan to white.
     float3 exposeEmission(float emission) {
-      return float3(0.6 * smoothstep(0.45, 1.5, emission) * emission, 1.0 - exp(-emission * float2(1.0 + 1.3 * emission, 2.9)));
+      return float3(0.85 * smoothstep(0.45, 1.6, emission), 1.0 - exp(-emission * float2(1.15 + 1.3 * emission, 2.6 + emission)));
     }
 
     float computeOutline(float2 position) {
       return smoothstep(0.08, 0.55, abs(computeToneStep(position, float2(0.005, 0.002))));
     }
 
+    // A fan of rays from the projector's lens, which is at the bottom of the frame.
+    float computeBeam(float2 position) {
+      float2 fromLens = position - float2(0, halfExtent.y + 0.06);
+      float angle = fromLens.x / min(fromLens.y, -0.01);
+      float rays = computeNoise(float2(9.0 * angle + 3.0 * tilt.x, drift.x)) * computeNoise(float2(29.0 * angle, drift.y));
+      float radius = dot(fromLens, fromLens);
+      return computeBump(angle / 1.1) * (0.07 + 0.6 * rays) / (1.0 + 3.5 * radius) + 1.3 / (1.0 + 110.0 * radius);
+    }
+
     Material shadeSurface(Surface surface) {
-      float2 fromProjector = surface.position / halfExtent - float2(0, 1.2);
-      float beamAngle = fromProjector.x / min(fromProjector.y, -0.1);
-      float rays = computeNoise(float2(11.0 * beamAngle + 3.0 * tilt.x, drift.x)) * computeNoise(float2(31.0 * beamAngle, drift.y));
-      float beam = computeBump(beamAngle / 1.25) * (0.55 + 0.9 * rays) / (1.0 + 2.0 * dot(fromProjector, fromProjector));
-      float sweep = computeBump((fract(0.55 * surface.position.y + huePhase + driftPhase + 0.4) - 0.5) / 0.16);
+      float sweepOffset = fract(0.55 * surface.position.y + huePhase + driftPhase + 0.4) - 0.5;
+      float sweep = 0.45 * computeBump(sweepOffset / 0.14) + computeBump(sweepOffset / 0.012);
 
-      // Without a face, the bright middle of the picture is the subject.
-      float center = computeBump(0.62 * length(surface.position / halfExtent));
-      float subject = max(smoothstep(0.15, 0.9, surface.skinWeight), mix(0.8, 0.1, faceOpacities[0]) * center);
-      float relief = 0.45 + 0.6 * saturate(dot(surface.normal, lightDirection));
-      float body = subject * relief * surface.tone * (0.4 + 0.65 * surface.tone);
-      float rim = 0.7 * surface.edge * (1.0 - 0.85 * surface.faceWeight) + 0.4 * surface.highlight
-        + 0.45 * computeGrazing(surface.normal) * sqrt(surface.tone);
-      float emission = (body + rim + 0.04 * surface.tone) * (0.92 + 0.3 * sweep) + 0.1 * sweep + 0.75 * beam * (1.0 - 0.8 * subject);
+      // Without a face, the middle of the picture is the subject.
+      float center = computeBump(0.72 * computeFrameRadius(surface.position)) * (1.0 - faceOpacities[0]);
+      float subject = max(smoothstep(0.15, 0.9, surface.skinWeight), max(center, 0.42 * computeTorsoWeight(surface.position)));
+      float diffuse = saturate(dot(surface.normal, lightDirection));
+      // Dividing by smoothTone gives dark and light skin a similar brightness, and keeps their contrast.
+      float reflectance = surface.tone / (0.5 + 0.45 * surface.smoothTone);
+      float body = subject * (0.25 + 0.5 * diffuse * diffuse) * reflectance * reflectance;
+      float outline = mix(1.2, 1.7, faceOpacities[0]) * min(length(surface.gradient) + 0.1, 0.55) * surface.edge * (1.0 - 0.9 * surface.faceWeight);
+      float fresnel = 0.6 * smoothstep(0.42, 0.8, abs(computeFormSlope(surface).x)) * surface.skinWeight * surface.tone;
+      float gloss = (0.28 + 0.3 * surface.faceWeight) * surface.highlight
+        + 0.3 * surface.faceWeight * surface.tone * computeSpecular(surface.normal, lightDirection, 0.45);
+      float emission = (body + outline + fresnel + gloss) * (0.95 + 0.2 * sweep)
+        + 0.07 * sweep + computeBeam(surface.position) * (1.0 - 0.7 * subject);
 
-      float2 parallax = float2(0.035, 0) + 0.025 * tilt;
-      float3 ghost = 0.55 * GHOST_COLOR * computeOutline(surface.position - parallax)
+      // The ghost image tears into horizontal slices.
+      float tear = computeNoise(float2(26.0 * surface.position.y, 2.0 * drift.x));
+      float2 parallax = float2(0.035 + 0.035 * smoothstep(0.7, 0.8, tear), 0) + 0.025 * tilt;
+      float3 ghost = 0.7 * GHOST_COLOR * computeOutline(surface.position - parallax)
         + exposeEmission(0.2) * computeOutline(surface.position + parallax);
-      Material material = paintSurface(surface, AMBIENT_COLOR + exposeEmission(min(emission, 1.5)), 0.8);
+      Material material = paintSurface(surface, AMBIENT_COLOR + exposeEmission(min(emission, 1.5)), 1.0);
       return addLight(material, ghost * (1.0 - surface.skinWeight));
     }
   `,
@@ -48,11 +63,11 @@ export const hologram: LookDefinition = {
     }
   `,
   detail: `
-    const float LINES_PER_UNIT = 84.0;
+    const float LINES_PER_UNIT = 76.0;
 
     float3 shadeDetail(Detail detail) {
-      float line = computeWave(LINES_PER_UNIT * detail.position.y + 2.2 * detail.controls.r);
-      float contrast = (0.6 - 0.34 * detail.faceWeight) * saturate(2.5 - 5.0 * LINES_PER_UNIT * pixelSize);
+      float line = computeWave(LINES_PER_UNIT * detail.position.y + 1.8 * detail.controls.r);
+      float contrast = (0.6 - 0.33 * detail.faceWeight) * saturate(2.5 - 5.0 * LINES_PER_UNIT * pixelSize);
       return detail.color * (1.0 + contrast * (line - 0.55));
     }
   `,

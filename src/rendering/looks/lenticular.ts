@@ -1,15 +1,15 @@
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
 
 const VIEW_SKSL = `
   // One view, printed in three inks. Its neighbours leak into it as copies displaced toward direction.
   float3 printView(Surface surface, float direction, float3 shadowInk, float3 middleInk, float3 lightInk) {
     float2 parallax = float2(direction * (0.055 + 0.006 * drift.y) + 0.02 * tilt.x, 0);
-    float nearTone = computeTone(computeLuminance(sampleColor(surface.position - parallax)));
-    float farTone = computeTone(computeLuminance(sampleColor(surface.position - 2.0 * parallax)));
+    float nearTone = sampleSurface(surface.position - parallax).smoothTone;
+    float farTone = sampleSurface(surface.position - 2.0 * parallax).smoothTone;
     float level = 0.3 * surface.tone + 0.42 * nearTone + 0.28 * farTone - 0.1 * surface.position.y;
     float3 ink = mix(mix(shadowInk, middleInk, smoothstep(0.3, 0.65, level)), lightInk, smoothstep(0.62, 0.95, level));
-    return ink * smoothstep(-0.1, 0.8, surface.tone);
+    return ink * smoothstep(-0.1, 0.95, computeMaterialRegion(surface).brightness);
   }
 `;
 
@@ -19,45 +19,47 @@ export const lenticular: LookDefinition = {
   name: 'Lenticular',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${MATERIAL_REGION_SHADING_SKSL}
     ${VIEW_SKSL}
     const float3 SHADOW_INK = float3(0.55, 0.02, 0.6);
     const float3 MIDDLE_INK = float3(1.0, 0.14, 0.48);
     const float3 LIGHT_INK = float3(1.0, 0.72, 0.4);
 
     Material shadeSurface(Surface surface) {
+      MaterialRegion region = computeMaterialRegion(surface);
       return mixMaterials(
-        applyCrossLight(surface, float3(1.0, 0.4, 0.6), float3(0.1, 0.55, 1.2)),
-        paintSurface(surface, printView(surface, -1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.85),
-        computeBackdropWeight(surface));
+        glazeSubject(surface, float3(1.0, 0.4, 0.6), float3(0.3, 0.42, 1.2), 0.25),
+        paintOpaque(surface, printView(surface, -1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.85),
+        region.coverage);
     }
   `,
   controls: `
-    ${BACKDROP_SKSL}
+    ${MATERIAL_REGION_SKSL}
     ${VIEW_SKSL}
     const float3 SHADOW_INK = float3(0.16, 0.06, 0.7);
     const float3 MIDDLE_INK = float3(0.0, 0.5, 1.0);
     const float3 LIGHT_INK = float3(0.35, 1.0, 0.92);
 
-    // The cool view in xyz, and the share of each lens that shows it in w.
+    // The cool view in xyz, and the share of each lens that shows it in w, which is 0 only on the subject.
     float4 computeControls(Surface surface) {
+      MaterialRegion region = computeMaterialRegion(surface);
       float viewAngle = huePhase + dot(surface.position, float2(0.72, 0.3)) + 0.03 * drift.x - 0.25;
       float share = smoothstep(0.05, 0.95, computeWave(viewAngle));
-      return float4(printView(surface, 1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.92 * share * computeBackdropWeight(surface));
+      return float4(printView(surface, 1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), mix(0.15, 1.0, share) * max(region.coverage, 0.4 * (1.0 - faceOpacities[0])));
     }
   `,
   detail: `
-    const float LENSES_PER_UNIT = 46.0;
+    const float LENSES_PER_UNIT = 50.0;
 
     float3 shadeDetail(Detail detail) {
       float visibility = saturate(2.0 - 4.0 * LENSES_PER_UNIT * pixelSize);
       float lens = LENSES_PER_UNIT * detail.position.x;
-      float strip = saturate(5.0 * detail.controls.a - abs(8.0 * fract(lens) - 4.0));
+      float strip = saturate(3.6 * detail.controls.a - 0.5 - abs(5.0 * fract(lens) - 2.5));
       float3 color = mix(detail.color, detail.controls.rgb, mix(detail.controls.a, strip, visibility));
       // Each lens has a glint on its crest and darkens toward the groove.
-      float slope = abs(2.0 * fract(lens + 0.2) - 1.0);
-      float3 relief = saturate(1.0 - 3.0 * slope) * 0.3 * getMaxChannel(color) - 0.45 * slope * slope * color;
-      return color + relief * visibility * (1.0 - 0.9 * detail.faceWeight);
+      float crest = computeWave(lens - 0.3);
+      float relief = visibility * min(0.1 + 6.0 * detail.controls.a, 1.0);
+      return color * (1.0 + relief * (0.36 * crest - 0.3)) + relief * 0.16 * crest * crest * max(color.r, color.b);
     }
   `,
 };

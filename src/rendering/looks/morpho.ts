@@ -1,7 +1,26 @@
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
 
-/** A morpho butterfly's wings: black veins and margins, and rows of scales that reflect only blue. */
+const WING_SKSL = `
+  // The distance from the wing's root, which is below the bottom left corner, and the bowed angle around it.
+  float2 computeWingPoint(float2 position) {
+    float2 fromRoot = position - halfExtent * float2(-1, 1) - float2(-0.12, 0.1);
+    float radius = length(fromRoot);
+    return float2(radius, atan(fromRoot.x, -fromRoot.y) - 0.27 * radius);
+  }
+
+  // Counts wing cells, so a vein lies at each integer.
+  float computeCellCoordinate(float2 wingPoint) {
+    return 6.5 * wingPoint.y + 0.18 * sin(11.0 * wingPoint.y + 2.0 * wingPoint.x);
+  }
+
+  // The signed distance into the black margin, which cuts off the top right corner.
+  float computeMarginDepth(float2 wingPoint) {
+    return wingPoint.x - 2.0 * length(halfExtent) + 0.13;
+  }
+`;
+
+/** A morpho butterfly's wing, close up: rows of scales that reflect only blue, between black veins. */
 export const morpho: LookDefinition = {
   id: 'morpho',
   name: 'Morpho',
@@ -10,67 +29,78 @@ export const morpho: LookDefinition = {
     pixelsPerUnit: 720,
     filter: 'linear',
     sksl: `
-      const float2 SCALE_SIZE = float2(0.0125, 0.02);
-      const float VEINS_PER_RADIAN = 4.2;
+      ${WING_SKSL}
+      const float SCALE_LENGTH = 0.03;
+      const float SCALE_WIDTH = 0.017;
 
-      // Reflectance in x, white spots in y, the position between two veins in z, and a value per wing cell in w.
+      // Two groups of scales that shimmer in turn in xy, veins in z and the margin's white spots in w.
       float4 bakePattern(float2 position) {
-        float2 fromRoot = float2(abs(position.x) + 0.04, position.y - 0.3 * halfExtent.y);
-        float radius = length(fromRoot);
-        float angle = atan(fromRoot.y, fromRoot.x);
-        angle *= 1.0 + 0.42 * radius;
+        float2 wingPoint = computeWingPoint(position);
+        float row = floor(wingPoint.x / SCALE_LENGTH);
+        float along = wingPoint.x / SCALE_LENGTH - row;
+        float arc = wingPoint.y * SCALE_LENGTH / SCALE_WIDTH;
+        float lateral = 2.0 * fract(arc * row + 0.38 * row) - 1.0;
+        // The next row shows beyond the rounded tip.
+        float tipDistance = 1.0 - along - 0.38 * (1.0 - sqrt(max(1.0 - lateral * lateral, 0.0)));
+        if (tipDistance < 0.0) {
+          row += 1.0;
+          along -= 1.0;
+          lateral = 2.0 * fract(arc * row + 0.38 * row) - 1.0;
+        }
+        float2 random = hashCell(float2(floor(arc * row + 0.38 * row), row)).xy;
+        float scale = mix(0.3, 1.0, smoothstep(-0.3, 0.8, along)) * (1.0 - 0.3 * smoothstep(0.6, 1.0, abs(lateral))) * (0.8 + 0.2 * random.y);
 
-        float cell = VEINS_PER_RADIAN * angle;
-        float across = abs(2.0 * fract(cell) - 1.0);
-        float halfWidth = 0.5 * radius / VEINS_PER_RADIAN;
-        float2 framePoint = position * position / (halfExtent * halfExtent);
-        float outward = sqrt(length(framePoint));
-        float vein = smoothstep(0.001, 0.008, (1.0 - across) * halfWidth - 0.004 * outward);
-        // The blue ends in one rounded tip for each cell.
-        float blue = 1.0 - smoothstep(0.84, 0.97, outward + 0.09 * across * across);
-        float spot = 1.0 - smoothstep(0.007, 0.015, length(float2(0.55 * across * halfWidth, 0.6 * (outward - 0.975))));
-
-        // Each scale brightens toward its rounded tip, which overlaps the next row.
-        float row = radius / SCALE_SIZE.y;
-        float arc = atan(fromRoot.y, fromRoot.x) * SCALE_SIZE.y / SCALE_SIZE.x;
-        float lateral = 2.0 * fract(arc * floor(row)) - 1.0;
-        row += 0.4 * lateral * lateral;
-        float random = hashCell(floor(float2(arc * floor(row), row))).x;
-        float scale = (0.66 + 0.34 * smoothstep(0.0, 0.7, fract(row))) * (0.76 + 0.24 * random);
-        return float4(scale * vein * blue, spot * scale, fract(cell), hashCell(float2(floor(cell), 0)).x);
+        float across = abs(2.0 * fract(computeCellCoordinate(wingPoint)) - 1.0);
+        float halfWidth = wingPoint.x / 13.0;
+        float marginDepth = computeMarginDepth(wingPoint);
+        float veinDistance = (1.0 - across) * halfWidth;
+        float vein = max(1.0 - smoothstep(0.003, 0.008, veinDistance), 0.85 * exp(-50.0 * veinDistance));
+        float spotDistance = length(float2((across - 0.5) * halfWidth, marginDepth - 0.075));
+        float spot = 1.0 - smoothstep(0.009, 0.016, min(spotDistance, length(float2(0.4 * across * halfWidth, marginDepth - 0.16 + 0.1 * across * across)) + 0.004));
+        return float4(scale * random.x, scale * (1.0 - random.x), vein, spot * (0.65 + 0.35 * scale));
       }
     `,
   },
   shading: `
-    ${BACKDROP_SHADING_SKSL}
-    const float3 GRAZING_COLOR = float3(0.1, 0.06, 0.75);
-    const float3 BODY_COLOR = float3(0.0, 0.42, 1.3);
-    const float3 PEAK_COLOR = float3(0.16, 1.05, 1.4);
+    ${MATERIAL_REGION_SHADING_SKSL}
+    ${WING_SKSL}
+    const float3 VELVET_COLOR = float3(0.0, 0.0, 0.05);
+    const float3 GRAZING_COLOR = float3(0.05, 0.02, 0.5);
+    const float3 BODY_COLOR = float3(0.0, 0.32, 1.05);
+    const float3 PEAK_COLOR = float3(0.06, 0.9, 1.15);
 
     Material shadeSurface(Surface surface) {
-      float4 wing = samplePattern(surface.position);
+      MaterialRegion region = computeMaterialRegion(surface);
+      float2 wingPoint = computeWingPoint(surface.position);
+      float cell = computeCellCoordinate(wingPoint);
       // The lamellae reflect shorter wavelengths as the pleated wing turns from the light.
-      float radius = length(surface.position - float2(0, 0.3 * halfExtent.y));
-      float facing = computeWave(huePhase + 1.15 * radius + 0.2 * wing.z + 0.14 * wing.w + 0.2 * surface.position.x
-        + 0.25 * surface.normal.x + 0.05 * drift.y + 0.2);
-      facing = saturate(facing * (0.2 + surface.tone) + 0.4 * surface.highlight);
-      float3 color = mix(mix(GRAZING_COLOR, BODY_COLOR, smoothstep(-0.15, 0.5, facing)), PEAK_COLOR, smoothstep(0.45, 1.05, facing));
+      float pleat = 0.1 * computeWave(cell + 0.2) + 0.09 * computeNoise(float2(9.0 * cell, 3.0 * wingPoint.x));
+      float facing = computeWave(huePhase + 0.95 * wingPoint.x + pleat + 0.25 * surface.normal.x + 0.05 * drift.y - 0.2);
+      // A subject without a face is modelled by its own tone.
+      facing = saturate(mix(surface.tone, facing, region.coverage) * region.brightness + 0.4 * surface.highlight);
+      float3 color = mix(mix(GRAZING_COLOR, BODY_COLOR, smoothstep(-0.15, 0.55, facing)), PEAK_COLOR, smoothstep(0.45, 1.1, facing));
+      float margin = smoothstep(-0.05, 0.045, computeMarginDepth(wingPoint) + 0.5 * pleat * computeWave(cell));
       return mixMaterials(
-        applyCrossLight(surface, float3(0.4, 0.75, 1.0), float3(0.05, 0.3, 1.3)),
-        paintSurface(surface, color * smoothstep(-0.05, 0.85, surface.tone), 0.8),
-        computeBackdropWeight(surface));
+        glazeSubject(surface, float3(0.62, 0.6, 0.95), float3(0.15, 0.3, 1.2), 0.25),
+        paintOpaque(surface, mix(color, VELVET_COLOR, margin) * smoothstep(0.0, 1.0, region.brightness), 0.8),
+        max(region.coverage, (1.0 - faceOpacities[0]) * (1.0 - 0.6 * smoothstep(0.75, 1.0, surface.tone))));
     }
   `,
   controls: `
-    ${BACKDROP_SKSL}
+    ${MATERIAL_REGION_SKSL}
 
+    // The reflectance of each group of scales in xy, the opacity of veins in z and coverage in w.
     float4 computeControls(Surface surface) {
-      return float4(computeBackdropWeight(surface));
+      MaterialRegion region = computeMaterialRegion(surface);
+      float shimmer = computeWave(3.0 * huePhase + driftPhase + dot(surface.position, float2(3, 5)));
+      float2 reflectance = 0.5 + 0.45 * float2(shimmer, 1.0 - shimmer);
+      return region.coverage * float4(reflectance, 1.0 - 0.9 * region.torsoWeight, 1);
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return mix(detail.color, detail.color * detail.pattern.r + detail.pattern.g, detail.controls.r);
+      float4 wing = detail.pattern * detail.controls;
+      return detail.color * ((1.0 - detail.controls.w + 2.0 * (wing.x + wing.y)) * (1.0 - wing.z)) + wing.w;
     }
   `,
 };

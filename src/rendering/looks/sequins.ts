@@ -1,4 +1,4 @@
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
 
 const LATTICE_SKSL = `
@@ -25,11 +25,16 @@ const ORIENTATION_SKSL = `
   float2 computeMisalignment(float2 center) {
     float2 wave = computeRipples(1.25 * center + 0.4, driftPhase).yz;
     float2 jitter = hashCell(floor(2.0 * center / float2(DIAMETER, ROW_PITCH) + 0.5)).xy - 0.5;
-    return 0.42 * wave + 0.36 * jitter - 0.45 * lightDirection.xy;
+    return 0.36 * wave + 0.44 * jitter - 0.35 * lightDirection.xy;
+  }
+
+  // A half-transparent disc looks printed, so the fade is short.
+  float computeOpacity(MaterialRegion region) {
+    return smoothstep(0.2, 0.8, region.coverage);
   }
 
   float computeFlash(float2 misalignment) {
-    return 1.0 / (1.0 + dot(misalignment * misalignment, float2(26, 9)));
+    return 1.0 / (1.0 + dot(misalignment * misalignment, float2(20, 6)));
   }
 `;
 
@@ -62,38 +67,43 @@ export const sequins: LookDefinition = {
     `,
   },
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${MATERIAL_REGION_SHADING_SKSL}
     ${ORIENTATION_SKSL}
+    // Decides the dye where the picture is too dark to have a hue.
+    const float3 SHADOW_DYE = float3(0.04, 0.02, 0.025);
 
     // Saturates weak colours most, so a beige wall turns gold and a grey one steel blue.
     float3 computeDye(float3 color) {
-      float3 absorption = 1.0 - (color + 0.03) / (getMaxChannel(color) + 0.03);
-      return 1.0 - absorption * 1.15 / (getMaxChannel(absorption) + 0.17);
+      color = exposureGain * color + SHADOW_DYE;
+      float3 absorption = 1.0 - color / getMaxChannel(color);
+      return 1.0 - absorption * 1.08 / (getMaxChannel(absorption) + 0.14);
     }
 
     Material shadeSurface(Surface surface) {
+      MaterialRegion region = computeMaterialRegion(surface);
       float2 center = findSequinCenter(surface.position);
       float2 misalignment = computeMisalignment(center);
-      float flash = computeFlash(misalignment - 3.0 * (surface.position - center));
+      float flash = computeFlash(misalignment - 4.5 * (surface.position - center));
       float3 coating = sampleRainbow(huePhase + 0.75 + 0.7 * misalignment.x + 0.4 * misalignment.y);
-      float3 dye = computeDye(surface.color) * (0.76 + 0.3 * protectSkin(coating, 1.0));
+      float3 dye = computeDye(surface.color) * mix(float3(1), 0.6 + 0.5 * coating, 0.7 * flash);
       // Light that bounces between discs is filtered twice, so the shade is more saturated.
-      float3 color = mix(0.36 * dye * dye, 1.15 * dye, flash) + 0.4 * smoothstep(0.65, 1.0, flash);
+      float3 color = mix(0.2 * dye * dye * dye, 1.2 * dye, flash) + 0.45 * smoothstep(0.75, 1.0, flash);
       return mixMaterials(
-        applyCrossLight(surface, float3(1.0, 0.85, 0.7), float3(0.8, 0.5, 0.9)),
-        paintSurface(surface, color * (0.08 + 1.1 * surface.tone), 0.6),
-        computeBackdropWeight(surface));
+        glazeSubject(surface, float3(1.0, 0.85, 0.7), float3(0.8, 0.5, 0.9), 0.25),
+        paintOpaque(surface, color * region.brightness, 0.6),
+        computeOpacity(region));
     }
   `,
   controls: `
-    ${BACKDROP_SKSL}
+    ${MATERIAL_REGION_SKSL}
     ${ORIENTATION_SKSL}
 
     // The slope of the brightest facet in xy, the light on the rim in z and coverage in w.
     float4 computeControls(Surface surface) {
+      MaterialRegion region = computeMaterialRegion(surface);
       float2 misalignment = computeMisalignment(findSequinCenter(surface.position));
-      float rimLight = (0.15 + 0.6 * computeFlash(misalignment)) * (0.25 + 0.75 * surface.tone);
-      return float4(0.5 - 0.5 * normalizeSafely(misalignment), rimLight, computeBackdropWeight(surface));
+      float rimLight = (0.15 + 0.6 * computeFlash(misalignment)) * (0.15 + 0.75 * region.brightness);
+      return float4(0.5 - 0.5 * normalizeSafely(misalignment), rimLight, computeOpacity(region));
     }
   `,
   detail: `

@@ -1,4 +1,4 @@
-import { BACKDROP_SHADING_SKSL } from '../shaders/backdrop';
+import { MATERIAL_REGION_SHADING_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
 
 /** Draped shot silk: a ruby warp and an indigo weft, which each show on one side of a fold. */
@@ -10,54 +10,57 @@ export const silk: LookDefinition = {
     pixelsPerUnit: 720,
     filter: 'linear',
     sksl: `
-      // Folds fan out from beyond the top right corner, sag, and lean over their valleys.
+      // Folds fan out from beyond the top right corner and sag. They have round crests and narrow valleys.
       float computeDrapeHeight(float2 position) {
         float2 point = rotatePoint(position, float2(0.8, -0.6));
-        float across = point.x + 0.17 * sin(3.1 * point.y - 1.2) + 0.035 * sin(6.3 * point.y + 5.0 * point.x);
+        float across = point.x + 0.16 * sin(2.7 * point.y - 1.2) + 0.02 * sin(6.3 * point.y + 5.0 * point.x);
         across *= exp(-0.4 * point.y);
-        float fold = 25.0 * across + 2.1 * sin(9.0 * across + 2.6 * point.y) + 1.1 * sin(15.0 * across - 3.7 * point.y);
-        float crease = 58.0 * across + 7.0 * point.y + 2.0 * sin(13.0 * across + 4.0 * point.y);
-        float creaseDepth = 0.3 * computeWave(1.9 * across + 0.8 * point.y);
-        return sin(fold + 0.55 * cos(fold)) + creaseDepth * sin(crease + 0.5 * cos(crease));
+        float fold = 23.0 * across + 1.5 * sin(8.0 * across + 2.6 * point.y) + 0.6 * sin(13.0 * across - 3.7 * point.y);
+        float depth = 0.45 + 0.55 * computeWave(1.3 * across - 0.75 * point.y + 0.3);
+        float crease = 52.0 * across + 9.0 * point.y + 2.0 * sin(11.0 * across + 4.0 * point.y);
+        return depth * (2.05 * sqrt(1.1 + sin(fold + 0.45 * sin(fold))) - 1.95) + 0.3 * (1.0 - depth) * sin(crease);
       }
 
-      // The slope in xy, the height in z and the weave in w.
+      // The normal in xy, the unshadowed share of light in z and the weave in w.
       float4 bakePattern(float2 position) {
         const float2 STEP = float2(0.001, 0);
         float height = computeDrapeHeight(position);
-        float2 slope = 26.0 * (height - float2(computeDrapeHeight(position + STEP), computeDrapeHeight(position + STEP.yx)));
+        float2 slope = 30.0 * (height - float2(computeDrapeHeight(position + STEP), computeDrapeHeight(position + STEP.yx)));
+        float shadow = smoothstep(0.0, 1.3, computeDrapeHeight(position - 0.03) - height);
         float2 thread = rotatePoint(position, float2(0.8, -0.6)) + float2(0, 0.014 * height);
-        float weave = 0.7 * computeNoise(thread * float2(26, 330)) + 0.3 * computeNoise(thread * float2(340, 70));
-        return float4(0.5 + 0.5 * normalizeSafely(float3(slope, 1)).xy, 0.5 + 0.38 * height, weave);
+        float weave = 0.7 * computeNoise(thread * float2(22, 330)) + 0.3 * computeNoise(thread * float2(340, 70));
+        return float4(0.5 + 0.5 * normalizeSafely(float3(slope, 1)).xy, smoothstep(-1.8, 0.4, height) * (1.0 - 0.5 * shadow), weave);
       }
     `,
   },
   shading: `
-    ${BACKDROP_SHADING_SKSL}
-    const float3 WARP_COLOR = float3(0.86, 0.05, 0.3);
-    const float3 WEFT_COLOR = float3(0.24, 0.08, 0.66);
-    const float3 WARP_SHEEN_COLOR = float3(1.0, 0.72, 0.58);
-    const float3 WEFT_SHEEN_COLOR = float3(0.4, 0.42, 1.0);
+    ${MATERIAL_REGION_SHADING_SKSL}
+    const float3 WARP_COLOR = float3(0.86, 0.0, 0.24);
+    const float3 WEFT_COLOR = float3(0.06, 0.08, 0.56);
+    const float3 SHEEN_COLOR = float3(1.12, 0.9, 0.78);
+    const float3 SHEEN_EDGE_COLOR = float3(1.08, 0.36, 0.42);
+    const float2 WEFT_DIRECTION = float2(0.8, 0.6);
 
     Material shadeSurface(Surface surface) {
-      float billow = 0.025 * computeWave(driftPhase + 0.9 * surface.position.y - 0.6 * surface.position.x);
-      // Tone shifts the folds, so they break at outlines.
+      MaterialRegion region = computeMaterialRegion(surface);
       float4 drape = samplePattern(surface.position);
-      float3 normal = perturbNormal(float3(0.45 * surface.normal.xy, 0.8), 2.0 * drape.xy - 1.0 + 6.0 * billow - 0.075);
-      float facing = dot(normal.xy - 0.5 * lightDirection.xy, float2(-0.8, -0.6));
-      float occlusion = mix(0.3, 1.0, smoothstep(0.05, 0.65, drape.z));
+      float billow = 0.2 * computeWave(driftPhase + dot(surface.position, float2(-0.6, 0.9))) - 0.1;
+      float2 slope = 2.0 * drape.xy - 1.0;
+      // Clothes keep their own folds.
+      float3 normal = perturbNormal(float3(0.45 * surface.normal.xy, 0.85), slope * (1.0 - 0.4 * region.torsoWeight) + billow);
+      float facing = dot(normal.xy - 0.5 * lightDirection.xy, -WEFT_DIRECTION);
+      float band = 0.6 + 0.4 * computeWave(huePhase + dot(surface.position, float2(-0.6, 0.8)) + 0.15);
+      float sheen = computeAnisotropicSpecular(normal, lightDirection, WEFT_DIRECTION, float2(0.24, 0.7));
 
-      float3 cloth = mix(WEFT_COLOR, WARP_COLOR, smoothstep(-0.95, -0.3, facing));
-      cloth *= occlusion * (0.32 + 0.68 * computeGaussian(facing / 0.55));
-      float band = 0.5 + 0.5 * computeWave(huePhase + dot(surface.position, float2(-0.6, 0.8)) + 0.15);
-      float sheen = computeAnisotropicSpecular(normal, lightDirection, float2(0.8, 0.6), float2(0.17, 0.7));
-      cloth = mix(cloth, WARP_SHEEN_COLOR, band * sheen * occlusion);
-      cloth += 0.4 * WEFT_SHEEN_COLOR * occlusion * computeGaussian((facing + 0.98) / 0.13);
+      float3 cloth = WARP_COLOR * (0.12 + 0.88 * computeGaussian(facing / 0.5))
+        + WEFT_COLOR * computeGaussian((abs(facing) - 0.85) / 0.3);
+      cloth = mix(cloth, mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, sheen * sheen), band * sheen * smoothstep(0.2, 0.8, drape.z));
+      cloth *= mix(drape.z, 1.0, 0.1 + 0.4 * region.torsoWeight);
 
       return mixMaterials(
-        applyCrossLight(surface, WARP_SHEEN_COLOR, float3(0.9, 0.2, 0.65)),
-        paintSurface(surface, cloth * (0.06 + 1.12 * surface.tone), 0.75),
-        computeBackdropWeight(surface));
+        glazeSubject(surface, float3(1.0, 0.55, 0.5), float3(0.9, 0.2, 0.65), 0.25),
+        paintOpaque(surface, cloth * region.brightness, 0.6),
+        region.coverage);
     }
   `,
   detail: `
