@@ -27,7 +27,9 @@ export const anodisedMetal: LookDefinition = {
     const float BLUE_THICKNESS_NM = 55.0;
 
     Material shadeSurface(Surface surface) {
-      float sheetWeight = computeBackdropWeight(surface);
+      float castBrightness = computeCastBrightness(surface);
+      surface = refineSurface(surface);
+      float sheetWeight = computeCoverage(surface);
       float2 point = rotatePoint(surface.position, GRAIN * float2(1, -1));
       // The sheet is rolled along the grain, and the grooves stretch each highlight across it.
       float roll = 1.35 * point.x + 0.2 * surface.smoothTone + dot(0.15 * surface.normal.xy - 0.5 * lightDirection.xy, GRAIN) + 0.1;
@@ -35,12 +37,13 @@ export const anodisedMetal: LookDefinition = {
       float faceGleam = computeAnisotropicSpecular(surface.normal, lightDirection, GRAIN, float2(0.1, 0.6));
       float gleam = mix(0.4 * faceGleam * surface.faceWeight, 0.9 / (1.0 + 260.0 * offset * offset), sheetWeight);
       float sheetBrightness = (0.26 + 0.7 * computeWave(roll)) * smoothstep(0.0, 0.9, surface.tone);
-      float brightness = mix(1.4 * computeCastBrightness(surface), sheetBrightness, 0.85 * sheetWeight);
+      float brightness = mix(1.4 * castBrightness, sheetBrightness, 0.85 * sheetWeight);
 
       // A face is bronze on the side of the light, and runs through the sequence as it turns away.
       float heatPhase = 0.5 * point.y - 0.12 * point.x + 0.16 * surface.smoothTone + 0.15 * surface.normal.y + 0.2 * tilt.y;
       float faceHeat = 0.8 * smoothstep(-0.6, 0.85, dot(computeFormSlope(surface), GRAIN) - 0.15 * tilt.x);
-      float heat = mix(abs(2.0 * fract(heatPhase + 0.17) - 1.0), faceHeat, smoothstep(0.15, 0.8, surface.skinWeight));
+      float headWeight = max(smoothstep(0.15, 0.8, surface.skinWeight), computeHeadProximity(surface.position, 0.4, 0.65));
+      float heat = mix(abs(2.0 * fract(heatPhase + 0.17) - 1.0), faceHeat, headWeight);
       float3 oxide = sampleMetalOxide(mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, heat) + 2.0 * computeWave(huePhase + 0.5), 1.0);
       // Light bounces twice in a groove, which deepens the colour.
       oxide /= getMaxChannel(oxide) + 0.01;
@@ -53,7 +56,7 @@ export const anodisedMetal: LookDefinition = {
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return detail.color * mix(2.0 * detail.pattern.rgb, float3(1), 0.75 * detail.faceWeight);
+      return detail.color * mix(2.0 * detail.pattern.rgb, float3(1), 0.85 * detail.faceWeight);
     }
   `,
 };

@@ -3,7 +3,7 @@ import { BUST_SHADING_SKSL, BUST_SKSL } from '../shaders/bust';
 
 const WING_CASE_WEIGHT_SKSL = `
   float computeWingCaseWeight(Surface surface) {
-    return smoothstep(0.25, 0.9, computeBackdropWeight(surface) * (1.0 - 0.75 * computeTorsoWeight(surface.position)));
+    return smoothstep(0.15, 0.9, computeCoverage(surface) * (1.0 - 0.5 * computeTorsoWeight(surface.position)));
   }
 `;
 
@@ -54,13 +54,14 @@ export const beetleShell: LookDefinition = {
   shading: `
     ${BUST_SHADING_SKSL}
     ${WING_CASE_WEIGHT_SKSL}
-    const float3 LIME = float3(0.45, 1.0, 0.3);
-    const float3 EMERALD = float3(0.0, 0.62, 0.36);
-    const float3 TEAL = float3(0.0, 0.15, 0.17);
+    const float3 LIME = float3(0.42, 0.92, 0.2);
+    const float3 EMERALD = float3(0.0, 0.52, 0.27);
+    const float3 TEAL = float3(0.0, 0.13, 0.16);
     const float3 COPPER = float3(1.0, 0.55, 0.18);
     const float3 VIOLET = float3(0.5, 0.2, 1.0);
 
-    float3 computeCuticleColor(float grazing) {
+    float3 computeCuticleColor(float2 slope) {
+      float grazing = length(slope - 0.3 * lightDirection.xy);
       float3 color = mix(LIME, EMERALD, smoothstep(0.0, 0.3, grazing));
       color = mix(color, TEAL, smoothstep(0.22, 0.56, grazing));
       color = mix(color, 0.9 * COPPER, smoothstep(0.54, 0.76, grazing));
@@ -68,17 +69,17 @@ export const beetleShell: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = liftCoolShadows(surface);
-      // One large dome replaces the wing cases on the subject, so that its outline stays clear.
-      float2 dome = 0.9 * surface.normal.xy + float2(0.8, 0.3) * surface.position - 0.15;
+      surface = refineSurface(surface);
+      // The wing cases fade into one large dome on the subject, so that its outline stays clear.
+      float2 dome = 1.15 * surface.normal.xy + float2(0.8, 0.3) * surface.position - 0.15;
       float2 wingCases = 2.3 * samplePattern(surface.position).rg - float2(1.15, 1.6);
-      float2 slope = mix(dome, wingCases, computeWingCaseWeight(surface));
-      float3 cuticle = computeCuticleColor(length(slope - 0.3 * lightDirection.xy));
+      float3 domeColor = computeCuticleColor(dome);
+      float3 cuticle = mix(0.55 * domeColor, computeCuticleColor(wingCases), computeWingCaseWeight(surface));
       // Skin takes only the copper and violet of the sequence.
       return mixMaterials(
-        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, cuticle),
+        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, domeColor),
         paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),
-        computeBackdropWeight(surface) * smoothstep(0.1, 0.5, surface.tone));
+        computeCoverage(surface));
     }
   `,
   controls: `
@@ -87,9 +88,8 @@ export const beetleShell: LookDefinition = {
 
     // The opacity of the outlines and gloss, and of the pits.
     float4 computeControls(Surface surface) {
-      surface = liftCoolShadows(surface);
-      float2 opacities = float2(computeWingCaseWeight(surface), computeBackdropWeight(surface));
-      return float4(opacities * smoothstep(0.1, 0.65, surface.tone), 0, 1);
+      surface = refineSurface(surface);
+      return float4(computeWingCaseWeight(surface), computeCoverage(surface), 0, 1);
     }
   `,
   detail: `

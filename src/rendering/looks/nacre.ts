@@ -18,12 +18,13 @@ export const nacre: LookDefinition = {
         float depth = 0.84 * computeNoise(float2(2.3, 3.6) * point + 11.0)
           + 0.145 * computeFractalNoise(7.0 * point) + 0.015 * corrugation;
         float layer = 17.0 * depth + 19.0 * point.y;
-        float lamella = computeNoise(float2(4.0 * layer, 5.0 * point.x));
+        float lamella = 0.6 * computeNoise(float2(4.0 * layer, 5.0 * point.x))
+          + 0.4 * computeNoise(float2(5.0 * layer + 170.0 * point.y, 14.0 * point.x));
         // Dark protein separates the seasons of growth.
         float seamWidth = 0.16 * smoothstep(0.45, 1.0, computeNoise(5.0 * point + 7.0 * floor(layer + 0.5)));
         float seam = computeBump((fract(layer + 0.5) - 0.5) / (seamWidth + 0.06));
-        float reflectance = (0.76 + 0.24 * lamella) * (1.0 - 0.2 * fract(layer)) * (1.0 - seam * (0.36 + 3.6 * seamWidth));
-        float hueShift = 0.4 * hashCell(float2(floor(layer), 3)).x + 0.4 * fract(layer) + 0.2 * lamella;
+        float reflectance = (0.68 + 0.38 * lamella) * (1.0 - 0.2 * fract(layer)) * (1.0 - seam * (0.36 + 3.6 * seamWidth));
+        float hueShift = 0.3 * hashCell(float2(floor(layer), 3)).x + 0.3 * fract(layer) + 0.4 * lamella;
         return float4(depth, corrugation, hueShift, reflectance);
       }
     `,
@@ -42,7 +43,7 @@ export const nacre: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = liftCoolShadows(surface);
+      surface = refineSurface(surface);
       float4 layers = samplePattern(surface.position);
       float3 swell = computeRipples(1.3 * surface.position + 0.6 * layers.r + 0.25 * surface.smoothTone, 0.2);
       float3 normal = perturbNormal(surface.normal, 0.36 * swell.yz + 0.36 * (layers.g - 0.7) - 0.5 * surface.normal.xy);
@@ -56,20 +57,19 @@ export const nacre: LookDefinition = {
       return mixMaterials(
         coatObject(subject, surface, 0.2 + computeShellColor(angle + 1.2 * surface.smoothTone)),
         paintSurface(surface, shell * smoothstep(-0.15, 0.85, surface.tone), 0.9),
-        computeBackdropWeight(surface) * smoothstep(0.05, 0.45, surface.tone));
+        computeCoverage(surface));
     }
   `,
   controls: `
     ${BUST_SKSL}
 
     float4 computeControls(Surface surface) {
-      surface = liftCoolShadows(surface);
-      float opacity = smoothstep(0.2, 1.0, computeBackdropWeight(surface)) * (1.0 - 0.5 * computeTorsoWeight(surface.position));
-      return float4(opacity * smoothstep(0.05, 0.45, surface.tone));
+      surface = refineSurface(surface);
+      return float4(computeCoverage(surface) * (1.0 - 0.4 * computeTorsoWeight(surface.position)));
     }
   `,
   detail: `
-    const float3 TEAL_TO_ROSE = float3(0.7, -0.45, 0.2);
+    const float3 TEAL_TO_ROSE = float3(0.95, -0.6, 0.25);
 
     float3 shadeDetail(Detail detail) {
       float3 layer = detail.color + (detail.pattern.b - 0.5) * detail.color.b * TEAL_TO_ROSE;

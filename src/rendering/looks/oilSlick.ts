@@ -26,11 +26,13 @@ export const oilSlick: LookDefinition = {
   },
   shading: `
     ${BUST_SHADING_SKSL}
+    const float3 GOLD = float3(1.0, 0.72, 0.3);
+    const float3 MAGENTA = float3(1.0, 0.3, 0.8);
+    const float3 BLUE = float3(0.25, 0.35, 1.0);
     const float3 SKY_COLOR = float3(0.8, 0.88, 1.0);
 
     Material shadeSurface(Surface surface) {
-      surface = liftCoolShadows(surface);
-      float backdrop = computeBackdropWeight(surface);
+      surface = refineSurface(surface);
       float3 swell = computeRipples(1.1 * surface.position + 2.0, driftPhase);
       float4 flow = 2.0 * samplePattern(0.92 * surface.position + 0.014 * swell.yz) - 1.0;
       // Tone counts as height, so the folds break at outlines and wrap around forms.
@@ -39,22 +41,29 @@ export const oilSlick: LookDefinition = {
       float facing = dot(slope, normalizeSafely(lightDirection.xy + float2(0, -1.1)));
 
       float thicknessNm = 270.0 + 175.0 * fold.x + 45.0 * fold.y + 125.0 * swell.x + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
-      float3 film = sampleThinFilm(thicknessNm, 1.0);
+      // Where the folds crowd together, their contours are narrower than a texel and would alias.
+      float crowding = smoothstep(0.6, 0.86, length(flow.zw));
+      float3 film = mix(sampleThinFilm(thicknessNm, 1.0), float3(0.5, 0.55, 0.8), 0.8 * crowding);
       film = mix(film * film, film, 0.6) * float3(0.95, 0.76, 0.84) + float3(0.03, 0.1, 0.17);
       // Oil is black, and shows its film only where it mirrors the sky.
-      float skylight = smoothstep(-0.75, 0.4, facing) * smoothstep(-1.0, -0.3, fold.x) * smoothstep(70.0, 170.0, thicknessNm);
-      float glint = computeBump((facing - 0.46 - 0.08 * lightDirection.y) / 0.17) * smoothstep(0.2, 0.7, fold.x);
-      float3 oil = film * (0.03 + 0.85 * skylight) + 0.75 * glint * glint * SKY_COLOR;
+      float skylight = smoothstep(-0.7, 0.45, facing) * smoothstep(-1.0, -0.1, fold.x) * smoothstep(70.0, 170.0, thicknessNm);
+      skylight *= 0.88 + 0.28 * swell.z;
+      float glint = computeBump((facing - 0.44 - 0.08 * lightDirection.y) / (0.14 + 0.2 * crowding)) * smoothstep(0.0, 0.7, fold.x);
+      float backlight = computeBump((facing + 0.5) / 0.2) * smoothstep(-0.6, 0.4, -fold.x);
+      float3 oil = film * skylight + ((0.9 - 0.35 * crowding) * glint + 0.14 * backlight + 0.2 * surface.highlight * surface.highlight) * SKY_COLOR;
       oil *= smoothstep(-0.1, 0.8, surface.tone);
 
-      float3 objectFilm = sampleThinFilm(130.0 + 320.0 * surface.smoothTone + 70.0 * (swell.x + computeWave(huePhase)), surface.normal.z);
-      float angle = computeWave(huePhase + 0.4 * surface.normal.y + 0.3);
-      float3 keyColor = mix(float3(1.0, 0.7, 0.3), float3(1.0, 0.25, 0.8), angle);
-      float3 rimColor = mix(float3(0.3, 0.35, 1.0), float3(0.6, 0.25, 1.0), angle);
+      float objectPhase = 1.3 * surface.smoothTone + 0.8 * (surface.normal.x + surface.normal.y) + 0.2 * swell.x + huePhase;
+      float3 objectFilm = sampleThinFilm(mix(345.0, 470.0, abs(2.0 * fract(objectPhase) - 1.0)), 1.0);
+      float angle = computeWave(huePhase + 0.9 * surface.normal.y + 0.4);
+      float3 keyColor = mix(GOLD, MAGENTA, angle);
+      float3 rimColor = mix(BLUE, MAGENTA, 0.6 - 0.5 * angle);
+      float wetness = surface.faceWeight * surface.highlight * computeSpecular(surface.normal, lightDirection, 0.3);
+      Material subject = addLight(glazeSubject(surface, keyColor, rimColor, 0.12), 0.5 * wetness * wetness * SKY_COLOR);
       return mixMaterials(
-        coatObject(glazeSubject(surface, keyColor, rimColor, 0.12), surface, 0.7 * objectFilm * objectFilm),
+        coatObject(subject, surface, surface.tone * objectFilm),
         paintSurface(surface, oil, 0.85 * sqrt(surface.tone)),
-        backdrop * smoothstep(0.0, 0.35, surface.tone));
+        computeCoverage(surface));
     }
   `,
 };

@@ -24,16 +24,22 @@ export const opal: LookDefinition = {
 
       float4 bakePattern(float2 position) {
         float2 point = float2(0.8, 1.0) * rotatePoint(position, float2(0.8, 0.6));
-        return float4(bakeDomain(10.0 * point), bakeDomain(25.0 * point + 40.0));
+        // Averaging widens each border to a texel of the shading, which would otherwise show steps.
+        float4 sum = float4(0);
+        for (int tap = 0; tap < 5; tap++) {
+          float2 tapPoint = point + 0.0028 * computeDirection(0.2 * float(tap));
+          sum += float4(bakeDomain(10.0 * tapPoint), bakeDomain(23.0 * tapPoint + 40.0));
+        }
+        return sum / 5.0;
       }
     `,
   },
   shading: `
     ${BUST_SHADING_SKSL}
     // Rayleigh scattering makes the body blue, and leaves the light that passes through it warm.
-    const float3 SCATTERED_COLOR = float3(0.52, 0.66, 0.92);
+    const float3 SCATTERED_COLOR = float3(0.56, 0.74, 0.96);
     const float3 TRANSMITTED_COLOR = float3(0.98, 0.94, 0.95);
-    const float3 DEEP_COLOR = float3(0.04, 0.1, 0.34);
+    const float3 DEEP_COLOR = float3(0.02, 0.16, 0.5);
 
     // Bragg reflection: the colour shifts toward blue as a domain turns away from the light.
     float3 addFire(float3 body, float2 texel, float2 direction, float hue, float strength) {
@@ -44,27 +50,30 @@ export const opal: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = liftCoolShadows(surface);
+      surface = refineSurface(surface);
       float3 cloud = computeRipples(1.2 * surface.position + 0.2 * surface.smoothTone + 7.0, 0.6);
       float2 point = 0.9 * surface.position + 0.008 * surface.normal.xy;
       float2 direction = computeDirection(huePhase + 0.08 * drift.x + 0.3 * surface.smoothTone);
       float hue = 0.48 + 0.33 * cloud.y;
-      float clarity = smoothstep(-0.9, 0.4, cloud.x) * (1.0 - 0.4 * computeTorsoWeight(surface.position));
-      float3 stone = mix(DEEP_COLOR, mix(TRANSMITTED_COLOR, SCATTERED_COLOR, clarity), smoothstep(0.15, 0.8, surface.tone));
+      // The stone is a cabochon: milky at its crown, and clearer and deeper toward its girdle.
+      float girdle = smoothstep(0.6, 1.35, computeFrameRadius(surface.position - 0.12 * lightDirection.xy));
+      float clarity = smoothstep(-0.7, 0.7, 0.8 * cloud.x + 0.8 * girdle) * (1.0 - 0.25 * computeTorsoWeight(surface.position));
+      float milkiness = smoothstep(0.2, 0.85, surface.tone) * (1.0 - 0.5 * girdle * clarity);
+      float3 stone = mix(DEEP_COLOR, mix(TRANSMITTED_COLOR, SCATTERED_COLOR, clarity), milkiness);
 
       // Three layers of domains. The deeper ones are veiled, and slide under the top one with tilt.
       stone = addFire(stone, samplePattern(0.03 * tilt - 0.4 * point).rg, direction, hue + 0.35, 0.4);
       stone = addFire(stone, samplePattern(point + 0.015 * tilt).rg, direction.yx, hue + 0.12, 0.2 + 0.65 * clarity);
       float2 topLayer = samplePattern(point).ba;
       stone = addFire(stone, topLayer, direction, hue + 0.2 * cloud.z, 0.15 + 0.85 * clarity * clarity);
-      float pinfire = smoothstep(0.8, 1.0, rotatePoint(2.0 * topLayer - 1.0, direction).x);
+      float pinfire = smoothstep(0.7, 1.05, rotatePoint(2.0 * topLayer - 1.0, direction).x);
       stone = mix(stone, float3(1.1), 0.25 * surface.highlight + 0.55 * pinfire * clarity);
 
       float3 keyColor = mix(float3(1.0, 0.72, 0.5), float3(1.0, 0.6, 0.9), computeWave(huePhase + 0.5 * surface.normal.y));
       return mixMaterials(
-        coatObject(glazeSubject(surface, keyColor, float3(0.6, 0.6, 1.0), 0.16), surface, stone),
+        coatObject(glazeSubject(surface, keyColor, float3(0.62, 0.52, 1.0), 0.16), surface, stone),
         paintSurface(surface, stone, 0.75),
-        computeBackdropWeight(surface) * smoothstep(0.15, 0.55, surface.tone));
+        computeCoverage(surface));
     }
   `,
 };

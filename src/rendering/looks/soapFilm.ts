@@ -19,6 +19,11 @@ export const soapFilm: LookDefinition = {
   },
   shading: `
     ${BUST_SHADING_SKSL}
+    const float3 SKY_COLOR = float3(0.62, 0.82, 1.0);
+    const float3 GOLD = float3(1.0, 0.8, 0.5);
+    const float3 LILAC = float3(0.85, 0.5, 1.0);
+    const float3 PINK = float3(1.0, 0.55, 0.9);
+
     float3 computeFilmColor(float level) {
       return mix(sampleThinFilm(mix(225.0, 600.0, abs(2.0 * fract(level) - 1.0)), 1.0), float3(1.1), 0.22);
     }
@@ -41,25 +46,27 @@ export const soapFilm: LookDefinition = {
       float level = (0.4 + 1.5 * radius) * wall.y - 0.25 * cosine + 0.55 * swirl + 0.12 * surface.smoothTone + huePhase - driftPhase;
       float3 film = protectSkin(computeFilmColor(level), 0.5);
 
-      float visibility = smoothstep(0.0, 0.008, wallDistance) * mix(backdrop, 1.0 - surface.skinWeight, 0.25);
-      float fresnel = smoothstep(0.3, 0.95, sine);
-      float backlight = mix(smoothstep(0.1, 0.75, surface.tone), 1.0, 0.6 * fresnel * fresnel * fresnel);
-      Material reflection = paintSurface(surface, film * (0.8 + 0.28 * surface.tone), 0.6 * surface.tone);
-      material = mixMaterials(material, reflection, visibility * backlight * (0.25 + 0.67 * fresnel));
+      // The wall is clear where it faces the viewer. Toward its rim it shows even against black.
+      float visibility = smoothstep(0.0, 0.008, wallDistance) * computeForegroundWeight(surface);
+      float fresnel = smoothstep(0.4, 0.97, max(sine, 0.85 * abs(surface.position.x) / halfExtent.x));
+      float backlight = mix(backdrop, 1.0, 0.6 * smoothstep(0.72, 1.0, sine) * (1.0 - 0.6 * surface.skinWeight));
+      Material reflection = paintSurface(surface, mix(film * film, film, backdrop) * (0.9 + 0.12 * surface.tone), 0.6 * surface.tone);
+      material = mixMaterials(material, reflection, visibility * backlight * (0.25 + 0.7 * fresnel));
       float glare = 0.9 * computeWindow(point) * backlight + 0.8 * computeBump(wallDistance / 0.018);
       return addLight(material, float3(visibility * glare));
     }
 
     Material shadeSurface(Surface surface) {
-      surface = liftCoolShadows(surface);
-      float backdrop = computeBackdropWeight(surface);
-      float3 keyColor = mix(float3(1.0, 0.8, 0.5), float3(1.0, 0.55, 0.9), computeWave(huePhase + 0.7 * surface.normal.y));
-      Material material = glazeSubject(surface, keyColor, float3(0.65, 0.6, 1.0), 0.14);
-      float daylight = backdrop * smoothstep(0.3, 0.85, surface.tone);
-      material = addLight(material, daylight * float3(0.42, 0.56, 0.72));
+      surface = refineSurface(surface);
+      float backdrop = computeCoverage(surface) * smoothstep(0.1, 0.7, surface.tone);
+      float3 keyColor = mix(GOLD, PINK, computeWave(huePhase + 0.7 * surface.normal.y + 0.3));
+      Material material = mixMaterials(
+        glazeSubject(surface, keyColor, LILAC, 0.14),
+        paintSurface(surface, SKY_COLOR * (0.25 + 0.85 * surface.tone), 0.9),
+        0.75 * backdrop * surface.tone);
 
       float cornerDistance = length(halfExtent);
-      material = addBubble(material, surface, backdrop, 0.008 * drift, 0.76 * cornerDistance);
+      material = addBubble(material, surface, backdrop, 0.008 * drift, 0.22 + 0.5 * cornerDistance);
       material = addBubble(material, surface, backdrop, float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx, 0.25 * cornerDistance);
       return addBubble(material, surface, backdrop, float2(0.78, -0.82) * halfExtent - 0.015 * drift, 0.18 * cornerDistance);
     }

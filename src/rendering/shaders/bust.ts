@@ -9,7 +9,8 @@ export const BUST_SKSL = `
   // The normal's xy, blended with that of a sphere around the head. The face mesh flattens at its
   // outline, whereas this keeps turning out to the ears and hair, so rim light forms no patches.
   float2 computeFormSlope(Surface surface) {
-    float2 slope = surface.normal.xy;
+    // A neck has no mesh, and its uneven image normals would show as blotches.
+    float2 slope = surface.normal.xy * (1.0 - 0.5 * (surface.skinWeight - surface.faceWeight));
     for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
       float2 axis = faceAxes[index].zw;
       float2 offset = (surface.position - faceAxes[index].xy - 0.5 * axis) / (length(axis) + 1e-4);
@@ -28,26 +29,58 @@ export const BUST_SKSL = `
       + 0.3 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.22);
     float rim = smoothstep(0.45, 0.75, abs(slope.x));
     float contrast = (surface.tone + 0.02) / (surface.smoothTone + 0.02);
-    float exposure = mix(surface.tone * (0.3 + surface.tone), smoothstep(-0.1, 0.75, surface.tone), surface.skinWeight);
-    return exposure * (0.48 - 0.2 * core + key + 0.2 * rim) * min(contrast * contrast, 1.25) + 0.2 * surface.highlight * surface.tone;
+    // Dark skin becomes dark metal.
+    float skinExposure = smoothstep(-0.1, 0.75, surface.tone) * min(0.62 + surface.luminance, 1.0);
+    float exposure = mix(1.3 * surface.tone * surface.tone, skinExposure, surface.skinWeight);
+    return exposure * (0.48 - 0.2 * core + key + 0.2 * rim) * min(contrast * sqrt(contrast), 1.25) + 0.2 * surface.highlight * surface.tone;
   }
 
-  // Raises the tone of dark green and blue, which are not hair, so that a material covers them.
-  Surface liftCoolShadows(Surface surface) {
-    float coolness = exposureGain * (mix(surface.color.g, surface.color.b, 0.3) - 1.25 * surface.color.r);
-    surface.tone = mix(surface.tone, max(surface.tone, 0.85), clamp(2.2 * coolness, 0.0, 0.6));
+  // 1 on colours that are more saturated than any skin or hair.
+  float computeVividness(Surface surface) {
+    float chroma = getMaxChannel(surface.color) + getMaxChannel(-surface.color);
+    return smoothstep(0.42, 0.75, chroma) * (1.0 - surface.faceWeight);
+  }
+
+  // 1 along the frame of a dark picture, which has no lit backdrop to carry a material.
+  float computeDarkFrameWeight(Surface surface) {
+    float litSkin = smoothstep(0.15, 0.7, surface.skinWeight) * smoothstep(0.15, 0.4, surface.smoothTone);
+    return smoothstep(1.8, 3.0, exposureGain) * smoothstep(0.6, 1.25, computeFrameRadius(surface.position))
+      * (1.0 - computeHeadProximity(surface.position, 0.55, 0.85)) * (1.0 - litSkin);
+  }
+
+  // The skin weight around the jaw of a face in blue light, where colour cannot identify the neck.
+  float computeBlueLitNeckWeight(float2 position) {
+    float weight = 0.0;
+    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+      float2 axis = faceAxes[index].zw;
+      float2 chin = faceAxes[index].xy + 0.95 * axis;
+      float proximity = faceOpacities[index] * (1.0 - smoothstep(0.15, 0.8, distance(position, chin) / (length(axis) + 1e-4)));
+      if (proximity > 0.0) {
+        float3 cheeks = sampleColor(chin + rotatePoint(float2(-0.35, 0.2), axis))
+          + sampleColor(chin + rotatePoint(float2(-0.35, -0.2), axis));
+        weight = max(weight, 0.7 * proximity * smoothstep(0.0, 0.25, cheeks.b - cheeks.r));
+      }
+    }
+    return weight;
+  }
+
+  // Completes skinWeight, and raises the tone of what is dark but not hair, so a material shows on it.
+  Surface refineSurface(Surface surface) {
+    float greenness = exposureGain * (surface.color.g - max(1.25 * surface.color.r, 0.9 * surface.color.b));
+    float lift = max(saturate(4.5 * greenness), max(computeVividness(surface), computeDarkFrameWeight(surface)));
+    surface.tone = mix(surface.tone, max(surface.tone, 0.9), 0.6 * lift);
+    surface.skinWeight = max(surface.skinWeight, computeBlueLitNeckWeight(surface.position));
     return surface;
+  }
+
+  // The opacity of a material behind the subject, for a surface from refineSurface.
+  float computeCoverage(Surface surface) {
+    return max(computeBackdropWeight(surface) * smoothstep(0.05, 0.55, surface.tone), computeDarkFrameWeight(surface));
   }
 
   // 1 on the chest below a tracked face.
   float computeTorsoWeight(float2 position) {
-    float weight = 0.0;
-    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
-      float2 axis = faceAxes[index].zw;
-      float radius = distance(position, faceAxes[index].xy + 2.7 * axis) / (length(axis) + 1e-4);
-      weight = max(weight, faceOpacities[index] * (1.0 - smoothstep(1.35, 1.8, radius)));
-    }
-    return weight;
+    return computeAxisProximity(position, 2.7, 1.35, 1.8);
   }
 `;
 
@@ -60,21 +93,28 @@ export const BUST_SHADING_SKSL = `
   Material glazeSubject(Surface surface, float3 keyColor, float3 rimColor, float roughness) {
     float side = dot(computeFormSlope(surface), float2(0.97, 0.2)) - 0.12 * tilt.x;
     float keyWeight = smoothstep(0.1, 0.7, -side);
-    float rimWeight = smoothstep(0.05, 0.65, side);
-    float3 sideLight = keyWeight * keyColor + rimWeight * rimColor;
+    float rimWeight = smoothstep(0.16, 0.66, side);
+    // Pale light looks ashen on dark skin, so its colour deepens there.
+    float paleness = smoothstep(0.1, 0.5, surface.luminance);
+    float3 sideLight = keyWeight * keyColor * mix(keyColor, float3(1), paleness)
+      + rimWeight * rimColor * mix(sqrt(rimColor), float3(1), paleness);
     float reflectance = smoothstep(0.0, 0.7, surface.tone);
     float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, roughness);
     float sheen = min(0.7 * surface.highlight * surface.highlight + 0.3 * sqrt(gleam), 1.0);
 
-    Material material = createMaterial((1.0 - 0.22 * sheen) * (1.0 - 0.42 * (keyWeight + rimWeight) + 0.3 * sideLight));
+    // A warm base keeps skin from turning grey under a cool rim.
+    float3 baseGain = float3(1.05, 0.99, 0.94) * (1.0 - 0.22 * sheen);
+    Material material = createMaterial(baseGain * (1.0 - 0.42 * (keyWeight + rimWeight) + 0.3 * sideLight));
     material = addLight(material, reflectance * (0.55 * sheen * mix(keyColor, rimColor, rimWeight) + 0.46 * sideLight));
-    return addLight(material, float3(reflectance * gleam * (0.1 + 0.6 * surface.highlight)));
+    return addLight(material, reflectance * gleam * (0.16 + 0.6 * surface.highlight) * sqrt(keyColor));
   }
 
   // Makes a subject without a face from the material: color, under the picture's own shading. It
-  // spares skin colours in part, because they may be a hand or a face that is not tracked.
+  // spares skin colours in part, because they may be a hand or a face that is not tracked, and
+  // vivid colours, which would turn muddy.
   Material coatObject(Material material, Surface surface, float3 color) {
-    float opacity = (1.0 - computeHeadProximity(surface.position, 1.3, 2.2)) * max(0.85 - 2.0 * surface.skinWeight, 0.0);
+    float opacity = (1.0 - computeHeadProximity(surface.position, 1.3, 2.2))
+      * (1.0 - computeVividness(surface)) * max(0.85 - 2.0 * surface.skinWeight, 0.0);
     float3 lit = mix(color, float3(1), 0.6 * surface.highlight * surface.tone) * surface.tone * (0.3 + 0.85 * surface.tone);
     return mixMaterials(material, paintSurface(surface, lit, 0.95), opacity);
   }
