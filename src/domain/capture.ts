@@ -3,6 +3,7 @@ import { pickEffectSettings, type EffectSettings } from './effects';
 import type { Framing, Size } from './geometry';
 import { interpolateTilt, type Tilt, type TiltSample } from './tilt';
 import type { TrackingSnapshot } from './trackingSnapshot';
+import type { ZoomSample } from './zoom';
 
 export const SPEEDS = [0.5, 1, 2] as const;
 export type Speed = (typeof SPEEDS)[number];
@@ -39,6 +40,8 @@ export interface Capture extends Framing {
   lastExportKey: string | null;
   exportState: ExportState;
   tiltSamples: TiltSample[];
+  /** Digital zoom inside `cropRect`. Empty if the source holds the zoomed picture. */
+  zoomSamples: ZoomSample[];
   /** Effect time of the first source frame. */
   animationStartMs: number;
   randomSeed: number;

@@ -2,6 +2,7 @@ import { getCaptureEffect, getCaptureTilt, type Capture } from '@/domain/capture
 import type { EffectSettings } from '@/domain/effects';
 import { applyBackgroundOnlyGate, type ExportPolicy } from '@/domain/exportLock';
 import type { Tilt } from '@/domain/tilt';
+import { getZoomFactor, zoomCropRect } from '@/domain/zoom';
 import type { PlaybackFrame } from '@/services/MediaService';
 import type { RenderRequest, RenderSessionOptions } from '@/services/RenderService';
 
@@ -35,9 +36,10 @@ export function createRenderRequest(
   policy: ExportPolicy,
   { frame, cropRect, sourceTimeMs }: PlaybackFrame,
 ): RenderRequest {
+  const zoomFactor = getZoomFactor(capture.zoomSamples, sourceTimeMs);
   return {
     frame,
-    framing: { cropRect, isMirrored: capture.isMirrored },
+    framing: { cropRect: zoomCropRect(cropRect, zoomFactor), isMirrored: capture.isMirrored },
     effect: resolveEffect(capture, policy),
     timeMs: capture.animationStartMs + sourceTimeMs,
     tilt: resolveTilt(capture, sourceTimeMs),

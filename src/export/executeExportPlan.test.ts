@@ -67,6 +67,15 @@ test('a clip trimmed to 4 s at 2x gives 2 s with sound, watermark and the record
   expect(fractions).toEqual(Array.from({ length: 61 }, (_, index) => index / 60));
 });
 
+test('each frame of a clip is cropped by the zoom that was set at its source time', async () => {
+  const cropRect = { x: 0.25, y: 0, width: 0.5, height: 1 };
+  const zoomSamples = [{ timeMs: 1000, zoomFactor: 2 }];
+  await exportCapture(createTestClip({ cropRect, zoomSamples }));
+  const { requests } = services.render.sessions[0];
+  expect(requests[29].framing.cropRect).toEqual(cropRect);
+  expect(requests[30].framing.cropRect).toEqual({ x: 0.375, y: 0.25, width: 0.25, height: 0.5 });
+});
+
 test.each([0, 0.5, 149 / 150])('cancelling at progress %d leaves no file', async (limit) => {
   const controller = new AbortController();
   const outcome = await exportCapture(createTestClip(), {

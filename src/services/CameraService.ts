@@ -2,6 +2,7 @@ import type { CameraFacing, CaptureType } from '@/domain/captureSettings';
 import type { Unsubscribe } from '@/domain/emitter';
 import type { AppError } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
+import type { ZoomSample } from '@/domain/zoom';
 
 export interface CameraConfiguration {
   facing: CameraFacing;
@@ -25,6 +26,8 @@ export interface Recording {
    * The file can be missing or empty, so the caller probes it.
    */
   finished: Promise<void>;
+  /** The zoom so far, which the file lacks. Absent if the camera records the zoomed picture. */
+  zoomSamples?: readonly ZoomSample[];
   /** Idempotent. */
   stop(): void;
 }

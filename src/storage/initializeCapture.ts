@@ -13,13 +13,17 @@ const INITIAL_FIELDS = {
   exportState: 'none',
 } as const;
 
-export type NewCapture = Omit<Capture, keyof typeof INITIAL_FIELDS | 'sourceUri' | 'trimEndMs'>;
+type DerivedField = keyof typeof INITIAL_FIELDS | 'sourceUri' | 'trimEndMs';
+
+export type NewCapture = Omit<Capture, DerivedField | 'zoomSamples'> &
+  Partial<Pick<Capture, 'zoomSamples'>>;
 
 /** Returns the record of a capture that was never edited or exported. */
 export function initializeCapture(newCapture: NewCapture): Capture {
   return {
     ...newCapture,
     ...INITIAL_FIELDS,
+    zoomSamples: newCapture.zoomSamples ?? [],
     sourceUri: getSourcePath(newCapture.id, newCapture.sourceType),
     trimEndMs: newCapture.durationMs ?? 0,
   };

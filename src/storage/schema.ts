@@ -8,6 +8,7 @@ import type { AnalyticsEvent } from '@/domain/eventSchema';
 import type { CropRect, Size } from '@/domain/geometry';
 import type { Tilt, TiltSample } from '@/domain/tilt';
 import type { TrackingSnapshot } from '@/domain/trackingSnapshot';
+import type { ZoomSample } from '@/domain/zoom';
 
 const defineJsonColumn = <T>() => text({ mode: 'json' }).$type<T>();
 const defineBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
@@ -41,7 +42,8 @@ export const captures = sqliteTable(
     speed: real().$type<Speed>().notNull(),
     animationStartMs: real().notNull(),
     randomSeed: integer().notNull(),
-    // The two large columns come last: SQLite reads a row's overflow pages in column order.
+    // The large columns come last: SQLite reads a row's overflow pages in column order.
+    zoomSamples: defineJsonColumn<ZoomSample[]>().notNull(),
     tiltSamples: defineJsonColumn<TiltSample[]>().notNull(),
     trackingSnapshot: defineJsonColumn<TrackingSnapshot>(),
   },

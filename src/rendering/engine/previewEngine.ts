@@ -4,6 +4,7 @@ import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
 import { computeCropRect } from '@/domain/geometry';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { VisionInput } from '@/domain/vision';
+import { zoomCropRect } from '@/domain/zoom';
 
 import { getImageSize } from '../graphics/graphicsContext';
 import { isEffectVisible } from '../renderFrame';
@@ -28,9 +29,7 @@ function createCameraSource(frame: CameraFrame, aspectRatio: number | null): Sou
   const { image, clockwiseDegrees, isMirrored, zoomFactor } = frame;
   const size = computeUprightSize(getImageSize(image), clockwiseDegrees);
   const unzoomedRect = computeCropRect(size, aspectRatio ?? size.width / size.height);
-  const width = unzoomedRect.width / zoomFactor;
-  const height = unzoomedRect.height / zoomFactor;
-  const cropRect = { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
+  const cropRect = zoomCropRect(unzoomedRect, zoomFactor);
   return createSource(image, clockwiseDegrees, { cropRect, isMirrored });
 }
 

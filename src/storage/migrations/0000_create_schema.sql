@@ -32,6 +32,7 @@ CREATE TABLE `captures` (
 	`speed` real NOT NULL,
 	`animation_start_ms` real NOT NULL,
 	`random_seed` integer NOT NULL,
+	`zoom_samples` text NOT NULL,
 	`tilt_samples` text NOT NULL,
 	`tracking_snapshot` text
 );

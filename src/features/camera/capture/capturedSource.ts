@@ -6,7 +6,10 @@ import type { Services } from '@/services/Services';
 import type { NewCapture } from '@/storage/createCaptureRepository';
 
 /** A complete source file at its temporary path. */
-export interface CapturedSource extends Pick<NewCapture, 'sourceSize' | 'durationMs' | 'hasAudio'> {
+export interface CapturedSource extends Pick<
+  NewCapture,
+  'sourceSize' | 'durationMs' | 'hasAudio' | 'zoomSamples'
+> {
   type: CaptureType;
   /** The preview at source time 0. */
   snapshot: PreviewSnapshot;
@@ -14,7 +17,7 @@ export interface CapturedSource extends Pick<NewCapture, 'sourceSize' | 'duratio
   tiltSamples: TiltSample[];
 }
 
-/** Long, because a timeout loses the capture and a browser re-encodes a zoomed clip. */
+/** Long, because a timeout loses the capture. */
 export const MEDIA_TIMEOUT_MS = 120_000;
 const SNAPSHOT_TIMEOUT_MS = 10_000;
 

@@ -89,5 +89,6 @@ export async function recordClip(
   const clipInfo = await probeClip(services, outputPath).catch((error) => {
     throw outcome.status === 'rejected' ? outcome.reason : error;
   });
-  return { type: 'video', ...clipInfo, snapshot: await pendingSnapshot, tiltSamples };
+  const zoomSamples = recording.zoomSamples?.slice();
+  return { type: 'video', ...clipInfo, snapshot: await pendingSnapshot, tiltSamples, zoomSamples };
 }

@@ -115,7 +115,8 @@ test('the first stop call sets the duration, and zoom changes keep their recorde
     { timeMs: 0, zoomFactor: 1 },
     { timeMs: 400, zoomFactor: 4 },
   ];
-  expect(await finalizeClip.mock.calls[0][0]).toMatchObject({ durationMs: 1000, zoomSamples });
+  expect(await finalizeClip.mock.calls[0][0]).toMatchObject({ durationMs: 1000 });
+  expect(recording.zoomSamples).toEqual(zoomSamples);
 });
 
 test('stopCamera keeps the recording', async () => {

@@ -12,7 +12,6 @@ import { openCameraTrack, openMicrophoneTrack, type CameraTrack } from './camera
 import { encodePhoto } from './encodePhoto';
 import { playVideoTrack, type PlaybackApis, type TrackPlayer } from './playVideoTrack';
 import { startClipRecorder, type ClipRecorder, type RecordedClip } from './startClipRecorder';
-import { MAX_ZOOM_FACTOR } from './zoom';
 import type { PreviewSink } from '../render/createWebRenderService';
 
 export interface WebCameraDependencies {
@@ -29,6 +28,8 @@ interface CameraSession extends CameraTrack {
 }
 
 export const RECORDER_START_TIMEOUT_MS = 10_000;
+/** Zoom is digital, so that every camera has it. */
+const MAX_ZOOM_FACTOR = 4;
 
 export function createWebCameraService(dependencies: WebCameraDependencies): CameraService {
   const { browser, devices, files, finalizeClip, previewSink } = dependencies;
@@ -140,7 +141,7 @@ export function createWebCameraService(dependencies: WebCameraDependencies): Cam
       const finished = finalizeClip(recorder.stopped).then((bytes) =>
         files.writeFile(outputPath, bytes),
       );
-      return { finished, stop: recorder.stop };
+      return { finished, stop: recorder.stop, zoomSamples: recorder.zoomSamples };
     },
   };
 }

@@ -1,11 +1,22 @@
 import { AppError } from '@/domain/errors';
-import type { Size } from '@/domain/geometry';
+import { computeCropRect, type Size } from '@/domain/geometry';
+import { zoomCropRect } from '@/domain/zoom';
 
 import { createCanvasContext } from './createCanvasContext';
-import { computeZoomedRegion } from './zoom';
 
 /** The source is encoded a second time on export. */
 const JPEG_QUALITY = 0.97;
+
+/** Returns, in pixels, the region of `sourceSize` that a stream with `aspectRatio` shows. */
+function computeZoomedRegion(sourceSize: Size, aspectRatio: number, zoomFactor: number) {
+  const cropRect = zoomCropRect(computeCropRect(sourceSize, aspectRatio), zoomFactor);
+  return {
+    x: cropRect.x * sourceSize.width,
+    y: cropRect.y * sourceSize.height,
+    width: cropRect.width * sourceSize.width,
+    height: cropRect.height * sourceSize.height,
+  };
+}
 
 /**
  * Encodes the part of `still` that `video` shows at `zoomFactor`, at full pixel density and without

@@ -1,12 +1,10 @@
 import { AppError } from '@/domain/errors';
-
-import type { ZoomSample } from './zoom';
+import type { ZoomSample } from '@/domain/zoom';
 
 export interface RecordedClip {
   /** Runs past `durationMs`, unless the recording was interrupted. */
   blob: Blob;
   durationMs: number;
-  zoomSamples: ZoomSample[];
 }
 
 export interface ClipRecorder {
@@ -14,6 +12,7 @@ export interface ClipRecorder {
   started: Promise<void>;
   /** Resolves however the recorder ends, with all the data that it produced. */
   stopped: Promise<RecordedClip>;
+  zoomSamples: readonly ZoomSample[];
   setZoom(zoomFactor: number): void;
   /** Ends the clip at the current recorded time. Idempotent. */
   stop(): void;
@@ -34,6 +33,10 @@ const ENCODER_OPTIONS = {
   videoKeyFrameIntervalDuration: 1000,
 };
 
+/**
+ * Records the camera track directly, and therefore without zoom: frames that pass through a canvas
+ * are dropped whenever the main thread is busy.
+ */
 export function startClipRecorder(
   Recorder: typeof MediaRecorder,
   stream: MediaStream,
@@ -74,7 +77,7 @@ export function startClipRecorder(
   const stopped = new Promise<RecordedClip>((resolve) => {
     recorder.addEventListener('stop', () => {
       clearTimeout(stopTimer);
-      resolve({ blob: new Blob(chunks), durationMs, zoomSamples });
+      resolve({ blob: new Blob(chunks), durationMs });
     });
   });
   recorder.start();
@@ -82,6 +85,7 @@ export function startClipRecorder(
   return {
     started,
     stopped,
+    zoomSamples,
     setZoom: (zoomFactor) => void zoomSamples.push({ timeMs: getRecordedMs(), zoomFactor }),
     stop() {
       if (recorder.state === 'inactive') return;

@@ -2,9 +2,8 @@ import type { FileService } from '@/services/FileService';
 import type { MediaService } from '@/services/MediaService';
 
 import { decodePhoto } from './decodePhoto';
+import { loadClipCodecs } from './loadClipCodecs';
 import { openPlaybackReader } from './openPlaybackReader';
-
-const loadClipCodecs = () => import('./clipCodecs');
 
 export function createWebMediaService({ files }: { files: FileService }): MediaService {
   return {
