@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/backdrop';
 
 /** Intergrown hopper crystals: square stairwells whose terraces each have their own oxide colour. */
 export const bismuth: LookDefinition = {
@@ -8,44 +8,48 @@ export const bismuth: LookDefinition = {
   baseSaturation: 1,
   shading: `
     ${BACKDROP_SHADING_SKSL}
+    const float3 BOUNCE_COLOR = float3(0.62, 0.52, 0.95);
 
     Material shadeSurface(Surface surface) {
-      float shiftNm = 22.0 * computeWave(huePhase + 0.5 + 0.4 * surface.normal.y);
-      Material subject = applyCrossLight(
-        surface, sampleMetalOxide(128.0 + shiftNm, 1.0), sampleMetalOxide(180.0 - shiftNm, 1.0));
-      return paintBackdrop(subject, surface, 0.2);
+      float3 keyColor = sampleMetalOxide(137.0 + 18.0 * (1.0 - computeWave(huePhase + 0.4 * surface.normal.y)), 1.0);
+      Material subject = applyCrossLight(surface, keyColor, sampleMetalOxide(160.0, 1.0));
+      return paintBackdrop(subject, surface, BOUNCE_COLOR);
     }
   `,
   pattern: {
     pixelsPerUnit: 1080,
     filter: 'linear',
     sksl: `
-      const float CELLS_PER_UNIT = 3.6;
-      const float TERRACE_WIDTH = 0.095;
+      const float CELLS_PER_UNIT = 3.0;
+      const float TERRACE_WIDTH = 0.085;
       const float RISER_FRACTION = 0.42;
+      // The crystals along the frame stand this many terraces above the rest.
+      const float FRONT_HEIGHT = 40.0;
 
       struct Hopper {
         float height;
-        // Counts terraces inward from the rim. It is negative outside the crystal.
+        // Counts terraces inward from the rim. It is negative on the outer walls.
         float level;
-        float2 inward;
+        float2 downhill;
         float oxidePhase;
       };
 
       Hopper measureHopper(float2 point, float2 cell) {
         float4 random = hashCell(cell);
-        float4 shape = hashCell(cell + 31.0);
+        float3 shape = fract(17.0 * random.wzy);
+        float2 center = cell + 0.25 + 0.5 * random.xy;
         float2 axis = normalizeSafely(float2(1, 0.35 + 0.45 * shape.z));
-        float2 local = rotatePoint(point - cell - 0.2 - 0.6 * random.xy, axis);
+        float2 local = rotatePoint(point - center, axis);
         // The stairwell is seen obliquely, so its terraces are wider on two sides.
-        float2 halfSize = 0.48 + 0.36 * shape.xy;
+        float2 halfSize = 0.36 + 0.3 * shape.xy;
         float2 nearInset = (halfSize - local) * 0.8;
-        float2 farInset = (halfSize + local) * 1.3;
+        float2 farInset = (halfSize + local) * 1.25;
         float2 inset = min(nearInset, farInset);
-        float2 side = sign(nearInset - farInset) * (inset.x < inset.y ? float2(1, 0) : float2(0, 1));
         float level = min(inset.x, inset.y) / TERRACE_WIDTH;
-        // Outside its rim, a crystal steps down far below the others and fills the gaps.
-        float height = level < 0.0 ? floor(level) - 9.0 + random.z : 7.0 * random.z - floor(level);
+        float2 side = sign(level) * sign(nearInset - farInset) * step(inset, inset.yx);
+        float2 outline = center / (CELLS_PER_UNIT * halfExtent);
+        bool isFront = level > -1.0 && length(outline) - 0.15 * outline.x * outline.y > 1.13;
+        float height = 5.0 * random.z - floor(abs(level)) * (level < 0.0 ? 2.5 : 0.7) + (isFront ? FRONT_HEIGHT : 0.0);
         return Hopper(height, level, rotatePoint(side, axis * float2(1, -1)), random.w);
       }
 
@@ -60,42 +64,46 @@ export const bismuth: LookDefinition = {
         return top;
       }
 
-      // Oxide phase in r, the side that the terrace faces in g, bevels in b, and occlusion in a.
+      // Oxide phase in r, the side that the terrace faces in g, brightness in b, and layer in a.
       float4 bakePattern(float2 position) {
         float2 point = CELLS_PER_UNIT * position;
         Hopper hopper = findTopHopper(point);
-        float across = fract(hopper.level);
-        float riser = smoothstep(-0.06, 0.06, across - 1.0 + RISER_FRACTION);
-        float facing = dot(hopper.inward, float2(-0.4, -0.9));
-        float shadow = smoothstep(1.0, 2.5, findTopHopper(point - float2(0.04, 0.07)).height - hopper.height);
-        float occlusion = mix(0.85 + 0.15 * facing, 0.42 + 0.3 * facing, riser) * (1.0 - 0.6 * shadow)
-          * mix(0.2, 1.0, smoothstep(-7.0, 3.0, hopper.height));
-        float bevel = computeBump((across - 0.95 + RISER_FRACTION) / 0.11);
-        float oxidePhase = 0.45 * hopper.oxidePhase + 0.035 * abs(floor(hopper.level)) + 0.3 * computeNoise(1.3 * point);
-        return float4(oxidePhase, 0.5 + 0.4 * hopper.inward.x, bevel * occlusion, occlusion);
+        float front = step(0.5 * FRONT_HEIGHT, hopper.height);
+        float riserOffset = fract(abs(hopper.level)) - 1.0 + RISER_FRACTION;
+        float riser = smoothstep(-0.08, 0.08, riserOffset) * smoothstep(0.0, 0.14, RISER_FRACTION - riserOffset);
+        float facing = dot(hopper.downhill, float2(-0.4, -0.9));
+        float shadow = smoothstep(1.0, 4.0, findTopHopper(point - float2(0.05, 0.09)).height - hopper.height);
+        float exposure = mix(0.1, 0.82, smoothstep(-5.5, 3.0, hopper.height)) + 0.18 * front;
+        float brightness = mix(0.68 + 0.08 * facing, 0.3 + 0.2 * facing, riser) + 0.3 * computeBump((riserOffset + 0.08) / 0.17);
+        float oxidePhase = 0.45 * hopper.oxidePhase + 0.04 * floor(abs(hopper.level)) + 0.3 * computeNoise(1.5 * point);
+        return float4(
+          oxidePhase, 0.5 + 0.4 * hopper.downhill.x, brightness * exposure * (1.0 - 0.5 * shadow), 0.5 + 0.5 * front);
       }
     `,
   },
   controls: `
     ${BACKDROP_SKSL}
 
-    // The side that mirrors the light in r, and coverage in a.
+    // The side that mirrors the light in r.
     float4 computeControls(Surface surface) {
-      float mirrorSide = computeWave(dot(surface.position - lightDirection.xy, float2(0.9, 0.6)));
-      return float4(mirrorSide, 0, 0, computeBackdropWeight(surface));
+      float mirrorSide = computeWave(dot(surface.position - lightDirection.xy, float2(1.7, 1.2)));
+      return float4(mirrorSide, 0, computeForegroundWeight(surface), computeMetalWeight(surface));
     }
   `,
   detail: `
+    ${METAL_LAYERS_SKSL}
     // The second order of the oxide: gold, pink, violet, blue and teal.
-    const float MIN_THICKNESS_NM = 120.0;
+    const float MIN_THICKNESS_NM = 131.0;
     const float MAX_THICKNESS_NM = 200.0;
+    const float3 METAL_COLOR = float3(1.06, 0.9, 1.04);
 
     float3 shadeDetail(Detail detail) {
       float growth = abs(2.0 * fract(1.4 * detail.pattern.r + huePhase) - 1.0);
       float3 oxide = sampleMetalOxide(mix(MIN_THICKNESS_NM, MAX_THICKNESS_NM, growth), 1.0);
       float gleam = computeBump(3.0 * (detail.pattern.g - detail.controls.r));
-      float3 metal = oxide * (detail.pattern.a * (0.95 + 0.55 * gleam)) + detail.pattern.b * (0.2 + 0.6 * gleam);
-      return detail.color * mix(float3(1), metal, detail.controls.a);
+      float brightness = detail.pattern.b * (1.2 + 0.6 * gleam);
+      // Only the bevels and the terraces that mirror the light exceed 1 and turn white.
+      return blendMetalLayers(detail, oxide * METAL_COLOR * brightness + max(brightness - 1.1, 0.0));
     }
   `,
 };

@@ -2,7 +2,7 @@ import type { LookDefinition } from './lookDefinition';
 import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
 
 const DISC_SKSL = `
-  const float HUB_RADIUS = 0.3;
+  const float HUB_RADIUS = 0.2;
 
   // The rim is at radius 1. It crosses the long sides of the frame and stays inside the short ones.
   float2 computeDiscPoint(float2 position) {
@@ -20,7 +20,7 @@ export const compactDisc: LookDefinition = {
     ${BACKDROP_SHADING_SKSL}
 
     Material shadeSurface(Surface surface) {
-      float hue = huePhase + 0.6 * surface.normal.y;
+      float hue = huePhase + 0.25 * surface.normal.y;
       return applyCrossLight(surface, sampleRainbow(hue + 0.7), sampleRainbow(hue + 0.95));
     }
   `,
@@ -39,12 +39,12 @@ export const compactDisc: LookDefinition = {
         float2 point = computeDiscPoint(position);
         float radius = length(point);
         float tracks = 0.74 + 0.17 * computeNoise(float2(260.0 * radius, 0)) + 0.09 * computeNoise(float2(31.0 * radius, 5));
-        tracks *= 1.0 - 0.7 * computeRing(radius, HUB_RADIUS, HUB_RADIUS + 0.045);
+        tracks *= 1.0 - 0.45 * computeRing(radius, HUB_RADIUS, HUB_RADIUS + 0.045);
         float edges = computeRing(radius, 0.994, 1.0) + 0.6 * computeRing(radius, 0.966, 0.97)
           + computeRing(radius, HUB_RADIUS - 0.005, HUB_RADIUS)
           + 0.6 * computeRing(radius, HUB_RADIUS + 0.045, HUB_RADIUS + 0.049)
-          + 0.7 * computeRing(radius, 0.125, 0.131);
-        float plastic = 0.25 * computeRing(radius, 0.97, 1.0) + 0.12 * computeRing(radius, 0.125, HUB_RADIUS);
+          + 0.7 * computeRing(radius, 0.09, 0.096);
+        float plastic = 0.25 * computeRing(radius, 0.97, 1.0) + 0.12 * computeRing(radius, 0.09, HUB_RADIUS);
         float gleam = 0.35 + 0.55 * abs(dot(normalizeSafely(point), float2(0.6, 0.8)));
         float transmittance = mix(0.14 + 0.3 * smoothstep(1.0, 1.4, radius), 1.0, computeRing(radius, -1.0, 0.97));
         return float4(tracks, computeRing(radius, HUB_RADIUS, 0.97), (edges + plastic) * gleam, transmittance);
@@ -61,27 +61,33 @@ export const compactDisc: LookDefinition = {
     // The grating equation: a wavelength is bright where pathNm is a whole multiple of it.
     float3 computeOrders(float pathNm) {
       float3 order = pathNm / WAVELENGTHS_NM;
-      float3 first = (order - 1.0) / 0.17;
-      float3 second = (order - 2.0) / 0.26;
-      return exp(-first * first) + 0.9 * exp(-second * second);
+      float3 first = (order - 1.0) / 0.19;
+      float3 second = (order - 2.0) / 0.33;
+      float3 third = (order - 3.0) / 0.4;
+      return 1.15 * exp(-first * first) + 1.05 * exp(-second * second) + 0.7 * exp(-third * third);
     }
 
     // The light that the disc reflects in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
       float2 point = computeDiscPoint(surface.position);
-      float lightTurns = 0.14 + 0.16 * tilt.x + 0.1 * tilt.y + 0.02 * drift.y;
+      float lightTurns = 0.14 + 0.11 * tilt.x + 0.07 * tilt.y + 0.02 * drift.y;
       float2 radial = rotatePoint(normalizeSafely(point + 0.03 * surface.normal.xy), computeDirection(lightTurns));
       // The lamp is near, so its angle of incidence changes along each spoke.
-      float3 spectrum = computeOrders(TRACK_PITCH_NM * abs(radial.x) * (1.02 - 0.14 * length(point)));
-      float mirror = 0.16 + 0.7 * computeBump(radial.x / 0.26) + 0.72 * computeBump(radial.y / 0.5);
-      float3 metal = 1.0 - (1.0 - mirror * ALUMINUM_COLOR) * (1.0 - saturate(spectrum));
-      return float4(metal, computeBackdropWeight(surface));
+      float3 spectrum = computeOrders(TRACK_PITCH_NM * abs(radial.x) * (0.99 - 0.17 * length(point)));
+      // The lamp is small, so the spectra fade between the spokes and leave dark mirror.
+      float envelope = smoothstep(0.05, 0.4, abs(radial.y));
+      float mirror = 0.12 + 0.85 * computeBump(radial.x / 0.2) + 0.75 * computeBump(radial.y / 0.42);
+      // The spectra are bright enough to show over shadows, and the plain mirror is not.
+      mirror *= 0.3 + 0.7 * smoothstep(0.0, 0.7, surface.smoothTone);
+      float3 metal = 1.0 - (1.0 - mirror * ALUMINUM_COLOR) * (1.0 - saturate(envelope * spectrum));
+      float rim = 0.9 * smoothstep(0.62, 0.97, length(point)) * (1.0 - computeHeadProximity(surface.position, 0.5, 0.8));
+      return float4(metal, max(computeMetalWeight(surface), rim * (1.0 - surface.skinWeight * surface.skinWeight)));
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
       float exposed = exposureGain * computeLuminance(detail.source);
-      float reflectance = 0.14 + 1.55 * exposed / (exposed + 0.35);
+      float reflectance = 0.3 + 1.35 * exposed / (exposed + 0.35);
       float3 metal = detail.controls.rgb * (detail.pattern.r * reflectance);
       float3 disc = mix(detail.color * detail.pattern.a, metal, detail.pattern.g) + detail.pattern.b;
       return mix(detail.color, disc, detail.controls.a);

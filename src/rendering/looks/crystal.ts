@@ -10,7 +10,7 @@ export const crystal: LookDefinition = {
     ${BACKDROP_SHADING_SKSL}
 
     Material shadeSurface(Surface surface) {
-      float3 fire = sampleRainbow(huePhase + 0.68 + 0.5 * surface.normal.y);
+      float3 fire = sampleRainbow(huePhase + 0.62 + 0.25 * surface.normal.y);
       return applyCrossLight(surface, float3(0.9, 0.88, 1.0), fire);
     }
   `,
@@ -18,62 +18,79 @@ export const crystal: LookDefinition = {
     pixelsPerUnit: 1080,
     filter: 'nearest',
     sksl: `
-      const int SYMMETRY_ORDER = 8;
-      const float2 EIGHTH_TURN = float2(0.7071068);
-      const float2 SIXTEENTH_TURN = float2(0.9238795, 0.3826834);
-      const float TABLE_RADIUS = 0.33;
-      const float TIER_SPACING = 0.135;
-      const float FRINGE_WIDTH = 0.05;
+      const float SYMMETRY_ORDER = 10.0;
+      const int TIER_COUNT = 6;
+      const float TABLE_RADIUS = 0.385;
+      const float TIER_RATIO = 1.21;
+      const float FRINGE_WIDTH = 0.03;
 
-      // Slope in rg, the facet's phase in b (0 on the table), and the distance to its edge in a.
+      // The pavilion behind the facets: radial splinters, each cut across by a chevron. Returns the
+      // splinter's phase in x, and its dispersion in y.
+      float2 findSplinter(float2 point) {
+        float sector = 44.0 * atan(point.y, point.x + 1e-5) / TAU;
+        float tier = 5.0 * length(point) + 2.6 * abs(fract(0.5 * sector) - 0.5);
+        float3 random = hashCell(floor(float2(sector, tier))).xyz;
+        return float2(0.6 * random.x + 0.7 * random.y * fract(tier), step(0.66, random.z) * fract(sector));
+      }
+
+      float computeSegmentDistance(float2 point, float2 segment) {
+        return length(point - segment * saturate(dot(point, segment) / dot(segment, segment)));
+      }
+
+      // Slope in rg, dispersion in b, and in a: 0 on the table, 0.5 on a facet and 1 on an edge.
       float4 bakePattern(float2 position) {
-        float2 point = (position + float2(0, 0.3 * (halfExtent.y - 0.5))) / (0.25 + 1.5 * halfExtent);
-        float2 direction = float2(1, 0);
-        float2 slope = float2(0);
-        float2 facet = float2(0);
-        float edgeDistance = FRINGE_WIDTH;
-        // Each cut tilts everything beyond it, and crossing cuts form the stars and kites of a brilliant.
-        for (int tier = 0; tier < 3; tier++) {
-          for (int cut = 0; cut < SYMMETRY_ORDER; cut++) {
-            float cutDistance = dot(point, direction) - TABLE_RADIUS - TIER_SPACING * float(tier);
-            slope += step(0.0, cutDistance) * direction;
-            facet += step(0.0, cutDistance) * float2(1 + cut * cut, 1 + 7 * tier);
-            edgeDistance = min(edgeDistance, abs(cutDistance));
-            direction = rotatePoint(direction, EIGHTH_TURN);
-          }
-          direction = rotatePoint(direction, SIXTEENTH_TURN);
+        float2 point = (position + float2(0, 0.24 * (halfExtent.y - 0.5))) / (0.25 + 1.5 * halfExtent);
+        float sector = SYMMETRY_ORDER * fract(atan(point.y, point.x + 1e-5) / TAU);
+        // In one mirrored half sector, the edges of a brilliant are a single outward zigzag.
+        float2 folded = length(point) * computeDirection(abs(fract(sector) - 0.5) / SYMMETRY_ORDER);
+        float2 border = computeDirection(0.5 / SYMMETRY_ORDER);
+        float2 vertex = TABLE_RADIUS * border;
+        if (folded.x < vertex.x) return float4(0.5, 0.5, 0, 0);
+        float edgeDistance = folded.x - vertex.x;
+        float tier = 0.0;
+        for (int index = 0; index < TIER_COUNT; index++) {
+          float2 edge = TIER_RATIO * length(vertex) * (vertex.y > 0.01 ? float2(1, 0) : border) - vertex;
+          tier += step(0.0, sign(edge.y) * dot(folded - vertex, float2(edge.y, -edge.x)));
+          edgeDistance = min(edgeDistance, computeSegmentDistance(folded - vertex, edge));
+          vertex += edge;
         }
-        if (facet.x == 0.0) return float4(0.5, 0.5, 0, edgeDistance / FRINGE_WIDTH);
-        float4 random = hashCell(facet);
-        float sweep = computeWave(1.6 * dot(point, computeDirection(random.w)));
-        slope = slope * inversesqrt(length(slope) + 0.01) + 0.7 * (random.xy - 0.5);
-        return float4(0.5 + 0.17 * slope, 0.15 + 0.6 * random.z + 0.25 * sweep, edgeDistance / FRINGE_WIDTH);
+        float column = mod(floor(sector + 0.5 * tier) - 0.5 * tier + 0.5, SYMMETRY_ORDER);
+        float4 random = hashCell(float2(2.0 * column, tier));
+        float2 splinter = findSplinter(point + 0.4 * (random.xy - 0.5));
+        float sweep = computeWave(1.9 * dot(point, computeDirection(random.w)));
+        float fringe = saturate(1.0 - edgeDistance / FRINGE_WIDTH);
+        float2 slope = computeDirection(random.z + 0.2 * sweep + 0.33 * splinter.x);
+        return float4(0.5 + 0.5 * slope, max(splinter.y, sweep * fringe), 0.5 + 0.5 * computeBump(edgeDistance / 0.0035));
       }
     `,
   },
   controls: `
     ${BACKDROP_SKSL}
 
-    // Coverage in a.
+    // The slope that flashes in rg, and coverage in a.
     float4 computeControls(Surface surface) {
-      return float4(1.0 - max(surface.faceWeight, computeHeadProximity(surface.position, 0.45, 0.8)));
+      float2 flashSlope = computeDirection(huePhase + 0.12 * drift.y + 0.3 * surface.position.y);
+      return float4(0.5 + 0.5 * flashSlope, 0, computeForegroundWeight(surface));
     }
   `,
   detail: `
-    const float REFRACTION = 0.42;
-    const float3 GLASS_COLOR = float3(0.9, 0.96, 1.12);
+    const float REFRACTION = 0.09;
+    const float3 SHADOW_COLOR = float3(0.2, 0.28, 0.56);
+    const float3 FLASH_COLOR = float3(1.0, 1.06, 1.25);
+    const float3 FIRE_BIAS = float3(0.4, 0.38, 0.3);
+    const float3 FIRE_GAIN = float3(0.95, 0.65, 0.85);
     const float3 CHANNEL_PHASES = float3(0, 0.33, 0.67);
 
     float3 shadeDetail(Detail detail) {
-      float phase = 2.0 * detail.pattern.b + huePhase;
-      float flash = computeWave(phase + driftPhase);
-      float3 refracted = sampleSource(detail.position - REFRACTION * (detail.pattern.rg - 0.5));
-      float3 facet = GLASS_COLOR * (refracted * (0.5 + 0.7 * flash) + 0.25 * flash * flash);
-      float fringe = 1.0 - detail.pattern.a;
-      float3 fire = abs(2.0 * fract(phase + 0.9 * fringe - CHANNEL_PHASES) - 1.0) - 0.35;
-      facet += fire * (fringe * fringe * flash * 0.8);
-      float3 color = mix(detail.color, facet, detail.controls.a * saturate(7.0 * detail.pattern.b));
-      return color + detail.controls.a * saturate(1.0 - 22.0 * detail.pattern.a) * 0.35;
+      float2 slope = detail.pattern.rg - 0.5;
+      float alignment = 0.5 + 2.0 * dot(slope, detail.controls.rg - 0.5);
+      float flash = alignment * alignment;
+      float3 refracted = sampleSource(detail.position - REFRACTION * slope);
+      float3 facet = mix(refracted * (SHADOW_COLOR + 0.6 * alignment), FLASH_COLOR, 0.62 * flash + 0.7 * detail.pattern.a - 0.28);
+      // Each wavelength leaves the stone at its own angle.
+      float3 fire = abs(2.0 * fract(detail.pattern.b + alignment - CHANNEL_PHASES) - 1.0) - FIRE_BIAS;
+      facet += FIRE_GAIN * fire * (detail.pattern.b * (0.4 + 0.7 * alignment));
+      return mix(detail.color, facet, detail.controls.a * saturate(2.0 * detail.pattern.a));
     }
   `,
 };

@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/backdrop';
 
 /** Crumpled holographic foil: each facet diffracts its own colour and flashes at its own angle. */
 export const foil: LookDefinition = {
@@ -8,17 +8,20 @@ export const foil: LookDefinition = {
   baseSaturation: 1,
   shading: `
     ${BACKDROP_SHADING_SKSL}
+    const float3 BOUNCE_COLOR = float3(0.96, 0.9, 1.1);
 
     Material shadeSurface(Surface surface) {
       float hue = huePhase + 0.35 * surface.normal.y;
       Material subject = applyCrossLight(surface, sampleRainbow(hue + 0.92), sampleRainbow(hue + 0.58));
-      return paintBackdrop(subject, surface, 0.16);
+      return paintBackdrop(subject, surface, BOUNCE_COLOR);
     }
   `,
   pattern: {
     pixelsPerUnit: 900,
     filter: 'linear',
     sksl: `
+      const float2 FOLD_STRETCH = float2(0.7, 1.3);
+
       // Noise that is linear on each triangle of a grid, because foil bends only along straight
       // lines. Returns the signed height in x and its gradient in yz.
       float3 computeFacetNoise(float2 point) {
@@ -32,57 +35,65 @@ export const foil: LookDefinition = {
         return float3(start + dot(gradient, offset) - 0.5, gradient);
       }
 
-      // Slope in rg, ridge lines in b, and occlusion in a.
+      // Slope in rg, ridge lines in b, and a torn front sheet in a.
       float4 bakePattern(float2 position) {
-        float3 bulge = computeNoiseWithGradient(4.3 * position + 9.0);
-        float2 point = position + 0.006 * bulge.yz;
-        float2 slope = 0.16 * bulge.yz + 0.2 * computeRipples(2.6 * position, 0.2).yz;
-        float ridge = 0.0;
-        float depth = 0.0;
-        float frequency = 2.3;
+        float2 outline = position / halfExtent;
+        float tear = 0.45 * length(outline) + 0.5 * abs(outline.x - 1.15 * outline.y) - 1.1
+          + 0.3 * computeFacetNoise(3.7 * position + 3.0).x + 0.06 * computeFacetNoise(11.0 * position.yx).x;
+        float front = smoothstep(-0.002, 0.002, tear);
+        float2 point = position + 3.0 * step(0.0, tear);
+        float3 bulge = computeNoiseWithGradient(7.0 * point);
+        float2 slope = 0.17 * bulge.yz + 0.34 * computeRipples(2.2 * point, 0.2).yz;
+        point += 0.002 * bulge.yz;
+        float ridge = bulge.x * computeBump(tear / 0.007);
+        // The torn edge curls toward the viewer.
+        slope -= 0.7 * front * computeBump(tear / 0.09) * outline;
+        float frequency = 2.1;
         float amplitude = 0.8;
-        for (int octave = 0; octave < 4; octave++) {
+        for (int octave = 0; octave < 5; octave++) {
           float2 direction = computeDirection(0.09 + 0.31 * float(octave));
-          float3 fold = computeFacetNoise(frequency * float2(0.7, 1.3) * rotatePoint(point, direction) + 7.3 * frequency);
-          float2 gradient = rotatePoint(fold.yz * float2(0.7, 1.3), direction * float2(1, -1));
-          float creaseDistance = fold.x / (frequency * length(gradient) + 0.01);
-          slope += amplitude * gradient * clamp(creaseDistance / 0.003, -1.0, 1.0) * (0.6 + 0.5 * exp(-30.0 * abs(creaseDistance)));
-          ridge = max(ridge, amplitude * computeBump(creaseDistance / 0.003));
-          depth += amplitude * abs(fold.x);
+          float3 fold = computeFacetNoise(frequency * (FOLD_STRETCH * rotatePoint(point, direction) + 7.3));
+          float2 gradient = rotatePoint(fold.yz * FOLD_STRETCH, direction * float2(1, -1));
+          float creaseDistance = abs(fold.x) / (frequency * length(gradient) + 0.01);
+          // The sheet is steepest beside a crease and sags flat between creases.
+          float steepness = min(creaseDistance / 0.004, 1.0) * (0.12 + 1.2 * exp(-7.0 * abs(fold.x)));
+          slope += amplitude * steepness * sign(fold.x) * gradient;
+          ridge = max(ridge, amplitude * computeBump(creaseDistance / 0.0028) * smoothstep(0.2, 0.7, bulge.x));
           // Each fold kinks the finer folds that cross it, and they gather along its crease.
-          point += 0.25 * abs(fold.x) * direction / frequency;
-          amplitude *= 0.92 - 1.1 * abs(fold.x);
-          frequency *= 2.0;
+          point += 0.3 * abs(fold.x) * direction / frequency;
+          amplitude *= 0.84 - 0.8 * abs(fold.x);
+          frequency *= 2.1;
         }
-        return float4(0.5 + 0.36 * slope, ridge, 1.0 - 0.5 * depth);
+        return float4(0.5 + 0.3 * slope, ridge, mix(0.5 - 0.3 * computeBump(tear / 0.26), 1.0, front));
       }
     `,
   },
   controls: `
     ${BACKDROP_SKSL}
 
-    // The slope that mirrors the light in rg, a hue shift in b, and coverage in a.
+    // The angle of the whole sheet to the light in r, and its hue shift in g.
     float4 computeControls(Surface surface) {
-      float2 mirrorSlope = 0.3 * lightDirection.xy - 0.08 * surface.position - 0.15 * surface.normal.xy;
-      float hueShift = 0.5 + 0.25 * computeRipples(0.7 * surface.position, driftPhase).x + 0.2 * surface.smoothTone;
-      return float4(0.5 + mirrorSlope, hueShift, computeBackdropWeight(surface));
+      float angle = 0.52 + 0.08 * sin(2.0 * dot(surface.position + tilt, float2(1.2, 0.9))) - 0.2 * surface.normal.y;
+      float hueShift = 0.5 + 0.45 * computeRipples(0.75 * surface.position, driftPhase).x;
+      return float4(angle, hueShift, computeForegroundWeight(surface), computeMetalWeight(surface));
     }
   `,
   detail: `
-    const float3 SHADOW_COLOR = float3(0.13, 0.1, 0.3);
-    // The mirror reflection dilutes the diffracted colours, and most of all in blue.
-    const float3 MIRROR_COLOR = float3(0.36, 0.42, 0.68);
+    ${METAL_LAYERS_SKSL}
+    const float3 SILVER_COLOR = float3(1.0, 1.02, 0.86);
+    const float3 SHADOW_COLOR = float3(0.04, 0.03, 0.27);
     const float3 CHANNEL_PHASES = float3(0, 0.36, 0.64);
+    const float3 DIFFRACTION_EFFICIENCY = float3(3.8, 2.1, 1.2);
 
     float3 shadeDetail(Detail detail) {
-      float2 slope = detail.pattern.rg - detail.controls.rg;
-      float alignment = 1.0 / (1.0 + 9.0 * dot(slope, slope));
-      float hue = huePhase + detail.controls.b + 1.1 * slope.x - 0.6 * slope.y;
-      float3 spectrum = saturate(3.2 * abs(fract(hue - CHANNEL_PHASES) - 0.5) - 0.2);
-      float3 metal = mix(MIRROR_COLOR, float3(1), spectrum)
-        * mix(SHADOW_COLOR, float3(1.05), saturate(2.3 * alignment * detail.pattern.a - 0.45));
-      metal = mix(metal, float3(1.1), saturate(max(7.0 * alignment - 6.1, alignment * detail.pattern.b)));
-      return detail.color * mix(float3(1), metal, detail.controls.a);
+      float2 slope = detail.pattern.rg - 0.5;
+      float angle = detail.controls.r + dot(slope, 0.8 * lightDirection.xy - float2(0.6, 1.0));
+      // The facets mirror a room that is brighter above, with alternating lamps and dark gaps.
+      float mirror = saturate(0.08 + 0.6 * angle + 0.5 * computeWave(2.9 * angle + 0.2));
+      float hue = huePhase + 1.5 * detail.controls.g + 0.9 * slope.x - 0.5 * slope.y;
+      float3 spectrum = DIFFRACTION_EFFICIENCY * (abs(fract(hue - CHANNEL_PHASES) - 0.5) - 0.23);
+      float3 metal = SHADOW_COLOR + SILVER_COLOR * mirror + spectrum * (1.6 * mirror * (1.0 - mirror));
+      return blendMetalLayers(detail, metal + 0.6 * detail.pattern.b);
     }
   `,
 };

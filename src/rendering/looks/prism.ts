@@ -10,13 +10,13 @@ export const prism: LookDefinition = {
     ${BACKDROP_SHADING_SKSL}
     const int WAVELENGTH_COUNT = 7;
     const float MAX_DISPERSION = 0.06;
-    const float3 ROOM_COLOR = float3(0.36, 0.39, 0.53);
+    const float3 ROOM_COLOR = float3(0.14, 0.17, 0.3);
 
     // Red at -1 and violet at 1, fading to black just beyond both.
     float3 computeBeamColor(float offset) {
       float violet = computeBump((offset - 0.8) / 0.42);
       return float3(
-        computeBump((offset + 0.55) / 0.7) + 0.5 * violet,
+        computeBump((offset + 0.55) / 0.7) + 0.34 * violet,
         0.9 * computeBump((offset + 0.06) / 0.76),
         computeBump((offset - 0.52) / 0.74));
     }
@@ -34,16 +34,17 @@ export const prism: LookDefinition = {
       return sum / weightSum;
     }
 
-    // Three spectra and one undispersed shaft that fan out along x from the origin.
+    // Spectra that fan out along x from the origin.
     float3 computeFan(float2 point) {
       float angle = point.y / max(point.x, 0.01);
-      float striation = 0.8 + 0.3 * computeNoise(float2(70.0 * angle, point.x + 0.5 * drift.x));
-      float3 light = 1.5 * computeBeamColor((angle + 0.3) / 0.15)
-        + 0.9 * computeBeamColor((angle - 0.06) / 0.05)
-        + 1.3 * computeBeamColor((angle - 0.42) / 0.14);
-      light += 0.7 * computeBump((angle + 0.54) / 0.025) + 0.14 * computeBump((abs(angle - 0.06) - 0.36) / 0.3);
+      float striation = 0.62 + 0.6 * computeNoise(float2(55.0 * angle, 1.5 * point.x + 0.5 * drift.x));
+      float3 light = 1.7 * computeBeamColor((angle + 0.33) / 0.12)
+        + 0.7 * computeBeamColor((angle + 0.72) / 0.07)
+        + 1.3 * computeBeamColor((angle - 0.07) / 0.05)
+        + 1.7 * computeBeamColor((angle - 0.38) / 0.11)
+        + 0.1 * computeBump((abs(angle) - 0.36) / 0.32);
       // The wavelengths still overlap near the prism, where they add up to white.
-      light += 1.6 * computeBump(length(point) / 0.55);
+      light += 4.0 * computeBump(length(point) / 0.45);
       return light * striation / (0.7 + 0.25 * dot(point, point));
     }
 
@@ -54,17 +55,19 @@ export const prism: LookDefinition = {
       Material material = applyCrossLight(surface, sampleRainbow(huePhase + 0.08), sampleRainbow(huePhase + 0.68));
       material.offset += material.gain * (sampleDispersed(surface.position, MAX_DISPERSION * blur) - (1.0 - blur) * surface.color);
       material.gain *= 1.0 - blur;
-      float3 ambient = mix(float3(0.94), ROOM_COLOR, computeBackdropWeight(surface) * surface.smoothTone);
+      float3 ambient = mix(float3(0.94), ROOM_COLOR, computeBackdropWeight(surface) * (0.25 + 0.7 * surface.smoothTone));
       material = Material(material.gain * ambient, material.offset * ambient);
 
       // The relief of the subject displaces the beams, so that they wrap around it.
       float2 point = surface.position + halfExtent + float2(0.1, 0.16);
-      point.y += 0.12 * surface.faceWeight * surface.normal.z;
+      point.y += 0.06 * surface.faceWeight * surface.normal.z;
       float sweepTurns = 0.03 * (tilt.x + 0.6 * tilt.y) + 0.005 * drift.y;
       float2 axis = rotatePoint(normalizeSafely(halfExtent) * float2(1, -1), computeDirection(sweepTurns));
       float3 light = protectSkin(computeFan(rotatePoint(point, axis)), surface.skinWeight);
-      float haze = 0.55 - 0.42 * computeHeadProximity(surface.position, 0.6, 1.4);
-      float reflectance = mix(haze, 1.0, smoothstep(0.1, 0.8, surface.tone)) * mix(0.25, 1.0, backdrop);
+      float haze = 0.7 * smoothstep(0.5, 1.1, computeFrameRadius(surface.position)) * computeForegroundWeight(surface);
+      float reflectance = mix(haze, 1.0, smoothstep(0.1, 0.8, surface.tone)) * mix(0.3, 1.0, backdrop);
+      // Skin scatters the beam in its own colour, so there it multiplies the picture.
+      material.gain *= 1.0 + 0.55 * (1.0 - backdrop) * (light - 0.7 * computeLuminance(light));
       return addLight(material, reflectance * (1.0 - exp(-1.7 * light)));
     }
   `,
