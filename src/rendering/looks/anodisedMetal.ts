@@ -34,20 +34,20 @@ export const anodisedMetal: LookDefinition = {
       // The sheet is rolled along the grain, and the grooves stretch each highlight across it.
       float roll = 1.35 * point.x + 0.2 * surface.smoothTone + dot(0.15 * surface.normal.xy - 0.5 * lightDirection.xy, GRAIN) + 0.1;
       float offset = fract(roll + 0.5) - 0.5;
-      float faceGleam = computeAnisotropicSpecular(surface.normal, lightDirection, GRAIN, float2(0.1, 0.6));
-      float gleam = mix(0.4 * faceGleam * surface.faceWeight, 0.9 / (1.0 + 260.0 * offset * offset), sheetWeight);
+      float faceGleam = computeAnisotropicSpecular(surface.normal, computeFrontLight(), GRAIN, float2(0.1, 0.6));
+      float gleam = mix(0.32 * faceGleam * surface.faceWeight, 0.9 / (1.0 + 260.0 * offset * offset), sheetWeight);
       float sheetBrightness = (0.26 + 0.7 * computeWave(roll)) * smoothstep(0.0, 0.9, surface.tone);
       float brightness = mix(1.4 * castBrightness, sheetBrightness, 0.85 * sheetWeight);
 
       // A face is bronze on the side of the light, and runs through the sequence as it turns away.
       float heatPhase = 0.5 * point.y - 0.12 * point.x + 0.16 * surface.smoothTone + 0.15 * surface.normal.y + 0.2 * tilt.y;
-      float faceHeat = 0.8 * smoothstep(-0.6, 0.85, dot(computeFormSlope(surface), GRAIN) - 0.15 * tilt.x);
+      float faceHeat = 0.08 + 0.7 * smoothstep(-0.5, 0.8, computeFormSlope(surface).x - 0.12 * tilt.x);
       float headWeight = max(smoothstep(0.15, 0.8, surface.skinWeight), computeHeadProximity(surface.position, 0.4, 0.65));
       float heat = mix(abs(2.0 * fract(heatPhase + 0.17) - 1.0), faceHeat, headWeight);
       float3 oxide = sampleMetalOxide(mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, heat) + 2.0 * computeWave(huePhase + 0.5), 1.0);
       // Light bounces twice in a groove, which deepens the colour.
       oxide /= getMaxChannel(oxide) + 0.01;
-      oxide *= oxide * mix(float3(1), float3(1.0, 0.88, 1.0), surface.skinWeight);
+      oxide *= mix(oxide, float3(1.0, 0.75, 1.0), 0.1 * surface.skinWeight);
 
       Material material = paintSurface(surface, min(brightness, 1.0) * (0.03 + oxide), 0.9);
       float glare = gleam * smoothstep(0.05, 0.8, surface.tone) + 0.7 * smoothstep(0.7, 1.5, brightness);

@@ -61,7 +61,7 @@ export const beetleShell: LookDefinition = {
     const float3 VIOLET = float3(0.5, 0.2, 1.0);
 
     float3 computeCuticleColor(float2 slope) {
-      float grazing = length(slope - 0.3 * lightDirection.xy);
+      float grazing = length(slope - 0.4 * computeFrontLight().xy);
       float3 color = mix(LIME, EMERALD, smoothstep(0.0, 0.3, grazing));
       color = mix(color, TEAL, smoothstep(0.22, 0.56, grazing));
       color = mix(color, 0.9 * COPPER, smoothstep(0.54, 0.76, grazing));
@@ -71,13 +71,13 @@ export const beetleShell: LookDefinition = {
     Material shadeSurface(Surface surface) {
       surface = refineSurface(surface);
       // The wing cases fade into one large dome on the subject, so that its outline stays clear.
-      float2 dome = 1.15 * surface.normal.xy + float2(0.8, 0.3) * surface.position - 0.15;
-      float2 wingCases = 2.3 * samplePattern(surface.position).rg - float2(1.15, 1.6);
+      float2 dome = 1.5 * surface.normal.xy + float2(0.9, 0.5) * surface.position - 0.05;
+      float2 wingCases = 2.4 * samplePattern(surface.position).rg - float2(1.18, 1.66);
       float3 domeColor = computeCuticleColor(dome);
-      float3 cuticle = mix(0.55 * domeColor, computeCuticleColor(wingCases), computeWingCaseWeight(surface));
+      float3 cuticle = mix(0.6 * domeColor, computeCuticleColor(wingCases), computeWingCaseWeight(surface));
       // Skin takes only the copper and violet of the sequence.
       return mixMaterials(
-        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, domeColor),
+        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, sqrt(domeColor) * surface.tone),
         paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),
         computeCoverage(surface));
     }
@@ -95,7 +95,7 @@ export const beetleShell: LookDefinition = {
   detail: `
     float3 shadeDetail(Detail detail) {
       // The lacquer mirrors the light with a hard edge, which the pits break up.
-      float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - (float2(0.5, 0.73) + 0.24 * lightDirection.xy);
+      float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - (float2(0.5, 0.7) + float2(0.24, 0.14) * lightDirection.xy);
       float gloss = 0.75 * saturate(1.7 - dot(offset * offset, float2(3000, 380)));
       float relief = 1.0 + (detail.pattern.b - 0.5) * detail.controls.g;
       return (detail.color * relief + gloss * detail.controls.r) * mix(1.0, detail.pattern.a, detail.controls.r);

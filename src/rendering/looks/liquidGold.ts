@@ -14,7 +14,7 @@ export const liquidGold: LookDefinition = {
     float3 computeGoldColor(float brightness) {
       float level = saturate(brightness);
       float square = level * level;
-      return float3(level * (2.0 - level), level * (1.08 - 0.1 * level), 0.16 * level + 0.66 * square * square);
+      return float3(level * (2.0 - level), level * (1.14 - 0.16 * level), 0.18 * level + 0.66 * square * square);
     }
 
     Material shadeSurface(Surface surface) {
@@ -26,11 +26,11 @@ export const liquidGold: LookDefinition = {
       float2 ripple = 0.4 * sin(TAU * ring) * (offset / (length(offset) + 0.08) + 0.35 * swell.yz) + 0.25 * swell.yz;
       float3 normal = normalizeSafely(float3(0.3 * surface.normal.xy + 1.45 * ripple + 0.1 * lightDirection.xy, 1));
       float studio = sampleStudio(normal, lightDirection, 0.04);
-      float pool = 0.1 + 0.72 * studio * studio * sqrt(studio) + 0.34 * computeSpecular(normal, lightDirection, 0.38);
+      float pool = 0.1 + 0.72 * studio * studio * sqrt(studio) + 0.42 * computeSpecular(normal, computeFrontLight(), 0.3);
 
       float polish = sampleStudio(perturbNormal(surface.normal, 0.4 * surface.normal.xy + 0.14 * swell.yz), lightDirection, 0.1);
-      castBrightness *= mix(0.35 + 1.05 * polish * polish, 1.0, smoothstep(0.15, 0.6, surface.skinWeight));
-      float poolWeight = computeCoverage(surface) * (1.0 - 0.35 * computeTorsoWeight(surface.position));
+      castBrightness *= mix(0.55 + 1.35 * polish * polish, 1.1, smoothstep(0.15, 0.6, surface.skinWeight));
+      float poolWeight = computeCoverage(surface) * (1.0 - 0.42 * computeTorsoWeight(surface.position));
       float brightness = mix(castBrightness, pool * smoothstep(-0.05, 0.8, surface.tone), poolWeight);
       // Below full intensity the picture's own colour shows through, and blue would turn gold to khaki.
       float3 colorCast = 0.11 * (surface.color - surface.luminance) * (1.0 - surface.skinWeight);

@@ -47,9 +47,9 @@ export const nacre: LookDefinition = {
       float4 layers = samplePattern(surface.position);
       float3 swell = computeRipples(1.3 * surface.position + 0.6 * layers.r + 0.25 * surface.smoothTone, 0.2);
       float3 normal = perturbNormal(surface.normal, 0.36 * swell.yz + 0.36 * (layers.g - 0.7) - 0.5 * surface.normal.xy);
-      float lustre = computeSpecular(normal, lightDirection, 0.42);
+      float lustre = computeSpecular(normal, computeFrontLight(), 0.42);
       float angle = huePhase + 0.06 * drift.x + 0.4 * (normal.x + normal.y);
-      float3 shell = computeShellColor(angle + 1.6 * layers.r + 0.5 * surface.smoothTone) * (0.27 + 0.88 * lustre);
+      float3 shell = computeShellColor(angle + 1.8 * layers.r + 0.5 * surface.smoothTone) * (0.33 + 0.85 * lustre);
       shell = mix(shell, float3(0.9, 1.0, 0.98), min(0.6 * lustre * lustre * lustre + 0.3 * surface.highlight, 0.8));
 
       float skinAngle = computeWave(huePhase + 0.6 * surface.normal.x + 0.25);

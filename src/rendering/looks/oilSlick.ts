@@ -11,8 +11,8 @@ export const oilSlick: LookDefinition = {
     filter: 'linear',
     sksl: `
       float computeFoldPhase(float2 position) {
-        float2 point = advectPoint(2.8 * position + float2(14.0, 3.5), 0.66);
-        return dot(point, float2(0.75, 1.05));
+        float2 point = advectPoint(3.3 * position + float2(14.0, 3.5), 0.6);
+        return dot(point, float2(0.4, 0.56));
       }
 
       // The phase of the folds as a vector, which can be filtered, and its compressed gradient.
@@ -26,7 +26,7 @@ export const oilSlick: LookDefinition = {
   },
   shading: `
     ${BUST_SHADING_SKSL}
-    const float3 GOLD = float3(1.0, 0.72, 0.3);
+    const float3 GOLD = float3(1.0, 0.62, 0.35);
     const float3 MAGENTA = float3(1.0, 0.3, 0.8);
     const float3 BLUE = float3(0.25, 0.35, 1.0);
     const float3 SKY_COLOR = float3(0.8, 0.88, 1.0);
@@ -36,22 +36,23 @@ export const oilSlick: LookDefinition = {
       float3 swell = computeRipples(1.1 * surface.position + 2.0, driftPhase);
       float4 flow = 2.0 * samplePattern(0.92 * surface.position + 0.014 * swell.yz) - 1.0;
       // Tone counts as height, so the folds break at outlines and wrap around forms.
-      float2 fold = rotatePoint(flow.xy, computeDirection(0.45 * surface.smoothTone));
-      float2 slope = 0.75 * fold.y * flow.zw + 0.14 * swell.yz + 0.3 * surface.normal.xy;
+      float2 fold = rotatePoint(flow.xy, computeDirection(0.45 * surface.smoothTone + 0.2 * (tilt.x + tilt.y)));
+      float2 slope = 0.9 * fold.y * flow.zw + 0.14 * swell.yz + 0.3 * surface.normal.xy;
       float facing = dot(slope, normalizeSafely(lightDirection.xy + float2(0, -1.1)));
 
-      float thicknessNm = 270.0 + 175.0 * fold.x + 45.0 * fold.y + 125.0 * swell.x + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
+      float thicknessNm = 235.0 + 165.0 * fold.x + 75.0 * fold.y + 85.0 * swell.x
+        + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
       // Where the folds crowd together, their contours are narrower than a texel and would alias.
       float crowding = smoothstep(0.6, 0.86, length(flow.zw));
-      float3 film = mix(sampleThinFilm(thicknessNm, 1.0), float3(0.5, 0.55, 0.8), 0.8 * crowding);
+      float3 film = mix(sampleThinFilm(thicknessNm, 1.0), float3(0.35, 0.55, 0.7), 0.8 * crowding);
       film = mix(film * film, film, 0.6) * float3(0.95, 0.76, 0.84) + float3(0.03, 0.1, 0.17);
       // Oil is black, and shows its film only where it mirrors the sky.
-      float skylight = smoothstep(-0.7, 0.45, facing) * smoothstep(-1.0, -0.1, fold.x) * smoothstep(70.0, 170.0, thicknessNm);
+      float skylight = smoothstep(-0.95, 0.4, facing) * smoothstep(-1.0, -0.45, fold.x) * smoothstep(90.0, 175.0, thicknessNm);
       skylight *= 0.88 + 0.28 * swell.z;
-      float glint = computeBump((facing - 0.44 - 0.08 * lightDirection.y) / (0.14 + 0.2 * crowding)) * smoothstep(0.0, 0.7, fold.x);
+      float glint = computeBump((facing - 0.44 - 0.08 * lightDirection.y) / (0.09 + 0.25 * crowding)) * smoothstep(0.0, 0.7, fold.x);
       float backlight = computeBump((facing + 0.5) / 0.2) * smoothstep(-0.6, 0.4, -fold.x);
-      float3 oil = film * skylight + ((0.9 - 0.35 * crowding) * glint + 0.14 * backlight + 0.2 * surface.highlight * surface.highlight) * SKY_COLOR;
-      oil *= smoothstep(-0.1, 0.8, surface.tone);
+      float3 oil = film * skylight + ((0.8 - 0.35 * crowding) * glint + 0.14 * backlight + 0.2 * surface.highlight * surface.highlight) * SKY_COLOR;
+      oil *= smoothstep(-0.1, 0.72, surface.tone);
 
       float objectPhase = 1.3 * surface.smoothTone + 0.8 * (surface.normal.x + surface.normal.y) + 0.2 * swell.x + huePhase;
       float3 objectFilm = sampleThinFilm(mix(345.0, 470.0, abs(2.0 * fract(objectPhase) - 1.0)), 1.0);

@@ -46,7 +46,7 @@ export const opal: LookDefinition = {
       float2 lattice = rotatePoint(2.0 * texel - 1.0, direction);
       float3 fire = sampleRainbow(hue + 0.42 * lattice.y);
       fire = fire * fire * float3(1.05, 0.62, 0.7) + float3(0.1, 0.48, 0.42);
-      return mix(body, fire, strength * smoothstep(0.15, 0.7, lattice.x));
+      return mix(body, fire, strength * smoothstep(0.08, 0.62, lattice.x));
     }
 
     Material shadeSurface(Surface surface) {
@@ -63,9 +63,9 @@ export const opal: LookDefinition = {
 
       // Three layers of domains. The deeper ones are veiled, and slide under the top one with tilt.
       stone = addFire(stone, samplePattern(0.03 * tilt - 0.4 * point).rg, direction, hue + 0.35, 0.4);
-      stone = addFire(stone, samplePattern(point + 0.015 * tilt).rg, direction.yx, hue + 0.12, 0.2 + 0.65 * clarity);
+      stone = addFire(stone, samplePattern(point + 0.015 * tilt).rg, direction.yx, hue + 0.12, 0.35 + 0.5 * clarity);
       float2 topLayer = samplePattern(point).ba;
-      stone = addFire(stone, topLayer, direction, hue + 0.2 * cloud.z, 0.15 + 0.85 * clarity * clarity);
+      stone = addFire(stone, topLayer, direction, hue + 0.2 * cloud.z, 0.3 + 0.7 * clarity * clarity);
       float pinfire = smoothstep(0.7, 1.05, rotatePoint(2.0 * topLayer - 1.0, direction).x);
       stone = mix(stone, float3(1.1), 0.25 * surface.highlight + 0.55 * pinfire * clarity);
 

@@ -20,19 +20,25 @@ export const BUST_SKSL = `
     return slope;
   }
 
+  // The key light, held near the front, so that a steep tilt does not leave a material unlit.
+  float3 computeFrontLight() {
+    return normalizeSafely(lightDirection + float3(-0.16, -0.2, 0.6));
+  }
+
   // The subject cast in polished metal, from 0 to about 1: a key light, a dark core shadow and a rim
   // light. Its own local contrast is raised, so that the likeness survives.
   float computeCastBrightness(Surface surface) {
     float2 slope = computeFormSlope(surface);
-    float core = computeBump((length(surface.normal.xy - 0.3 * lightDirection.xy) - 0.56) / 0.24);
-    float key = 0.2 * computeSpecular(surface.normal, lightDirection, 0.5)
-      + 0.3 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.22);
+    float3 light = computeFrontLight();
+    float core = computeBump((length(surface.normal.xy - 0.3 * light.xy) - 0.56) / 0.24);
+    float key = 0.2 * computeSpecular(surface.normal, light, 0.5)
+      + 0.3 * surface.faceWeight * computeSpecular(surface.normal, light, 0.22);
     float rim = smoothstep(0.45, 0.75, abs(slope.x));
     float contrast = (surface.tone + 0.02) / (surface.smoothTone + 0.02);
     // Dark skin becomes dark metal.
     float skinExposure = smoothstep(-0.1, 0.75, surface.tone) * min(0.62 + surface.luminance, 1.0);
     float exposure = mix(1.3 * surface.tone * surface.tone, skinExposure, surface.skinWeight);
-    return exposure * (0.48 - 0.2 * core + key + 0.2 * rim) * min(contrast * sqrt(contrast), 1.25) + 0.2 * surface.highlight * surface.tone;
+    return exposure * (0.46 - 0.22 * core + key + 0.2 * rim) * min(contrast * sqrt(contrast), 1.25) + 0.2 * surface.highlight * surface.tone;
   }
 
   // 1 on colours that are more saturated than any skin or hair.
@@ -73,9 +79,16 @@ export const BUST_SKSL = `
     return surface;
   }
 
+  // Above 0 around the body of a person who is so small that a material would hide them.
+  float computeDistantFigureWeight(float2 position) {
+    float smallness = 1.0 - smoothstep(0.2, 0.34, length(faceAxes[0].zw));
+    return 0.8 * smallness * computeAxisProximity(position, 2.2, 1.4, 3.2);
+  }
+
   // The opacity of a material behind the subject, for a surface from refineSurface.
   float computeCoverage(Surface surface) {
-    return max(computeBackdropWeight(surface) * smoothstep(0.05, 0.55, surface.tone), computeDarkFrameWeight(surface));
+    float backdrop = computeBackdropWeight(surface) * (1.0 - computeDistantFigureWeight(surface.position));
+    return max(backdrop * smoothstep(0.05, 0.55, surface.tone), computeDarkFrameWeight(surface));
   }
 
   // 1 on the chest below a tracked face.
@@ -113,8 +126,8 @@ export const BUST_SHADING_SKSL = `
   // spares skin colours in part, because they may be a hand or a face that is not tracked, and
   // vivid colours, which would turn muddy.
   Material coatObject(Material material, Surface surface, float3 color) {
-    float opacity = (1.0 - computeHeadProximity(surface.position, 1.3, 2.2))
-      * (1.0 - computeVividness(surface)) * max(0.85 - 2.0 * surface.skinWeight, 0.0);
+    float person = max(computeHeadProximity(surface.position, 1.0, 2.2), computeDistantFigureWeight(surface.position));
+    float opacity = (1.0 - person) * (1.0 - computeVividness(surface)) * max(0.85 - 2.0 * surface.skinWeight, 0.0);
     float3 lit = mix(color, float3(1), 0.6 * surface.highlight * surface.tone) * surface.tone * (0.3 + 0.85 * surface.tone);
     return mixMaterials(material, paintSurface(surface, lit, 0.95), opacity);
   }
