@@ -23,8 +23,10 @@ export class AppError extends Error {
   }
 }
 
+/** Follows `cause`, because libraries wrap the errors of their callbacks. */
 export function getErrorCode(error: unknown): ErrorCode | 'unknown' {
-  return error instanceof AppError ? error.code : 'unknown';
+  if (error instanceof AppError) return error.code;
+  return error instanceof Error ? getErrorCode(error.cause) : 'unknown';
 }
 
 export function getErrorMessage(error: unknown): string {

@@ -1,5 +1,6 @@
+import { deleteOnFailure } from '@/storage/deleteOnFailure';
+
 import type { ExportPlan } from './createExportPlan';
-import { deleteOnFailure } from './deleteOnFailure';
 import { encodeVideo, type ExportOptions } from './encodeVideo';
 import type { ExportServices } from './exportServices';
 import { encodeStillImage } from './stillImages';

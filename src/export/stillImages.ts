@@ -6,10 +6,10 @@ import { MAX_PHOTO_DIMENSION_PX } from '@/domain/photoLimits';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { VideoReader } from '@/services/MediaService';
 import type { RenderRequest, RenderSessionOptions } from '@/services/RenderService';
+import { deleteOnFailure } from '@/storage/deleteOnFailure';
 
 import { withReaderAndSession, withRenderSession } from './captureSource';
 import { createPlannedRequest, type ImagePlan } from './createExportPlan';
-import { deleteOnFailure } from './deleteOnFailure';
 import type { ExportServices } from './exportServices';
 
 /** Covers a Gallery cell on a 3x screen, also for a picture as tall as the screen. */

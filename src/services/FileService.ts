@@ -5,7 +5,7 @@
 export interface FileService {
   writeFile(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Replaces `destinationPath` if it exists. */
+  /** Replaces `destinationPath`. Not atomic: it can be partial for as long as `sourcePath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;

@@ -5,7 +5,8 @@ import { createEmitter, type Unsubscribe } from '@/domain/emitter';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { FileService } from '@/services/FileService';
 
-import { getCaptureDirectory, TEMPORARY_DIRECTORY } from './capturePaths';
+import { getCaptureDirectory, getTemporaryPath, TEMPORARY_DIRECTORY } from './capturePaths';
+import { deleteOnFailure } from './deleteOnFailure';
 import { initializeCapture, type NewCapture } from './initializeCapture';
 import type { Database } from './openDatabase';
 import { captures } from './schema';
@@ -30,8 +31,8 @@ export interface CaptureRepository {
   listCaptures(limit: number, cursor?: CaptureCursor): Promise<CaptureSummary[]>;
   /** Newest first. */
   listIdsWithoutThumbnail(): Promise<string[]>;
-  /** Moves the complete file at `temporaryPath` into the capture's directory as its source. */
-  addCapture(newCapture: NewCapture, temporaryPath: string): Promise<Capture>;
+  /** Moves the complete source file from `getTemporaryPath(id, sourceType)` into place. */
+  addCapture(newCapture: NewCapture): Promise<Capture>;
   updateCapture(id: string, changes: CaptureChanges): Promise<void>;
   /** Consumes `temporaryPath`, also on failure. Returns the new path; null if the capture is deleted. */
   attachThumbnail(id: string, temporaryPath: string): Promise<string | null>;
@@ -59,6 +60,10 @@ const summaryColumns = {
 };
 const isStored = eq(storageState, 'stored');
 
+/** The files that can be rendered again from the source, by the column that names them. */
+const DERIVED_FILE_PREFIXES = { thumbUri: 'thumbnail-', lastExportUri: 'export-' };
+type DerivedFileColumn = keyof typeof DERIVED_FILE_PREFIXES;
+
 export function createCaptureRepository(database: Database, files: FileService): CaptureRepository {
   const changeEmitter = createEmitter<string | null>();
   const enqueueTask = createTaskQueue();
@@ -75,69 +80,107 @@ export function createCaptureRepository(database: Database, files: FileService):
     return (await query.where(and(eq(captures.id, id), isStored)).get()) ?? null;
   }
 
-  async function addCapture(newCapture: NewCapture, temporaryPath: string) {
+  function moveSourceFile({
+    id,
+    sourceType,
+    sourceUri,
+  }: Pick<Capture, 'id' | 'sourceType' | 'sourceUri'>) {
+    const temporaryPath = getTemporaryPath(id, sourceType);
+    return deleteOnFailure(files, sourceUri, () => files.moveFile(temporaryPath, sourceUri));
+  }
+
+  async function addCapture(newCapture: NewCapture) {
     const capture = initializeCapture(newCapture);
     await database.insert(captures).values({ ...capture, storageState: 'adding' });
-    await files.moveFile(temporaryPath, capture.sourceUri);
+    await moveSourceFile(capture);
     await updateRow(capture.id, { storageState: 'stored' });
     return capture;
   }
 
-  /** Each version has its own name, so the record switches atomically and image caches stay valid. */
+  /** Undefined if the capture is deleted. */
+  async function getDerivedFilePath(id: string, column: DerivedFileColumn) {
+    const query = database.select({ path: captures[column] }).from(captures);
+    return (await query.where(and(eq(captures.id, id), isStored)).get())?.path;
+  }
+
+  async function deleteUnreferencedFiles(id: string, column: DerivedFileColumn) {
+    const directory = getCaptureDirectory(id);
+    const referencedPath = await getDerivedFilePath(id, column);
+    for (const name of await files.listDirectory(directory)) {
+      const path = `${directory}/${name}`;
+      if (name.startsWith(DERIVED_FILE_PREFIXES[column]) && path !== referencedPath) {
+        await files.deletePath(path);
+      }
+    }
+  }
+
+  /**
+   * Each version has its own name, so that image caches stay valid. The record names it last, so an
+   * interruption leaves a missing thumbnail or an unfinished export, and a launch finds both.
+   */
   async function attachFile(
     id: string,
     temporaryPath: string,
-    namePrefix: string,
-    getChanges: (path: string) => Partial<Capture>,
+    column: DerivedFileColumn,
+    otherChanges: Partial<Capture> = {},
   ) {
-    const directory = getCaptureDirectory(id);
-    const fileName = temporaryPath.replace(`${TEMPORARY_DIRECTORY}/`, namePrefix);
-    const path = `${directory}/${fileName}`;
+    const pathPrefix = `${getCaptureDirectory(id)}/${DERIVED_FILE_PREFIXES[column]}`;
+    const path = temporaryPath.replace(`${TEMPORARY_DIRECTORY}/`, pathPrefix);
     try {
-      if (!(await getCapture(id))) return null;
-      await files.moveFile(temporaryPath, path);
+      const previousPath = await getDerivedFilePath(id, column);
+      if (previousPath === undefined) return null;
+      if (previousPath !== null) await updateRow(id, { [column]: null });
+      await deleteUnreferencedFiles(id, column);
+      await deleteOnFailure(files, path, async () => {
+        await files.moveFile(temporaryPath, path);
+        await updateRow(id, { ...otherChanges, [column]: path });
+      });
+      return path;
     } finally {
       await files.deletePath(temporaryPath);
     }
-    await updateRow(id, getChanges(path));
-    for (const name of await files.listDirectory(directory)) {
-      if (name.startsWith(namePrefix) && name !== fileName) {
-        await files.deletePath(`${directory}/${name}`);
-      }
-    }
-    return path;
   }
 
-  async function purgeCapture(id: string) {
-    await files.deletePath(getCaptureDirectory(id));
-    await database.delete(captures).where(eq(captures.id, id));
+  async function purgeCaptures(condition?: SQL) {
+    const rows = await database.select({ id: captures.id }).from(captures).where(condition);
+    for (const { id } of rows) await files.deletePath(getCaptureDirectory(id));
+    await database.delete(captures).where(condition);
   }
 
   async function deleteCaptures(condition?: SQL) {
-    const rows = await database
-      .update(captures)
-      .set({ storageState: 'deleting' })
-      .where(condition)
-      .returning({ id: captures.id });
-    for (const { id } of rows) await purgeCapture(id);
+    await database.update(captures).set({ storageState: 'deleting' }).where(condition);
+    await purgeCaptures(condition);
   }
 
   // A capture directory is deleted only if its own row says so, never because a row is absent.
   async function recoverInterruptedChanges() {
-    // Temporary files go first: on a full disk, the database needs their space.
-    await files.deletePath(TEMPORARY_DIRECTORY);
-    const rows = await database
-      .select({ id: captures.id, sourceUri: captures.sourceUri, storageState })
+    const { id, sourceType, sourceUri, exportState } = captures;
+    const additions = await database
+      .select({ id, sourceType, sourceUri })
       .from(captures)
-      .where(inArray(storageState, ['adding', 'deleting']));
-    for (const row of rows) {
-      const isComplete = row.storageState === 'adding' && (await files.hasFile(row.sourceUri));
-      await (isComplete ? updateRow(row.id, { storageState: 'stored' }) : purgeCapture(row.id));
+      .where(eq(storageState, 'adding'));
+    for (const row of additions) {
+      // Until the temporary file is gone, the source can be a partial copy.
+      const isMoveIncomplete = await files.hasFile(getTemporaryPath(row.id, row.sourceType));
+      if (isMoveIncomplete) await moveSourceFile(row).catch(console.error);
+    }
+
+    // Files go before rows: on a full disk, the database needs their space.
+    await files.deletePath(TEMPORARY_DIRECTORY);
+    const isExportUnfinished = inArray(exportState, ['exporting', 'failed']);
+    for (const row of await database.select({ id }).from(captures).where(isExportUnfinished)) {
+      await deleteUnreferencedFiles(row.id, 'lastExportUri');
+    }
+    await purgeCaptures(eq(storageState, 'deleting'));
+
+    for (const row of additions) {
+      if (await files.hasFile(row.sourceUri)) await updateRow(row.id, { storageState: 'stored' });
+      else await purgeCaptures(eq(id, row.id));
     }
     await database
       .update(captures)
       .set({ exportState: 'failed' })
-      .where(eq(captures.exportState, 'exporting'));
+      .where(eq(exportState, 'exporting'));
   }
 
   return {
@@ -162,20 +205,13 @@ export function createCaptureRepository(database: Database, files: FileService):
         .orderBy(desc(captures.createdAt));
       return rows.map(({ id }) => id);
     },
-    addCapture: (newCapture, temporaryPath) =>
-      runChange(newCapture.id, () => addCapture(newCapture, temporaryPath)),
+    addCapture: (newCapture) => runChange(newCapture.id, () => addCapture(newCapture)),
     updateCapture: (id, changes) => runChange(id, () => updateRow(id, changes)),
     attachThumbnail: (id, temporaryPath) =>
-      runChange(id, () =>
-        attachFile(id, temporaryPath, 'thumbnail-', (thumbUri) => ({ thumbUri })),
-      ),
+      runChange(id, () => attachFile(id, temporaryPath, 'thumbUri')),
     attachExport: (id, temporaryPath, lastExportKey) =>
       runChange(id, () =>
-        attachFile(id, temporaryPath, 'export-', (lastExportUri) => ({
-          lastExportUri,
-          lastExportKey,
-          exportState: 'done',
-        })),
+        attachFile(id, temporaryPath, 'lastExportUri', { lastExportKey, exportState: 'done' }),
       ),
     deleteCapture: (id) => runChange(id, () => deleteCaptures(eq(captures.id, id))),
     deleteAllCaptures: () => runChange(null, () => deleteCaptures()),

@@ -7,6 +7,16 @@ import migrationIndex from './migrations/migrations';
 
 export type Database = SqliteRemoteDatabase;
 
+/** expo-sqlite gives no error codes. This matches SQLITE_FULL and a browser's exceeded quota. */
+const STORAGE_FULL_MESSAGE_PATTERN = /disk is full|no space|quota/i;
+
+function convertToAppError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  const message = getErrorMessage(error);
+  const isFull = STORAGE_FULL_MESSAGE_PATTERN.test(message);
+  return new AppError(isFull ? 'storage-full' : 'database-unavailable', message, { cause: error });
+}
+
 /** `user_version` counts the applied migrations. Each one commits together with its count. */
 async function applyMigrations(connection: SqlConnection): Promise<void> {
   const scripts = Object.values(migrationIndex.migrations);
@@ -36,7 +46,9 @@ export async function openDatabase(databaseService: DatabaseService): Promise<Da
     await applyMigrations(connection);
     return drizzle(
       async (sql, parameters, method) => {
-        const rows = await connection.executeQuery(sql, parameters);
+        const rows = await connection.executeQuery(sql, parameters).catch((error: unknown) => {
+          throw convertToAppError(error);
+        });
         return { rows: method === 'get' ? rows[0] : rows };
       },
       // No batch callback. drizzle reads `casing` only from its third argument.
@@ -44,7 +56,6 @@ export async function openDatabase(databaseService: DatabaseService): Promise<Da
       { casing: 'snake_case' },
     );
   } catch (error) {
-    if (error instanceof AppError) throw error;
-    throw new AppError('database-unavailable', getErrorMessage(error), { cause: error });
+    throw convertToAppError(error);
   }
 }

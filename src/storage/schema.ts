@@ -1,16 +1,17 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ExportState, Speed } from '@/domain/capture';
-import type { CaptureSettings, CaptureType } from '@/domain/captureSettings';
+import { DEFAULT_CAPTURE_SETTINGS, type CaptureType } from '@/domain/captureSettings';
 import type { EffectSettings } from '@/domain/effects';
-import type { Entitlement, ProductId } from '@/domain/entitlement';
+import { FREE_ENTITLEMENT, type ProductId } from '@/domain/entitlement';
 import type { AnalyticsEvent } from '@/domain/eventSchema';
-import type { CropRect, Size } from '@/domain/geometry';
+import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import type { Tilt, TiltSample } from '@/domain/tilt';
 import type { TrackingSnapshot } from '@/domain/trackingSnapshot';
 import type { ZoomSample } from '@/domain/zoom';
 
-const defineJsonColumn = <T>() => text({ mode: 'json' }).$type<T>();
+import { defineJsonColumn } from './defineJsonColumn';
+
 const defineBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
 
 /** Records the intent before a capture's files change, so that a launch can complete the change. */
@@ -30,22 +31,23 @@ export const captures = sqliteTable(
     lastExportKey: text(),
     sourceUri: text().notNull(),
     sourceType: text().$type<CaptureType>().notNull(),
-    sourceSize: defineJsonColumn<Size>().notNull(),
+    // No value can replace a damaged one, so only `getCapture` may read it.
+    sourceSize: text({ mode: 'json' }).$type<Size>().notNull(),
     hasAudio: defineBooleanColumn(),
-    cropRect: defineJsonColumn<CropRect>().notNull(),
+    cropRect: defineJsonColumn(FULL_FRAMING.cropRect).notNull(),
     isMirrored: defineBooleanColumn(),
-    settings: defineJsonColumn<CaptureSettings>().notNull(),
-    editedEffect: defineJsonColumn<EffectSettings>(),
-    editedTilt: defineJsonColumn<Tilt>(),
+    settings: defineJsonColumn(DEFAULT_CAPTURE_SETTINGS).notNull(),
+    editedEffect: defineJsonColumn<EffectSettings | null>(null),
+    editedTilt: defineJsonColumn<Tilt | null>(null),
     trimStartMs: integer().notNull(),
     trimEndMs: integer().notNull(),
     speed: real().$type<Speed>().notNull(),
     animationStartMs: real().notNull(),
     randomSeed: integer().notNull(),
     // The large columns come last: SQLite reads a row's overflow pages in column order.
-    zoomSamples: defineJsonColumn<ZoomSample[]>().notNull(),
-    tiltSamples: defineJsonColumn<TiltSample[]>().notNull(),
-    trackingSnapshot: defineJsonColumn<TrackingSnapshot>(),
+    zoomSamples: defineJsonColumn<ZoomSample[]>([]).notNull(),
+    tiltSamples: defineJsonColumn<TiltSample[]>([]).notNull(),
+    trackingSnapshot: defineJsonColumn<TrackingSnapshot | null>(null),
   },
   (table) => [
     index('captures_by_creation').on(table.storageState, table.createdAt, table.id),
@@ -59,8 +61,8 @@ export const appPrefs = sqliteTable('app_prefs', {
   analyticsEnabled: defineBooleanColumn(),
   onboardingDone: defineBooleanColumn(),
   saveOriginal: defineBooleanColumn(),
-  captureSettings: defineJsonColumn<CaptureSettings>().notNull(),
-  entitlement: defineJsonColumn<Entitlement>().notNull(),
+  captureSettings: defineJsonColumn(DEFAULT_CAPTURE_SETTINGS).notNull(),
+  entitlement: defineJsonColumn(FREE_ENTITLEMENT).notNull(),
   reportedProductId: text().$type<ProductId>(),
 });
 
@@ -68,5 +70,5 @@ export const appPrefs = sqliteTable('app_prefs', {
 export const queuedEvents = sqliteTable('queued_events', {
   sequenceNumber: integer().primaryKey(),
   id: text().notNull(),
-  event: defineJsonColumn<AnalyticsEvent>().notNull(),
+  event: text({ mode: 'json' }).$type<AnalyticsEvent>().notNull(),
 });

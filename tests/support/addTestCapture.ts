@@ -26,5 +26,5 @@ export async function addTestCapture(
   };
   const temporaryPath = getTemporaryPath(newCapture.id, newCapture.sourceType);
   await services.files.writeFile(temporaryPath, sourceBytes);
-  return captureRepository.addCapture(newCapture, temporaryPath);
+  return captureRepository.addCapture(newCapture);
 }

@@ -10,11 +10,12 @@ import { cameraVisibilityChanged, viewportMeasured } from '@/features/camera/ses
 import { prefsChanged } from '@/features/prefs/prefsSlice';
 
 import { launchTestStore } from './launchTestStore';
+import { listStoredCaptures } from './listStoredCaptures';
 
 /** Launches the store with the camera running on a 390x844 screen. Needs vitest's fake timers. */
-export async function launchTestCamera(settings: Partial<CaptureSettings> = {}) {
-  const testStore = await launchTestStore();
-  const { store, captureRepository } = testStore;
+export async function launchTestCamera(settings: Partial<CaptureSettings> = {}, overrides = {}) {
+  const testStore = await launchTestStore(overrides);
+  const { store } = testStore;
   store.dispatch(prefsChanged({ onboardingDone: true }));
   store.dispatch(changeCaptureSettings(settings));
   store.dispatch(viewportMeasured({ width: 390, height: 844 }));
@@ -29,12 +30,6 @@ export async function launchTestCamera(settings: Partial<CaptureSettings> = {}) 
       store.dispatch(releaseShutter(durationMs));
       await vi.advanceTimersByTimeAsync(0);
     },
-    /** Newest first. */
-    async getStoredCaptures() {
-      const summaries = await captureRepository.listCaptures(1000);
-      return Promise.all(
-        summaries.map(async ({ id }) => (await captureRepository.getCapture(id))!),
-      );
-    },
+    getStoredCaptures: () => listStoredCaptures(testStore),
   };
 }

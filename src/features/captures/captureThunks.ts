@@ -1,11 +1,11 @@
 import type { Capture } from '@/domain/capture';
 import { createAnimatedPhoto } from '@/export/animatedPhoto';
-import { deleteOnFailure } from '@/export/deleteOnFailure';
 import { importPhoto, type ImportedPhoto } from '@/export/importPhoto';
 import { selectCaptureSettings } from '@/features/camera/captureSettingsSlice';
 import { toastShown } from '@/features/toast/toastSlice';
 import type { PickedFile } from '@/services/SharingServices';
 import { getTemporaryPath } from '@/storage/capturePaths';
+import { deleteOnFailure } from '@/storage/deleteOnFailure';
 import type { AppThunk, Dependencies } from '@/store/types';
 import { strings } from '@/ui/strings';
 
@@ -41,7 +41,7 @@ async function addCaptureFromPhoto(
   await deleteOnFailure(files, temporaryPath, async () => {
     const fields = await writeSource(temporaryPath);
     const createdAt = new Date(clock.getEpochMs()).toISOString();
-    await captureRepository.addCapture({ ...fields, id, createdAt }, temporaryPath);
+    await captureRepository.addCapture({ ...fields, id, createdAt });
   });
   return id;
 }

@@ -102,8 +102,7 @@ export async function runCapture(api: ListenerApi, tiltEmitter: Emitter<Tilt>): 
   try {
     const source = await captureSource(api, id, tiltEmitter);
     if (!source) return;
-    const newCapture = { id, createdAt, ...describeCapture(source, shutterState) };
-    await captureRepository.addCapture(newCapture, getTemporaryPath(id, source.type));
+    await captureRepository.addCapture({ id, createdAt, ...describeCapture(source, shutterState) });
     api.dispatch(captureStored({ id, type: source.type, durationMs: source.durationMs }));
   } catch (error) {
     console.warn(error);
