@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_CAPTURE_SETTINGS, type CaptureSettings } from '@/domain/captureSettings';
 import { appLaunched } from '@/features/shell/lifecycleSlice';
 
+import { restoreCaptureSettings } from './restoreCaptureSettings';
+
 export const captureSettingsSlice = createSlice({
   name: 'captureSettings',
   initialState: DEFAULT_CAPTURE_SETTINGS,
@@ -12,10 +14,9 @@ export const captureSettingsSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(appLaunched, (_state, action) => {
-      const { captureSettings } = action.payload.storedPrefs;
-      return { ...captureSettings, studioLight: { ...captureSettings.studioLight, on: false } };
-    });
+    builder.addCase(appLaunched, (_state, action) =>
+      restoreCaptureSettings(action.payload.storedPrefs.captureSettings),
+    );
   },
   selectors: {
     selectCaptureSettings: (state) => state,
