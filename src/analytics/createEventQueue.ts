@@ -23,14 +23,16 @@ const isOverflow = lte(
   sequenceNumber,
   sql`(SELECT max(${sequenceNumber}) FROM ${queuedEvents}) - ${MAX_QUEUED_EVENT_COUNT}`,
 );
+/** A damaged row is skipped until overflow drops it. */
+const isReadable = sql`json_valid(${queuedEvents.event})`;
 
 export function createEventQueue(database: Database): EventQueue {
   const enqueueTask = createTaskQueue();
   let notifyConsumer: (() => void) | undefined;
 
   async function listOldestEvents(limit: number) {
-    const query = database.select().from(queuedEvents).orderBy(sequenceNumber).limit(limit);
-    const rows = await enqueueTask(() => query.all());
+    const query = database.select().from(queuedEvents).where(isReadable);
+    const rows = await enqueueTask(() => query.orderBy(sequenceNumber).limit(limit).all());
     return rows.map((row) => row.event);
   }
 

@@ -16,7 +16,7 @@ const MAX_BACKOFF_MS = 5 * 60 * 1000;
 async function uploadNextBatch(queue: EventQueue, backend: BackendSettings, task: ForkedTaskAPI) {
   await task.pause(queue.waitUntilNotEmpty());
   await task.delay(BATCH_DELAY_MS);
-  const events = await queue.listOldestEvents(BATCH_EVENT_COUNT);
+  const events = await task.pause(queue.listOldestEvents(BATCH_EVENT_COUNT));
   const result = await postEvents(backend, events, task.signal);
   // By id: overflow during the request changes which events are the oldest.
   if (result.outcome !== 'failed') await queue.deleteEvents(events.map(({ id }) => id));
