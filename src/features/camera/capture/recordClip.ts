@@ -65,9 +65,7 @@ export async function recordClip(
   tiltEmitter: Emitter<Tilt>,
 ): Promise<CapturedSource> {
   const { services } = api.extra;
-  const stopRequested = api.condition(
-    (_action, state) => selectRecording(state).status === 'saving',
-  );
+  const stopRequested = api.take((_action, state) => selectRecording(state).status === 'saving');
   const recording = await startRecorder(api, outputPath);
   const startTimeMs = performance.now();
   const pendingSnapshot = readPreviewSnapshot(services.render.preview);
