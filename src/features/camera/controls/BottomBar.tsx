@@ -9,6 +9,7 @@ import { LookControls } from './LookControls';
 import { ModeBar } from './ModeBar';
 import { OPTION_BUTTON_WIDTH } from './OptionButton';
 import { ShutterButton } from './ShutterButton';
+import { ShutterHint } from './ShutterHint';
 import { ZoomButton } from './ZoomButton';
 import { selectIsShutterIdle } from '../capture/recordingSlice';
 
@@ -20,6 +21,7 @@ export function BottomBar({ isSheetOpen }: { isSheetOpen: boolean }) {
     <View style={styles.bar}>
       <Fade isVisible={areSettingsShown}>
         <LookControls isPaused={!areSettingsShown} />
+        <ShutterHint />
       </Fade>
       <Fade isVisible={!isSheetOpen} style={styles.row}>
         <Fade isVisible={isIdle} style={styles.side}>

@@ -1,16 +1,10 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { describeLockReasons } from '@/features/effects/describeLockReasons';
 import { IntensitySlider } from '@/features/effects/IntensitySlider';
 import { LookGridButton } from '@/features/effects/LookGridButton';
 import { LookStrip } from '@/features/effects/LookStrip';
-import { useAppSelector } from '@/store/hooks';
-import { Hint } from '@/ui/Hint';
-import { strings } from '@/ui/strings';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
-import { selectCaptureLockReasons } from '../session/cameraSelectors';
 import { openCameraSheet } from '../sheets/sheetRoutes';
 import { useEffectControlProps } from '../useEffectControlProps';
 
@@ -19,18 +13,9 @@ const openLookGrid = () => openCameraSheet('looks');
 /** The only part of the camera screen that renders during an intensity drag. */
 export function LookControls({ isPaused }: { isPaused: boolean }) {
   const { output, ...controlProps } = useEffectControlProps();
-  const lockReasons = useAppSelector(selectCaptureLockReasons);
   const isWideWindow = useWindowDimensions().width > sizes.contentWidth;
   return (
     <>
-      {lockReasons.length > 0 && (
-        <View style={styles.lockHint}>
-          <Hint
-            icon={Lock}
-            message={strings.camera.formatVideoLock(describeLockReasons(lockReasons))}
-          />
-        </View>
-      )}
       <View style={styles.intensityRow}>
         <IntensitySlider {...controlProps} />
         <LookGridButton disabled={controlProps.disabled} onPress={openLookGrid} />
@@ -48,7 +33,6 @@ export function LookControls({ isPaused }: { isPaused: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  lockHint: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   // Gives the strip an edge to scroll under where it does not reach the edges of the window.
   tray: {
     marginHorizontal: spacing.md,

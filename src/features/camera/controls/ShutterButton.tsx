@@ -14,6 +14,7 @@ import { selectRecording } from '../capture/recordingSlice';
 import { selectCanStartCapture, selectCaptureLockReasons } from '../session/cameraSelectors';
 import { useCaptureSetting } from '../useCaptureSetting';
 import { SHUTTER_SIZE, ShutterRing } from './ShutterRing';
+import { useShutterFocus } from './useShutterFocus';
 import { useShutterHandlers } from './useShutterHandlers';
 
 const FACE_SIZE = 60;
@@ -45,14 +46,17 @@ export function ShutterButton() {
   const isCountingDown = recording.status === 'countdown';
   const isSaving = recording.status === 'saving';
   const isUnavailable = isIdle && !canStartCapture;
+  const isEnabled = !isSaving && !isUnavailable;
+  const shutterRef = useShutterFocus(isEnabled);
 
   return (
     <Pressable
+      ref={shutterRef}
       role="button"
       testID="shutter"
       aria-label={getShutterLabel(recording, mode)}
       accessibilityHint={isIdle && mode === 'video' ? strings.camera.recordingHint : undefined}
-      disabled={isSaving || isUnavailable}
+      disabled={!isEnabled}
       cancelable={false}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       style={styles.button}
