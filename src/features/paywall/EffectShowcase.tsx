@@ -1,11 +1,14 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
+import { selectAppState } from '@/features/shell/lifecycleSlice';
 import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
 import { useServices } from '@/services/ServicesContext';
+import { useAppSelector } from '@/store/hooks';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
 import { colors, gradients, radii, spacing } from '@/ui/tokens';
@@ -23,12 +26,11 @@ const SLIDES = LOOKS.filter((look) => !look.isFree).map((look, index) => {
   };
 });
 
-/** Cycles through the Pro looks and glows, rendered live on the bundled scene. */
-export function EffectShowcase() {
+function LiveSlides() {
   const { PreviewView } = useServices().views;
   const isAnimated = !useReducedMotion();
   const [slideIndex, setSlideIndex] = useState(0);
-  const slide = SLIDES[slideIndex] ?? { name: 'Chrome', effect: DEFAULT_EFFECT_SETTINGS };
+  const slide = SLIDES[slideIndex];
   const session = useShowcaseSession(slide.effect, isAnimated);
 
   useEffect(() => {
@@ -41,13 +43,24 @@ export function EffectShowcase() {
   }, [isAnimated]);
 
   return (
-    <View accessible role="img" aria-label={strings.paywall.showcase} style={styles.showcase}>
-      <Image source={SHOWCASE_SCENE} resizeMode="cover" style={styles.picture} />
+    <>
       {session && <PreviewView output={session} testID="effect-showcase" style={styles.picture} />}
-      <View style={[styles.picture, styles.fade]} />
       <View style={styles.caption}>
         <Text variant="caption">{slide.name}</Text>
       </View>
+    </>
+  );
+}
+
+/** Cycles through the Pro looks and glows, rendered live on the bundled scene while it is visible. */
+export function EffectShowcase() {
+  const isFocused = useIsFocused();
+  const isInBackground = useAppSelector(selectAppState) === 'background';
+  return (
+    <View accessible role="img" aria-label={strings.paywall.showcase} style={styles.showcase}>
+      <Image source={SHOWCASE_SCENE} resizeMode="cover" style={styles.picture} />
+      {isFocused && !isInBackground && <LiveSlides />}
+      <View style={[styles.picture, styles.fade]} />
     </View>
   );
 }
@@ -57,6 +70,7 @@ const styles = StyleSheet.create({
   picture: { position: 'absolute', width: '100%', height: '100%' },
   fade: { backgroundImage: gradients.backgroundFade },
   caption: {
+    zIndex: 1,
     marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -32,6 +32,7 @@ export function useShowcaseSession(
 
   useEffect(() => {
     let isMounted = true;
+    let resumeLoop: (() => void) | undefined;
     async function presentFrames() {
       const asset = await Asset.fromModule(SHOWCASE_SCENE).downloadAsync();
       const photo = await media.decodePhoto(asset.localUri ?? asset.uri, SCENE_DIMENSION_PX);
@@ -49,6 +50,9 @@ export function useShowcaseSession(
           await session.presentFrame(
             createRequest(photo, isAnimated ? performance.now() - startTimeMs : 0),
           );
+          // The session redraws its last request by itself.
+          if (isMounted && !isAnimated)
+            await new Promise<void>((resolve) => (resumeLoop = resolve));
         }
       } finally {
         await session.close();
@@ -59,6 +63,7 @@ export function useShowcaseSession(
     presentFrames().catch(console.error);
     return () => {
       isMounted = false;
+      resumeLoop?.();
     };
   }, [media, render, isAnimated]);
 
