@@ -9,6 +9,8 @@ export const SKIN_REGION_SKSL = `
   // For each face: the forehead, then the vector from there to the chin.
   uniform float4 faceAxes[${MAXIMUM_FACE_COUNT}];
   uniform float faceOpacities[${MAXIMUM_FACE_COUNT}];
+  // The point between the ears, which stays above the neck when the head turns.
+  uniform float2 headCenters[${MAXIMUM_FACE_COUNT}];
 
   float computeSkinRegion(float2 position) {
     float weight = 0.0;
@@ -42,5 +44,12 @@ export function listSkinRegionUniforms(faces: FaceMesh[], extent: Size): number[
     const chin = locateLandmark(face, LANDMARKS.chin, extent);
     return forehead.concat(chin[0] - forehead[0], chin[1] - forehead[1]);
   });
-  return axes.concat(slots.map((face) => face?.opacity ?? 0));
+  const opacities = slots.map((face) => face?.opacity ?? 0);
+  const headCenters = slots.flatMap((face) => {
+    if (!face) return [0, 0];
+    const leftEar = locateLandmark(face, LANDMARKS.leftEar, extent);
+    const rightEar = locateLandmark(face, LANDMARKS.rightEar, extent);
+    return [(leftEar[0] + rightEar[0]) / 2, (leftEar[1] + rightEar[1]) / 2];
+  });
+  return axes.concat(opacities, headCenters);
 }

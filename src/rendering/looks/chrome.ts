@@ -1,3 +1,4 @@
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
 
 /** A liquid mirror in a photo studio. */
@@ -6,30 +7,63 @@ export const chrome: LookDefinition = {
   name: 'Chrome',
   baseSaturation: 0,
   shading: `
-    const float3 SHADOW_COLOR = float3(0.68, 0.88, 1.16);
-    const float3 METAL_COLOR = float3(0.97, 1.0, 1.03);
+    ${PORTRAIT_SKSL}
+    const float3 SHADOW_COLOR = float3(0.7, 0.88, 1.12);
+    const float3 METAL_COLOR = float3(0.96, 1.0, 1.05);
+
+    float computeEdge(float offset, float softness) {
+      return smoothstep(-softness, softness, offset);
+    }
+
+    // A tall key light between two rim lights. The black gaps run down the sides of a face and
+    // slim it, where a ring of black would read as a beard.
+    float reflectPortraitLights(float2 slope) {
+      float2 offset = slope - 0.2 * lightDirection.xy;
+      float radius = length(offset * float2(1.0, 0.68));
+      float dome = min(mix(0.44, 1.05, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
+      float key = computeSoftbox(offset - 0.22 * lightDirection.xy, float2(0.06, 0.07), 0.13);
+      float rim = 0.07 + computeEdge(radius - 0.68, 0.2);
+      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.48, 0.075));
+    }
+
+    // Rounded folds that follow the contours of a slow swell. They mirror a softbox above a dark
+    // horizon, and a strip light below it. Each light is brightest at its edge, and those hard steps
+    // are what reads as polished. y is the same reflection in a rough surface, from -1 to 1.
+    float2 reflectInFolds(float2 position) {
+      const float2 FOLD_FREQUENCY = float2(1.5, 2.2);
+      float3 swell = computeRipples(1.1 * position + 0.4, driftPhase);
+      float phase = 0.5 * swell.x + dot(position, FOLD_FREQUENCY) - 0.5 * (tilt.x + tilt.y);
+      float elevation = (0.85 + 0.25 * swell.z) * (2.0 * computeWave(phase) - 1.0) + 0.5 * swell.y;
+      // The change of elevation over one texel, so that no edge aliases.
+      float softness = 0.02 + 5.0 * texelSize.x * length(1.9 * swell.yz + FOLD_FREQUENCY);
+      float above = 0.3 + 0.85 * computeBump((elevation - 0.15) / 0.9);
+      float below = 0.36 * smoothstep(0.0, 0.8, -elevation)
+        + 0.6 * computeEdge(-0.72 - elevation, 0.6 * softness) * computeBump((elevation + 0.72) / 0.3);
+      return float2(mix(below, above, computeEdge(elevation - 0.1, softness)), elevation);
+    }
 
     Material shadeSurface(Surface surface) {
-      // A flat mirror shows one colour, so everything but skin ripples. Tone shifts the ripples,
-      // which makes them break at outlines and follow folds.
-      float2 point = 1.45 * surface.position + 0.16 * surface.smoothTone;
-      float flatness = 1.0 - smoothstep(0.0, 0.3, computeGrazing(surface.normal));
-      float2 ripple = (0.3 + 0.32 * flatness) * computeRipples(point, driftPhase).yz;
-      // A face turns part of the way toward the light, so that the dark horizon only outlines it.
-      float bodyWeight = max(surface.faceWeight, 0.5 * surface.skinWeight);
-      float2 slope = mix(ripple, 0.22 * lightDirection.xy, bodyWeight) - 0.14 * surface.normal.xy;
-      float3 normal = perturbNormal(surface.normal, slope);
-      float studio = sampleStudio(normal, lightDirection, 0.03 * surface.faceWeight);
+      Portrait portrait = estimatePortrait(surface);
+      // A flat mirror shows one colour, so the backdrop is poured into folds. Tone shifts them, so
+      // that they break at outlines.
+      float2 folds = reflectInFolds(surface.position + 0.04 * surface.smoothTone);
+      float backdrop = folds.x * smoothstep(-0.15, 0.8, surface.tone);
+      // Image normals are too rough for a mirror. Clothes and objects show their own highlights
+      // at the contrast of metal, under a broad reflection.
+      float sheen = 0.11 * folds.y + 0.16 * dot(surface.normal.xy, lightDirection.xy);
+      float objectTone = mix(surface.tone, surface.smoothTone, 0.7 * computeBump((surface.tone - surface.smoothTone) / 0.25));
+      float object = 0.2 * objectTone + 0.85 * smoothstep(0.38, 1.0, objectTone + sheen);
+      float light = mix(backdrop, object, 0.04 + 0.86 * portrait.subjectWeight + 0.1 * portrait.hairWeight);
 
-      float3 metal = studio * mix(SHADOW_COLOR, METAL_COLOR, studio);
-      float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + normal.x + normal.y));
-      metal += 0.1 * computeBump((studio - 0.25) / 0.25) * (fringe - 0.5);
-
-      // The picture's own shading stays as occlusion, so the subject remains recognisable.
       float cavity = smoothstep(0.4, 0.95, surface.tone / (surface.smoothTone + 0.01));
-      float occlusion = smoothstep(0.0, mix(0.9, 0.68, surface.skinWeight), surface.tone) * (0.3 + 0.7 * cavity);
-      float3 color = occlusion * mix(metal, surface.tone * METAL_COLOR, 0.03 + 0.12 * surface.faceWeight);
-      Material material = paintSurface(surface, color, mix(0.95, 0.6, surface.skinWeight * occlusion));
+      float occlusion = smoothstep(0.0, 0.6, surface.tone) * (0.3 + 0.7 * cavity);
+      float skin = occlusion * mix(reflectPortraitLights(portrait.skinSlope), surface.tone, 0.08);
+      light = mix(light, skin, portrait.skinWeight);
+
+      float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + surface.position.y));
+      float3 metal = light * mix(SHADOW_COLOR, METAL_COLOR, min(light, 1.0)) + 0.05 * computeBump((light - 0.35) / 0.3) * (fringe - 0.5);
+      float polish = occlusion * (1.0 - smoothstep(0.14, 0.4, length(surface.gradient))) * (1.0 - portrait.hairWeight);
+      Material material = paintSurface(surface, metal, 1.0 - 0.75 * polish);
       return addLight(material, 0.3 * surface.highlight * surface.tone * METAL_COLOR);
     }
   `,

@@ -1,3 +1,4 @@
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
 
 /** Translucent nacre: a soft lustre, with second-order interference colours at grazing angles. */
@@ -6,39 +7,62 @@ export const pearl: LookDefinition = {
   name: 'Pearl',
   baseSaturation: 1,
   shading: `
+    ${PORTRAIT_SKSL}
     // A film is pink near the lower thickness and mint near the upper.
-    const float PINK_THICKNESS_NM = 370.0;
-    const float MINT_THICKNESS_NM = 478.0;
-    const float3 SHELL_COLOR = float3(1.0, 0.975, 0.96);
-    const float3 SHADE_COLOR = float3(0.68, 0.66, 0.76);
+    const float PINK_THICKNESS_NM = 575.0;
+    const float MINT_THICKNESS_NM = 685.0;
+    const float3 SHELL_COLOR = float3(1.0, 0.97, 0.95);
+    const float3 SHADE_COLOR = float3(0.74, 0.72, 0.82);
+    const float3 BLUSH_COLOR = float3(1.0, 0.66, 0.78);
+
+    // The inside of a shell: rounded ribs fan out from a hinge below the picture, and a band of
+    // lustre crosses them.
+    float3 shadeShell(float2 position, float relief) {
+      float2 ray = position - float2(0.05 * drift.x, halfExtent.y + 0.2);
+      float radius = length(ray);
+      float ribPhase = 4.2 * ray.x / (radius + 0.1) + 0.75 * computeWave(0.62 * radius + 0.25 * ray.x + 0.06 * drift.y);
+      float ribOffset = 2.0 * fract(ribPhase) - 1.0;
+      // A parabola, whose slope returns to 0 in the narrow groove between two ribs.
+      float ribHeight = relief * (0.33 - ribOffset * ribOffset);
+      float ribSlope = relief * ribOffset * (1.0 - smoothstep(0.72, 1.0, abs(ribOffset)));
+      float sweep = 1.5 * radius - 0.4 * ribHeight + 0.45 * ray.x - 0.6 * (tilt.x + tilt.y);
+      float crest = mix(0.45, computeBump((ribOffset - 0.5 * lightDirection.x) / 0.5), relief);
+      float lustre = (0.25 + 0.75 * computeWave(sweep)) * crest;
+
+      float layer = computeWave(huePhase + 0.8 * sweep + 0.14 * ribSlope);
+      float3 film = mix(sampleThinFilm(PINK_THICKNESS_NM, 1.0), sampleThinFilm(MINT_THICKNESS_NM, 1.0), layer * layer);
+      // Scattering between the many layers dilutes the interference colour to a pastel.
+      float3 orient = 0.19 * (1.0 - lustre) * (film - computeLuminance(film));
+      float diffuse = 0.62 + 0.42 * ribHeight + 0.6 * ribSlope * lightDirection.x;
+      return mix(SHADE_COLOR, SHELL_COLOR, diffuse) + orient + 0.2 * lustre * lustre;
+    }
+
+    // Skin keeps its tone. It is softened, and wears the lustre as highlighter.
+    Material shadeSkin(Surface surface, float2 slope) {
+      float evenness = surface.faceWeight * computeBump((surface.tone - surface.smoothTone) / 0.14);
+      float smoothing = mix(1.0, (surface.smoothTone + 0.02) / (surface.tone + 0.02), 0.7 * evenness);
+      Material material = paintSurface(surface, smoothing * surface.color * float3(0.99, 0.95, 0.96), 1.0 - 0.5 * evenness);
+      float reflectance = smoothstep(0.1, 0.75, surface.tone) * (1.08 - 0.08 * exposureGain);
+      float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.27);
+      float lustre = gleam * (0.42 + 0.4 * surface.highlight) + 0.3 * surface.highlight * surface.highlight;
+      float3 rimColor = mix(BLUSH_COLOR, float3(0.82, 0.76, 1.0), computeWave(huePhase + 0.4 * slope.x + 0.75));
+      material = addLight(material, 0.5 * reflectance * smoothstep(0.1, 0.5, slope.x * slope.x) * rimColor);
+      return addLight(material, reflectance * lustre * mix(BLUSH_COLOR, SHELL_COLOR, saturate(0.3 + 1.3 * lustre)));
+    }
 
     Material shadeSurface(Surface surface) {
-      float backdrop = 1.0 - surface.skinWeight;
-      float2 point = float2(1.5, 0.8) * rotatePoint(surface.position, float2(0.8, -0.6));
-      float3 swell = computeRipples(point + 0.12 * surface.smoothTone + 3.0, driftPhase);
-      float3 normal = perturbNormal(surface.normal, backdrop * (0.58 * swell.yz - 0.4 * surface.normal.xy));
-      float lustre = sampleStudio(normal, lightDirection, 0.2);
-      float gleam = computeSpecular(normal, lightDirection, 0.17);
-      float grazing = smoothstep(0.12, 0.6, computeGrazing(normal));
+      Portrait portrait = estimatePortrait(surface);
+      float3 shell = shadeShell(surface.position + 0.02 * surface.normal.xy, 1.0 - 0.8 * portrait.subjectWeight);
+      float border = smoothstep(0.45, 1.3, length(surface.position / halfExtent)) * (1.0 - 0.6 * portrait.subjectWeight);
 
-      // Skin stays at the pink end of the range, because mint on skin looks ill.
-      float layer = computeWave(huePhase + 0.8 * normal.x + 0.5 * normal.y + 0.2 * swell.x);
-      float thicknessNm = mix(PINK_THICKNESS_NM, MINT_THICKNESS_NM, layer * (0.7 + 0.3 * backdrop));
-      // Scattering between the many layers dilutes the interference colour to a pastel.
-      float3 orient = float3(0.77, 0.72, 0.8) + float3(0.27, 0.33, 0.22) * sampleThinFilm(thicknessNm, 1.0);
-
-      // Skin keeps its tone and is softened. Everything else that is not dark turns to milky shell.
-      float3 shell = mix(orient * mix(SHADE_COLOR, float3(1.14), lustre), SHELL_COLOR, smoothstep(0.5, 1.0, lustre));
-      Material material = mixMaterials(
-        paintSurface(surface, surface.color * float3(0.96, 0.94, 0.97), 1.0 - 0.3 * surface.tone * surface.faceWeight),
-        paintSurface(surface, shell * smoothstep(-0.15, 0.92, surface.tone), 0.75),
-        0.96 * backdrop * smoothstep(0.2, 0.75, surface.tone));
-
-      float reflectance = smoothstep(0.03, mix(0.6, 0.95, backdrop), surface.tone);
-      float sheen = 0.5 * surface.highlight + 0.36 * surface.skinWeight * grazing
-        + 0.36 * surface.faceWeight * sqrt(gleam);
-      material = addLight(material, reflectance * sheen * orient * orient * orient);
-      return addLight(material, 0.45 * reflectance * gleam * surface.faceWeight * SHELL_COLOR);
+      // Pale surfaces turn to shell. Dark ones, hands and fur keep their colour under a milky sheen.
+      float warmth = smoothstep(0.08, 0.3, (surface.color.r - surface.color.b) / (surface.color.r + 0.05));
+      float paleness = smoothstep(0.3, 0.8, surface.tone) * (1.0 - 0.85 * warmth * portrait.subjectWeight);
+      Material painted = paintSurface(surface, shell * smoothstep(-0.2, 0.82, surface.tone), 0.8);
+      Material material = mixMaterials(createMaterial(float3(1)), painted, (0.96 - 0.15 * portrait.subjectWeight) * paleness);
+      float veil = (1.0 - paleness) * (0.04 + 0.45 * border) * (1.15 - 0.15 * exposureGain);
+      material = addLight(material, (veil + 0.3 * surface.highlight * surface.tone) * shell * shell * shell * float3(1.0, 0.95, 1.15));
+      return mixMaterials(material, shadeSkin(surface, portrait.skinSlope), portrait.skinWeight);
     }
   `,
 };

@@ -1,47 +1,85 @@
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
 
-/** A clear laminate with an embossed grating, whose first order sweeps over the picture. */
+const GRATING_SKSL = 'const float2 GRATING_DIRECTION = float2(0.72, -0.694);';
+
+/** A clear, draped laminate with an embossed grating, whose first order sweeps over the picture. */
 export const rainbowSheen: LookDefinition = {
   id: 'rainbow-sheen',
   name: 'Rainbow Sheen',
   baseSaturation: 1,
+  pattern: {
+    pixelsPerUnit: 240,
+    filter: 'linear',
+    sksl: `
+      ${GRATING_SKSL}
+
+      // The slope across a rounded crease, which lies where the noise crosses its mean.
+      float computeCrease(float2 point, float roundness) {
+        float3 noise = computeNoiseWithGradient(point);
+        float offset = noise.x - 0.5;
+        return noise.y * offset * inversesqrt(offset * offset + roundness * roundness);
+      }
+
+      float computeSlope(float2 point) {
+        return 0.62 * computeCrease(rotatePoint(point * float2(4.2, 0.9), float2(0.94, 0.342)) + 11.0, 0.08)
+          + 0.3 * computeCrease(rotatePoint(point * float2(7.5, 1.7), float2(0.91, -0.415)) + 3.0, 0.16);
+      }
+
+      // The slope of the sheet in r, a slow variation along its creases in g, and its curvature in b.
+      float4 bakePattern(float2 position) {
+        float2 point = rotatePoint(position, GRATING_DIRECTION);
+        float bow = computeNoise(1.7 * position + 4.0);
+        point.x += 0.2 * bow + 0.1 * point.y * point.y;
+        float curvature = computeSlope(point + float2(0.015, 0)) - computeSlope(point - float2(0.015, 0));
+        return float4(0.5 + 0.4 * computeSlope(point), bow, smoothstep(0.0, 0.4, abs(curvature)), 1);
+      }
+    `,
+  },
   shading: `
-    const float2 GRATING_DIRECTION = float2(0.72, -0.694);
+    ${PORTRAIT_SKSL}
+    ${GRATING_SKSL}
+
+    Material shadeSheet(Surface surface, float sweep, Portrait portrait) {
+      float opacity = (1.0 - portrait.skinWeight) * (1.0 - 0.85 * portrait.hairWeight);
+      float4 pattern = samplePattern(0.94 * surface.position + 0.012 * drift + 0.03 * (surface.smoothTone - 0.5));
+      float slope = 2.5 * (pattern.r - 0.5);
+      float angle = sweep + 0.17 * slope;
+      float offset = fract(angle + 0.5) - 0.5;
+      float band = smoothstep(0.0, 0.7, computeBump(offset / 0.5));
+      float3 spectrum = protectSkin(sampleRainbow(0.6 + 3.0 * angle), 0.6);
+
+      // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
+      float facing = slope - 0.3 * (tilt.x + tilt.y) + 0.7 * (pattern.g - 0.5);
+      float relief = 0.68 + 0.4 * smoothstep(-0.7, 0.1, facing);
+      float3 diffracted = relief * smoothstep(-0.15, 0.85, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.1 + 0.62 * band);
+      float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.5 + 0.45 * band) * (1.0 - 0.55 * portrait.subjectWeight);
+      Material material = mixMaterials(createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage);
+
+      // The clear top coat reflects the lamp, over shadows too.
+      float glare = smoothstep(0.14, 0.22, facing) * computeBump((facing - 0.18) / 0.26);
+      float bloom = computeBump((facing - 0.2) / 0.45);
+      float3 reflected = 0.95 * glare * mix(spectrum, float3(1), 0.3 + 0.7 * surface.tone) + 0.35 * bloom * spectrum;
+      // Dim yellow and green look muddy, so the light turns violet over shadows.
+      reflected = mix(reflected.ggg * float3(0.15, 0.1, 0.6) + 0.6 * reflected, reflected, surface.tone);
+      return addLight(material, opacity * mix(0.08 + 0.55 * pattern.b, 1.0, surface.tone * surface.tone) * (0.6 + 0.4 * band) * (1.0 - 0.4 * portrait.subjectWeight) * reflected);
+    }
 
     Material shadeSurface(Surface surface) {
-      float2 point = rotatePoint(surface.position, GRATING_DIRECTION);
+      Portrait portrait = estimatePortrait(surface);
       float2 slope = rotatePoint(surface.normal.xy, GRATING_DIRECTION);
-      // The sheet is slightly bowed, so the band curves and fans out.
-      float bow = 0.11 * computeWave(0.55 * point.y + 0.3 * point.x + 0.1 * drift.x + 0.1);
-      float sweep = 0.6 * point.x * (1.0 + 0.35 * point.y) + bow + 0.05 * drift.y;
-      float angle = sweep + huePhase + 0.2 * slope.x;
-      float offset = fract(angle + 0.5) - 0.5;
-      float band = computeBump(offset / 0.5);
+      float sweep = 0.45 * rotatePoint(surface.position, GRATING_DIRECTION).x + huePhase + 0.04 * drift.y;
+      Material material = shadeSheet(surface, sweep + 0.05 * slope.x, portrait);
 
-      // The embossing varies across the grating, which breaks the band into streaks.
-      float streaks = computeWave(5.0 * sweep) * (0.55 + 0.45 * computeWave(17.0 * sweep + 0.4 * point.y));
-      float3 spectrum = sampleRainbow(0.6 + 2.0 * angle + 0.1 * streaks + 0.1 * surface.highlight);
-      spectrum = protectSkin(spectrum, 0.4 + 0.6 * surface.skinWeight);
-      float glare = computeBump((offset + 0.11) / 0.05) + 0.6 * computeBump((offset - 0.17) / 0.022);
-
-      float reflectance = smoothstep(0.02, 0.55, surface.tone);
-      float sheet = reflectance * (1.0 - 0.88 * surface.skinWeight);
-      float coverage = sheet * (0.25 + 0.75 * band);
-      // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
-      float3 diffracted = smoothstep(-0.1, 0.85, surface.tone) * mix(spectrum, float3(1), 0.24);
-      Material material = mixMaterials(
-        createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage * (0.56 + 0.4 * streaks));
-      float3 reflected = 0.2 * coverage * streaks * spectrum + 0.62 * sheet * glare;
-      material = addLight(material, reflected * surface.tone);
-
-      // On the subject, the spectrum rides on highlights and on slopes that face the light.
-      float3 glint = protectSkin(sampleRainbow(0.7 + 2.0 * angle + 0.9 * slope.y + 0.3 * slope.x), surface.skinWeight);
-      float gloss = 0.9 * surface.highlight
-        + 0.62 * surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.26)
-        + 0.45 * smoothstep(0.15, 0.6, computeGrazing(surface.normal));
-      gloss = min(gloss, 1.0) * reflectance * (0.45 + 0.55 * band);
-      material.gain *= 1.0 - 0.5 * gloss * (1.0 - glint);
-      return addLight(material, 0.75 * gloss * glint * sqrt(surface.tone));
+      // On the subject, the spectrum rides on highlights and on the outline of the face.
+      float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.3);
+      float rim = surface.faceWeight * smoothstep(0.14, 0.45, surface.normal.x * surface.normal.x);
+      float gloss = min(0.45 * surface.highlight + 0.6 * gleam + 0.55 * rim, 0.8) * smoothstep(0.15, 0.8, surface.tone);
+      float3 glint = protectSkin(sampleRainbow(0.8 + 3.0 * sweep + 0.75 * slope.x), portrait.skinWeight);
+      // Aqua over light skin adds up to grey, so it becomes lavender there.
+      glint.rg += portrait.skinWeight * max(0.8 - glint.r, 0.0) * float2(0.9, -0.25) * surface.luminance;
+      float brightness = min(0.4 + 0.6 * getMaxChannel(surface.color) + 0.3 * gloss, 1.05);
+      return mixMaterials(material, paintSurface(surface, brightness * mix(glint, float3(1), 0.34), 1.0), gloss);
     }
   `,
 };

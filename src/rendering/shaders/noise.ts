@@ -1,6 +1,6 @@
 /** Hashes and noise in SkSL. They use no sine, whose precision differs between GPUs. */
 export const NOISE_SKSL = `
-  // Four values in [0, 1). After Hoskins, "Hash without Sine" (2014).
+  // Four values in [0, 1). After Hoskins, "Hash without Sine" (MIT licence).
   float4 hashCell(float2 cell) {
     float4 state = fract((cell.xyxy + 71.3) * float4(0.1031, 0.1030, 0.0973, 0.1099));
     state += dot(state, state.wzxy + 33.33);
