@@ -26,28 +26,38 @@ export const anodisedMetal: LookDefinition = {
     const float BRONZE_THICKNESS_NM = 27.0;
     const float BLUE_THICKNESS_NM = 55.0;
 
+    // sheetPoint has x along the grain and y across it.
+    float3 computeOxideColor(Surface surface, float2 sheetPoint) {
+      float sheetPhase = dot(sheetPoint, float2(-0.12, 0.5)) + 0.16 * surface.smoothTone
+        + 0.15 * surface.normal.y + 0.2 * tilt.y + 0.17;
+      // A head runs through the sequence from left to right, and is bronze at the front.
+      float headFraction = 0.24 + 0.56 * smoothstep(-0.35, 0.8, computeFormSlope(surface).x - 0.12 * tilt.x);
+      float headWeight = max(
+        smoothstep(0.15, 0.8, surface.skinWeight), computeHeadProximity(surface.position, 0.4, 0.65));
+      float fraction = mix(abs(2.0 * fract(sheetPhase) - 1.0), headFraction, headWeight);
+      float thicknessNm = mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, fraction);
+      float3 oxide = sampleMetalOxide(thicknessNm + 2.0 * computeWave(huePhase + 0.5), 1.0);
+      oxide /= getMaxChannel(oxide) + 0.01;
+      // Light bounces twice in a groove, which deepens the colour.
+      return oxide * mix(oxide, float3(1.0, 0.75, 1.0), 0.1 * surface.skinWeight);
+    }
+
     Material shadeSurface(Surface surface) {
       float castBrightness = computeCastBrightness(surface);
       surface = refineSurface(surface);
       float sheetWeight = computeCoverage(surface);
-      float2 point = rotatePoint(surface.position, GRAIN * float2(1, -1));
-      // The sheet is rolled along the grain, and the grooves stretch each highlight across it.
-      float roll = 1.35 * point.x + 0.2 * surface.smoothTone + dot(0.15 * surface.normal.xy - 0.5 * lightDirection.xy, GRAIN) + 0.1;
-      float offset = fract(roll + 0.5) - 0.5;
-      float faceGleam = computeAnisotropicSpecular(surface.normal, computeFrontLight(), GRAIN, float2(0.1, 0.6));
-      float gleam = mix(0.32 * faceGleam * surface.faceWeight, 0.9 / (1.0 + 260.0 * offset * offset), sheetWeight);
-      float sheetBrightness = (0.26 + 0.7 * computeWave(roll)) * smoothstep(0.0, 0.9, surface.tone);
-      float brightness = mix(1.4 * castBrightness, sheetBrightness, 0.85 * sheetWeight);
+      float2 sheetPoint = rotatePoint(surface.position, GRAIN * float2(1, -1));
+      float3 oxide = computeOxideColor(surface, sheetPoint);
 
-      // A face is bronze on the side of the light, and runs through the sequence as it turns away.
-      float heatPhase = 0.5 * point.y - 0.12 * point.x + 0.16 * surface.smoothTone + 0.15 * surface.normal.y + 0.2 * tilt.y;
-      float faceHeat = 0.08 + 0.7 * smoothstep(-0.5, 0.8, computeFormSlope(surface).x - 0.12 * tilt.x);
-      float headWeight = max(smoothstep(0.15, 0.8, surface.skinWeight), computeHeadProximity(surface.position, 0.4, 0.65));
-      float heat = mix(abs(2.0 * fract(heatPhase + 0.17) - 1.0), faceHeat, headWeight);
-      float3 oxide = sampleMetalOxide(mix(BRONZE_THICKNESS_NM, BLUE_THICKNESS_NM, heat) + 2.0 * computeWave(huePhase + 0.5), 1.0);
-      // Light bounces twice in a groove, which deepens the colour.
-      oxide /= getMaxChannel(oxide) + 0.01;
-      oxide *= mix(oxide, float3(1.0, 0.75, 1.0), 0.1 * surface.skinWeight);
+      // The sheet undulates along the grain, and the grooves stretch each highlight across it.
+      float bendPhase = 1.35 * sheetPoint.x + 0.2 * surface.smoothTone + 0.1
+        + dot(0.15 * surface.normal.xy - 0.5 * lightDirection.xy, GRAIN);
+      float crestOffset = fract(bendPhase + 0.5) - 0.5;
+      float sheetGleam = 0.9 / (1.0 + 260.0 * crestOffset * crestOffset);
+      float faceGleam = computeAnisotropicSpecular(surface.normal, computeFrontLight(), GRAIN, float2(0.1, 0.6));
+      float gleam = mix(0.32 * faceGleam * surface.faceWeight, sheetGleam, sheetWeight);
+      float sheetBrightness = (0.26 + 0.7 * computeWave(bendPhase)) * smoothstep(0.0, 0.9, surface.tone);
+      float brightness = mix(1.5 * castBrightness, sheetBrightness, 0.85 * sheetWeight);
 
       Material material = paintSurface(surface, min(brightness, 1.0) * (0.03 + oxide), 0.9);
       float glare = gleam * smoothstep(0.05, 0.8, surface.tone) + 0.7 * smoothstep(0.7, 1.5, brightness);

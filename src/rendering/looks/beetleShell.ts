@@ -27,15 +27,14 @@ export const beetleShell: LookDefinition = {
         // Each pit has one wall in shadow and one in the light, as do the grooves along the meridians.
         float2 pitPoint = 105.0 * RADII * point;
         float2 pit = (pitPoint - findVoronoiCell(pitPoint).center) / 0.48;
-        float relief = computeBump(length(pit)) * (pit.x + pit.y - 0.2) - 0.2 * computeBump(8.0 * fract(4.0 * meridian + 0.5) - 4.0);
+        float groove = computeBump(8.0 * fract(4.0 * meridian + 0.5) - 4.0);
+        float relief = computeBump(length(pit)) * (pit.x + pit.y - 0.2) - 0.2 * groove;
         float seam = smoothstep(0.004, 0.026, abs(point.x));
         return float4(0.5 + 0.5 * slope, 0.5 + relief, seam * (1.0 - smoothstep(0.97, 1.0, length(point))));
       }
 
-      // The slope, the fine relief and the occlusion. Upper rows cover and shadow lower rows.
-      float4 bakePattern(float2 position) {
-        position = rotatePoint(position, float2(0.92, 0.392));
-        float occlusion = 1.0;
+      // The point on the topmost pair, and that pair's lean. Upper rows cover and shadow lower rows.
+      float4 findWingCases(float2 position, inout float occlusion) {
         for (int rowOffset = -1; rowOffset <= 2; rowOffset++) {
           for (int columnOffset = 0; columnOffset <= 1; columnOffset++) {
             float row = floor(position.y / SPACING.y) + float(rowOffset);
@@ -43,11 +42,19 @@ export const beetleShell: LookDefinition = {
             float4 random = hashCell(2.0 * cell) - 0.5;
             float2 point = rotatePoint(position - cell * SPACING, computeDirection(0.07 * random.z)) / RADII;
             point.x *= 1.0 + 0.25 * point.y;
-            if (length(point) < 1.0) return bakeWingCases(point, 0.25 * random.xy) * float4(1, 1, 1, occlusion);
+            if (length(point) < 1.0) return float4(point, 0.25 * random.xy);
             occlusion *= mix(0.15, 1.0, smoothstep(1.0, 1.22, length(point)));
           }
         }
-        return float4(0.5, 0.5, 0.5, 0);
+        occlusion = 0.0;
+        return float4(0);
+      }
+
+      // The slope, the fine relief and the occlusion.
+      float4 bakePattern(float2 position) {
+        float occlusion = 1.0;
+        float4 pair = findWingCases(rotatePoint(position, float2(0.92, 0.392)), occlusion);
+        return bakeWingCases(pair.xy, pair.zw) * float4(1, 1, 1, occlusion);
       }
     `,
   },
@@ -76,8 +83,9 @@ export const beetleShell: LookDefinition = {
       float3 domeColor = computeCuticleColor(dome);
       float3 cuticle = mix(0.6 * domeColor, computeCuticleColor(wingCases), computeWingCaseWeight(surface));
       // Skin takes only the copper and violet of the sequence.
+      Material subject = glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11);
       return mixMaterials(
-        coatObject(glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11), surface, sqrt(domeColor) * surface.tone),
+        coatObject(subject, surface, sqrt(domeColor) * surface.tone),
         paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),
         computeCoverage(surface));
     }
@@ -95,7 +103,8 @@ export const beetleShell: LookDefinition = {
   detail: `
     float3 shadeDetail(Detail detail) {
       // The lacquer mirrors the light with a hard edge, which the pits break up.
-      float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - (float2(0.5, 0.7) + float2(0.24, 0.14) * lightDirection.xy);
+      float2 mirrorSlope = float2(0.5, 0.7) + float2(0.24, 0.14) * lightDirection.xy;
+      float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - mirrorSlope;
       float gloss = 0.75 * saturate(1.7 - dot(offset * offset, float2(3000, 380)));
       float relief = 1.0 + (detail.pattern.b - 0.5) * detail.controls.g;
       return (detail.color * relief + gloss * detail.controls.r) * mix(1.0, detail.pattern.a, detail.controls.r);

@@ -23,7 +23,8 @@ export const nacre: LookDefinition = {
         // Dark protein separates the seasons of growth.
         float seamWidth = 0.16 * smoothstep(0.45, 1.0, computeNoise(5.0 * point + 7.0 * floor(layer + 0.5)));
         float seam = computeBump((fract(layer + 0.5) - 0.5) / (seamWidth + 0.06));
-        float reflectance = (0.68 + 0.38 * lamella) * (1.0 - 0.2 * fract(layer)) * (1.0 - seam * (0.36 + 3.6 * seamWidth));
+        float reflectance = (0.68 + 0.38 * lamella) * (1.0 - 0.2 * fract(layer))
+          * (1.0 - seam * (0.36 + 3.6 * seamWidth));
         float hueShift = 0.3 * hashCell(float2(floor(layer), 3)).x + 0.3 * fract(layer) + 0.4 * lamella;
         return float4(depth, corrugation, hueShift, reflectance);
       }
@@ -34,6 +35,7 @@ export const nacre: LookDefinition = {
     const float3 TEAL = float3(0.0, 0.66, 0.66);
     const float3 BLUE = float3(0.06, 0.42, 0.8);
     const float3 VIOLET = float3(0.5, 0.32, 0.88);
+    const float3 SILVER = float3(0.9, 1.0, 0.98);
     const float3 ROSE = float3(0.92, 0.6, 0.76);
 
     float3 computeShellColor(float turns) {
@@ -46,14 +48,18 @@ export const nacre: LookDefinition = {
       surface = refineSurface(surface);
       float4 layers = samplePattern(surface.position);
       float3 swell = computeRipples(1.3 * surface.position + 0.6 * layers.r + 0.25 * surface.smoothTone, 0.2);
-      float3 normal = perturbNormal(surface.normal, 0.36 * swell.yz + 0.36 * (layers.g - 0.7) - 0.5 * surface.normal.xy);
+      // Corrugations cross the layers, and break the lustre into ripples.
+      float2 slope = 0.36 * (swell.yz + layers.g - 0.7) - 0.5 * surface.normal.xy;
+      float3 normal = perturbNormal(surface.normal, slope);
       float lustre = computeSpecular(normal, computeFrontLight(), 0.42);
       float angle = huePhase + 0.06 * drift.x + 0.4 * (normal.x + normal.y);
-      float3 shell = computeShellColor(angle + 1.8 * layers.r + 0.5 * surface.smoothTone) * (0.33 + 0.85 * lustre);
-      shell = mix(shell, float3(0.9, 1.0, 0.98), min(0.6 * lustre * lustre * lustre + 0.3 * surface.highlight, 0.8));
+      float3 shell = computeShellColor(angle + 1.8 * layers.r + 0.5 * surface.smoothTone);
+      shell *= 0.33 + 0.85 * lustre;
+      shell = mix(shell, SILVER, min(0.6 * lustre * lustre * lustre + 0.3 * surface.highlight, 0.8));
 
-      float skinAngle = computeWave(huePhase + 0.6 * surface.normal.x + 0.25);
-      Material subject = glazeSubject(surface, mix(ROSE, sqrt(VIOLET), 0.6 * skinAngle), mix(VIOLET, BLUE, 0.4 * skinAngle), 0.18);
+      float hueFraction = computeWave(huePhase + 0.6 * surface.normal.x + 0.25);
+      Material subject = glazeSubject(
+        surface, mix(ROSE, sqrt(VIOLET), 0.6 * hueFraction), mix(VIOLET, BLUE, 0.4 * hueFraction), 0.18);
       return mixMaterials(
         coatObject(subject, surface, 0.2 + computeShellColor(angle + 1.2 * surface.smoothTone)),
         paintSurface(surface, shell * smoothstep(-0.15, 0.85, surface.tone), 0.9),

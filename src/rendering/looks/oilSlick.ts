@@ -30,41 +30,49 @@ export const oilSlick: LookDefinition = {
     const float3 MAGENTA = float3(1.0, 0.3, 0.8);
     const float3 BLUE = float3(0.25, 0.35, 1.0);
     const float3 SKY_COLOR = float3(0.8, 0.88, 1.0);
+    const float3 MEAN_FILM_COLOR = float3(0.35, 0.55, 0.7);
+
+    float3 computeOilColor(Surface surface, float3 swell) {
+      float4 flow = 2.0 * samplePattern(0.92 * surface.position + 0.014 * swell.yz) - 1.0;
+      // Tone counts as height, so the folds break at outlines and wrap around forms.
+      float foldShift = 0.45 * surface.smoothTone + 0.2 * (tilt.x + tilt.y);
+      float2 fold = rotatePoint(flow.xy, computeDirection(foldShift));
+      float2 slope = 0.9 * fold.y * flow.zw + 0.14 * swell.yz + 0.3 * surface.normal.xy;
+      float facing = dot(slope, normalizeSafely(lightDirection.xy + float2(0, -1.1)));
+
+      float thicknessNm = 235.0 + dot(fold, float2(165, 75)) + 85.0 * swell.x
+        + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
+      // Where the folds crowd together, their contours are narrower than a texel and would alias.
+      float crowding = smoothstep(0.6, 0.86, length(flow.zw));
+      float3 film = mix(sampleThinFilm(thicknessNm, 1.0), MEAN_FILM_COLOR, 0.8 * crowding);
+      film = mix(film * film, film, 0.6) * float3(0.95, 0.76, 0.84) + float3(0.03, 0.1, 0.17);
+      film *= smoothstep(-1.0, -0.45, fold.x) * smoothstep(90.0, 175.0, thicknessNm);
+
+      // Oil is black, and shows its film only where it mirrors the sky.
+      float skylight = smoothstep(-0.95, 0.4, facing) * (0.88 + 0.28 * swell.z);
+      float glint = computeBump((facing - 0.44 - 0.08 * lightDirection.y) / (0.09 + 0.25 * crowding));
+      float gloss = (0.8 - 0.35 * crowding) * glint * smoothstep(0.0, 0.7, fold.x)
+        + 0.14 * computeBump((facing + 0.5) / 0.2) * smoothstep(-0.6, 0.4, -fold.x)
+        + 0.2 * surface.highlight * surface.highlight;
+      return (film * skylight + gloss * SKY_COLOR) * smoothstep(-0.1, 0.72, surface.tone);
+    }
+
+    Material shadeSubject(Surface surface, float3 swell) {
+      float hueFraction = computeWave(huePhase + 0.9 * surface.normal.y + 0.4);
+      Material skin = glazeSubject(
+        surface, mix(GOLD, MAGENTA, hueFraction), mix(BLUE, MAGENTA, 0.6 - 0.5 * hueFraction), 0.12);
+      float wetness = surface.faceWeight * surface.highlight * computeSpecular(surface.normal, lightDirection, 0.3);
+
+      float filmPhase = huePhase + 1.3 * surface.smoothTone + dot(surface.normal.xy, float2(0.8)) + 0.2 * swell.x;
+      float3 film = sampleThinFilm(mix(345.0, 470.0, abs(2.0 * fract(filmPhase) - 1.0)), 1.0);
+      return coatObject(addLight(skin, 0.5 * wetness * wetness * SKY_COLOR), surface, surface.tone * film);
+    }
 
     Material shadeSurface(Surface surface) {
       surface = refineSurface(surface);
       float3 swell = computeRipples(1.1 * surface.position + 2.0, driftPhase);
-      float4 flow = 2.0 * samplePattern(0.92 * surface.position + 0.014 * swell.yz) - 1.0;
-      // Tone counts as height, so the folds break at outlines and wrap around forms.
-      float2 fold = rotatePoint(flow.xy, computeDirection(0.45 * surface.smoothTone + 0.2 * (tilt.x + tilt.y)));
-      float2 slope = 0.9 * fold.y * flow.zw + 0.14 * swell.yz + 0.3 * surface.normal.xy;
-      float facing = dot(slope, normalizeSafely(lightDirection.xy + float2(0, -1.1)));
-
-      float thicknessNm = 235.0 + 165.0 * fold.x + 75.0 * fold.y + 85.0 * swell.x
-        + 110.0 * computeWave(huePhase + 0.25 + 0.15 * swell.y);
-      // Where the folds crowd together, their contours are narrower than a texel and would alias.
-      float crowding = smoothstep(0.6, 0.86, length(flow.zw));
-      float3 film = mix(sampleThinFilm(thicknessNm, 1.0), float3(0.35, 0.55, 0.7), 0.8 * crowding);
-      film = mix(film * film, film, 0.6) * float3(0.95, 0.76, 0.84) + float3(0.03, 0.1, 0.17);
-      // Oil is black, and shows its film only where it mirrors the sky.
-      float skylight = smoothstep(-0.95, 0.4, facing) * smoothstep(-1.0, -0.45, fold.x) * smoothstep(90.0, 175.0, thicknessNm);
-      skylight *= 0.88 + 0.28 * swell.z;
-      float glint = computeBump((facing - 0.44 - 0.08 * lightDirection.y) / (0.09 + 0.25 * crowding)) * smoothstep(0.0, 0.7, fold.x);
-      float backlight = computeBump((facing + 0.5) / 0.2) * smoothstep(-0.6, 0.4, -fold.x);
-      float3 oil = film * skylight + ((0.8 - 0.35 * crowding) * glint + 0.14 * backlight + 0.2 * surface.highlight * surface.highlight) * SKY_COLOR;
-      oil *= smoothstep(-0.1, 0.72, surface.tone);
-
-      float objectPhase = 1.3 * surface.smoothTone + 0.8 * (surface.normal.x + surface.normal.y) + 0.2 * swell.x + huePhase;
-      float3 objectFilm = sampleThinFilm(mix(345.0, 470.0, abs(2.0 * fract(objectPhase) - 1.0)), 1.0);
-      float angle = computeWave(huePhase + 0.9 * surface.normal.y + 0.4);
-      float3 keyColor = mix(GOLD, MAGENTA, angle);
-      float3 rimColor = mix(BLUE, MAGENTA, 0.6 - 0.5 * angle);
-      float wetness = surface.faceWeight * surface.highlight * computeSpecular(surface.normal, lightDirection, 0.3);
-      Material subject = addLight(glazeSubject(surface, keyColor, rimColor, 0.12), 0.5 * wetness * wetness * SKY_COLOR);
-      return mixMaterials(
-        coatObject(subject, surface, surface.tone * objectFilm),
-        paintSurface(surface, oil, 0.85 * sqrt(surface.tone)),
-        computeCoverage(surface));
+      Material oil = paintSurface(surface, computeOilColor(surface, swell), 0.85 * sqrt(surface.tone));
+      return mixMaterials(shadeSubject(surface, swell), oil, computeCoverage(surface));
     }
   `,
 };

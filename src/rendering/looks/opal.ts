@@ -40,6 +40,9 @@ export const opal: LookDefinition = {
     const float3 SCATTERED_COLOR = float3(0.56, 0.74, 0.96);
     const float3 TRANSMITTED_COLOR = float3(0.98, 0.94, 0.95);
     const float3 DEEP_COLOR = float3(0.02, 0.16, 0.5);
+    const float3 PEACH = float3(1.0, 0.72, 0.5);
+    const float3 PINK = float3(1.0, 0.6, 0.9);
+    const float3 LILAC = float3(0.62, 0.52, 1.0);
 
     // Bragg reflection: the colour shifts toward blue as a domain turns away from the light.
     float3 addFire(float3 body, float2 texel, float2 direction, float hue, float strength) {
@@ -57,7 +60,8 @@ export const opal: LookDefinition = {
       float hue = 0.48 + 0.33 * cloud.y;
       // The stone is a cabochon: milky at its crown, and clearer and deeper toward its girdle.
       float girdle = smoothstep(0.6, 1.35, computeFrameRadius(surface.position - 0.12 * lightDirection.xy));
-      float clarity = smoothstep(-0.7, 0.7, 0.8 * cloud.x + 0.8 * girdle) * (1.0 - 0.25 * computeTorsoWeight(surface.position));
+      float clarity = smoothstep(-0.7, 0.7, 0.8 * cloud.x + 0.8 * girdle)
+        * (1.0 - 0.25 * computeTorsoWeight(surface.position));
       float milkiness = smoothstep(0.2, 0.85, surface.tone) * (1.0 - 0.5 * girdle * clarity);
       float3 stone = mix(DEEP_COLOR, mix(TRANSMITTED_COLOR, SCATTERED_COLOR, clarity), milkiness);
 
@@ -69,9 +73,9 @@ export const opal: LookDefinition = {
       float pinfire = smoothstep(0.7, 1.05, rotatePoint(2.0 * topLayer - 1.0, direction).x);
       stone = mix(stone, float3(1.1), 0.25 * surface.highlight + 0.55 * pinfire * clarity);
 
-      float3 keyColor = mix(float3(1.0, 0.72, 0.5), float3(1.0, 0.6, 0.9), computeWave(huePhase + 0.5 * surface.normal.y));
+      float3 keyColor = mix(PEACH, PINK, computeWave(huePhase + 0.5 * surface.normal.y));
       return mixMaterials(
-        coatObject(glazeSubject(surface, keyColor, float3(0.62, 0.52, 1.0), 0.16), surface, stone),
+        coatObject(glazeSubject(surface, keyColor, LILAC, 0.16), surface, stone),
         paintSurface(surface, stone, 0.75),
         computeCoverage(surface));
     }

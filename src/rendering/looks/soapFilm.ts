@@ -38,19 +38,22 @@ export const soapFilm: LookDefinition = {
     Material addBubble(Material material, Surface surface, float backdrop, float2 center, float radius) {
       float2 point = (surface.position - center) / radius;
       float sine = length(point);
+      if (sine >= 1.0) return material;
       float wallDistance = (1.0 - sine) * radius;
       float cosine = sqrt(saturate(1.0 - sine * sine));
       // Stereographic coordinates crowd the swirls toward the rim.
       float2 wall = point / (1.0 + 0.7 * cosine);
       float swirl = samplePattern((0.1 + 0.44 * radius) * wall + 0.025 * drift).r;
-      float level = (0.4 + 1.5 * radius) * wall.y - 0.25 * cosine + 0.55 * swirl + 0.12 * surface.smoothTone + huePhase - driftPhase;
+      float level = (0.4 + 1.5 * radius) * wall.y - 0.25 * cosine + 0.55 * swirl
+        + 0.12 * surface.smoothTone + huePhase - driftPhase;
       float3 film = protectSkin(computeFilmColor(level), 0.5);
 
       // The wall is clear where it faces the viewer. Toward its rim it shows even against black.
       float visibility = smoothstep(0.0, 0.008, wallDistance) * computeForegroundWeight(surface);
       float fresnel = smoothstep(0.4, 0.97, max(sine, 0.85 * abs(surface.position.x) / halfExtent.x));
       float backlight = mix(backdrop, 1.0, 0.6 * smoothstep(0.72, 1.0, sine) * (1.0 - 0.6 * surface.skinWeight));
-      Material reflection = paintSurface(surface, mix(film * film, film, backdrop) * (0.9 + 0.12 * surface.tone), 0.6 * surface.tone);
+      film *= mix(film, float3(1), backdrop) * (0.9 + 0.12 * surface.tone);
+      Material reflection = paintSurface(surface, film, 0.6 * surface.tone);
       material = mixMaterials(material, reflection, visibility * backlight * (0.25 + 0.7 * fresnel));
       float glare = 0.9 * computeWindow(point) * backlight + 0.8 * computeBump(wallDistance / 0.018);
       return addLight(material, float3(visibility * glare));
@@ -66,9 +69,11 @@ export const soapFilm: LookDefinition = {
         0.75 * backdrop * surface.tone);
 
       float cornerDistance = length(halfExtent);
+      float2 lowerCenter = float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx;
+      float2 upperCenter = float2(0.78, -0.82) * halfExtent - 0.015 * drift;
       material = addBubble(material, surface, backdrop, 0.008 * drift, 0.22 + 0.5 * cornerDistance);
-      material = addBubble(material, surface, backdrop, float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx, 0.25 * cornerDistance);
-      return addBubble(material, surface, backdrop, float2(0.78, -0.82) * halfExtent - 0.015 * drift, 0.18 * cornerDistance);
+      material = addBubble(material, surface, backdrop, lowerCenter, 0.25 * cornerDistance);
+      return addBubble(material, surface, backdrop, upperCenter, 0.18 * cornerDistance);
     }
   `,
 };

@@ -6,14 +6,19 @@ import { BACKDROP_SKSL } from './backdrop';
 export const BUST_SKSL = `
   ${BACKDROP_SKSL}
 
+  // In face heights, from the point at axisFraction between the forehead (0) and the chin (1).
+  float2 computeFaceOffset(float2 position, float4 faceAxis, float axisFraction) {
+    return (position - faceAxis.xy - axisFraction * faceAxis.zw) / (length(faceAxis.zw) + 1e-4);
+  }
+
   // The normal's xy, blended with that of a sphere around the head. The face mesh flattens at its
   // outline, whereas this keeps turning out to the ears and hair, so rim light forms no patches.
   float2 computeFormSlope(Surface surface) {
     // A neck has no mesh, and its uneven image normals would show as blotches.
     float2 slope = surface.normal.xy * (1.0 - 0.5 * (surface.skinWeight - surface.faceWeight));
     for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
-      float2 axis = faceAxes[index].zw;
-      float2 offset = (surface.position - faceAxes[index].xy - 0.5 * axis) / (length(axis) + 1e-4);
+      if (faceOpacities[index] <= 0.0) continue;
+      float2 offset = computeFaceOffset(surface.position, faceAxes[index], 0.5);
       float weight = faceOpacities[index] * (1.0 - smoothstep(0.7, 1.4, length(offset)));
       slope = mix(slope, offset / max(length(offset), 0.55), 0.42 * weight);
     }
@@ -38,7 +43,8 @@ export const BUST_SKSL = `
     // Dark skin becomes dark metal.
     float skinExposure = smoothstep(-0.1, 0.75, surface.tone) * min(0.62 + surface.luminance, 1.0);
     float exposure = mix(1.3 * surface.tone * surface.tone, skinExposure, surface.skinWeight);
-    return exposure * (0.46 - 0.22 * core + key + 0.2 * rim) * min(contrast * sqrt(contrast), 1.25) + 0.2 * surface.highlight * surface.tone;
+    exposure *= min(contrast * sqrt(contrast), 1.25);
+    return exposure * (0.46 - 0.22 * core + key + 0.2 * rim) + 0.2 * surface.highlight * surface.tone;
   }
 
   // 1 on colours that are more saturated than any skin or hair.
@@ -58,14 +64,13 @@ export const BUST_SKSL = `
   float computeBlueLitNeckWeight(float2 position) {
     float weight = 0.0;
     for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
-      float2 axis = faceAxes[index].zw;
-      float2 chin = faceAxes[index].xy + 0.95 * axis;
-      float proximity = faceOpacities[index] * (1.0 - smoothstep(0.15, 0.8, distance(position, chin) / (length(axis) + 1e-4)));
-      if (proximity > 0.0) {
-        float3 cheeks = sampleColor(chin + rotatePoint(float2(-0.35, 0.2), axis))
-          + sampleColor(chin + rotatePoint(float2(-0.35, -0.2), axis));
-        weight = max(weight, 0.7 * proximity * smoothstep(0.0, 0.25, cheeks.b - cheeks.r));
-      }
+      if (faceOpacities[index] <= 0.0) continue;
+      float4 axis = faceAxes[index];
+      float3 cheeks = sampleColor(axis.xy + rotatePoint(float2(0.6, 0.2), axis.zw))
+        + sampleColor(axis.xy + rotatePoint(float2(0.6, -0.2), axis.zw));
+      float blueness = smoothstep(0.0, 0.25, cheeks.b - cheeks.r);
+      float proximity = 1.0 - smoothstep(0.15, 0.8, length(computeFaceOffset(position, axis, 0.95)));
+      weight = max(weight, 0.7 * faceOpacities[index] * blueness * proximity);
     }
     return weight;
   }
@@ -81,8 +86,15 @@ export const BUST_SKSL = `
 
   // Above 0 around the body of a person who is so small that a material would hide them.
   float computeDistantFigureWeight(float2 position) {
-    float smallness = 1.0 - smoothstep(0.2, 0.34, length(faceAxes[0].zw));
-    return 0.8 * smallness * computeAxisProximity(position, 2.2, 1.4, 3.2);
+    float weight = 0.0;
+    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+      if (faceOpacities[index] <= 0.0) continue;
+      float4 axis = faceAxes[index];
+      float smallness = 1.0 - smoothstep(0.2, 0.34, length(axis.zw));
+      float proximity = 1.0 - smoothstep(1.4, 3.2, length(computeFaceOffset(position, axis, 2.2)));
+      weight = max(weight, 0.8 * faceOpacities[index] * smallness * proximity);
+    }
+    return weight;
   }
 
   // The opacity of a material behind the subject, for a surface from refineSurface.
@@ -101,8 +113,8 @@ export const BUST_SKSL = `
 export const BUST_SHADING_SKSL = `
   ${BUST_SKSL}
 
-  // The subject in its own colours under a clear coat, which mirrors keyColor on the side of the
-  // light and rimColor on the other. It absorbs what it reflects, so skin does not lighten.
+  // The subject in its own colours under a clear coat, which mirrors keyColor on the left and
+  // rimColor on the right. It absorbs what it reflects, so skin does not lighten.
   Material glazeSubject(Surface surface, float3 keyColor, float3 rimColor, float roughness) {
     float side = dot(computeFormSlope(surface), float2(0.97, 0.2)) - 0.12 * tilt.x;
     float keyWeight = smoothstep(0.1, 0.7, -side);
@@ -118,7 +130,8 @@ export const BUST_SHADING_SKSL = `
     // A warm base keeps skin from turning grey under a cool rim.
     float3 baseGain = float3(1.05, 0.99, 0.94) * (1.0 - 0.22 * sheen);
     Material material = createMaterial(baseGain * (1.0 - 0.42 * (keyWeight + rimWeight) + 0.3 * sideLight));
-    material = addLight(material, reflectance * (0.55 * sheen * mix(keyColor, rimColor, rimWeight) + 0.46 * sideLight));
+    float3 sheenColor = mix(keyColor, rimColor, rimWeight);
+    material = addLight(material, reflectance * (0.55 * sheen * sheenColor + 0.46 * sideLight));
     return addLight(material, reflectance * gleam * (0.16 + 0.6 * surface.highlight) * sqrt(keyColor));
   }
 
@@ -126,9 +139,12 @@ export const BUST_SHADING_SKSL = `
   // spares skin colours in part, because they may be a hand or a face that is not tracked, and
   // vivid colours, which would turn muddy.
   Material coatObject(Material material, Surface surface, float3 color) {
-    float person = max(computeHeadProximity(surface.position, 1.0, 2.2), computeDistantFigureWeight(surface.position));
-    float opacity = (1.0 - person) * (1.0 - computeVividness(surface)) * max(0.85 - 2.0 * surface.skinWeight, 0.0);
-    float3 lit = mix(color, float3(1), 0.6 * surface.highlight * surface.tone) * surface.tone * (0.3 + 0.85 * surface.tone);
-    return mixMaterials(material, paintSurface(surface, lit, 0.95), opacity);
+    float personWeight = max(
+      computeHeadProximity(surface.position, 1.0, 2.2), computeDistantFigureWeight(surface.position));
+    float opacity = (1.0 - personWeight) * (1.0 - computeVividness(surface))
+      * max(0.85 - 2.0 * surface.skinWeight, 0.0);
+    float3 litColor = mix(color, float3(1), 0.6 * surface.highlight * surface.tone);
+    litColor *= surface.tone * (0.3 + 0.85 * surface.tone);
+    return mixMaterials(material, paintSurface(surface, litColor, 0.95), opacity);
   }
 `;
