@@ -17,8 +17,6 @@ export interface Particle {
   age: number;
   lifetimeMs: number;
   randomSeed: number;
-  /** The spawn weight of its edge, from 0 to 1. */
-  strength: number;
   /** The direction along its edge. */
   edgeAngleRadians: number;
   color: RgbColor;

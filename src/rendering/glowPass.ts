@@ -7,6 +7,7 @@ import { clampValue, interpolateLinear } from '@/domain/math';
 import type { Particle, ParticleField } from '@/domain/trackingSnapshot';
 
 import { getGlowDefinition } from './glows';
+import { computeFeatureClearance, type FeatureZone } from './glows/featureClearance';
 import type { GlowDefinition, Sprite } from './glows/glowDefinition';
 import {
   createTextureShader,
@@ -38,6 +39,7 @@ export interface GlowFrame {
   timeMs: number;
   loop: AnimationLoop | null;
   lighting: Lighting;
+  featureZones: FeatureZone[];
 }
 
 interface SpriteMesh {
@@ -56,7 +58,9 @@ function renderSpriteAtlas(graphics: GraphicsContext, glow: GlowDefinition): Tex
       float2 point = 2.0 * float2(fract(x) - 0.5, position.y);
       // A black border keeps filtering from mixing neighbouring variants.
       float border = 1.0 - smoothstep(0.96, 0.99, max(abs(point.x), abs(point.y)));
-      return float4(border * saturate(bakeSprite(point, floor(x))), 1);
+      float3 light = border * saturate(bakeSprite(point, floor(x)));
+      // With this alpha, source-over equals the screen blend in the brightest channel.
+      return float4(light, getMaxChannel(light));
     }`;
   const sksl = [
     'uniform shader spectralMap;',
@@ -77,7 +81,7 @@ function renderSpriteAtlas(graphics: GraphicsContext, glow: GlowDefinition): Tex
       textures: [getSpectralMap(graphics)],
     },
   );
-  const scale = 1 / SPRITE_SIZE_PX;
+  const scale = 1 / image.height();
   return { image, transform: [scale, 0, 0, 0, scale, 0], filter: 'mipmap' };
 }
 
@@ -94,7 +98,10 @@ function appendSprite(mesh: SpriteMesh, sprite: Sprite, anchor: SkPoint, scale: 
   const { color, opacity } = sprite;
   const cosine = Math.cos(sprite.rotationRadians);
   const sine = Math.sin(sprite.rotationRadians);
-  const vertexColor = new Float32Array([color[0], color[1], color[2], opacity]);
+  // On phones, Skia replaces a colour with opaque black if any component exceeds 1.
+  const vertexColor = new Float32Array(
+    color.concat(opacity).map((value) => clampValue(value, 0, 1)),
+  );
   for (const index of QUAD_INDICES) mesh.indices.push(mesh.positions.length + index);
   for (const corner of QUAD_CORNERS) {
     const x = corner.x * sprite.halfWidth;
@@ -125,7 +132,10 @@ function createSpriteMesh(glow: GlowDefinition, frame: GlowFrame, size: Size): S
     };
     const fade = interpolateLinear(particle.previousOpacity, particle.opacity, fraction);
     for (const sprite of glow.createSprites({ ...particle, age }, frame.lighting)) {
-      const opacity = Math.min(1, sprite.opacity) * fade;
+      const x = (anchor.x - size.width / 2) / scale + sprite.offsetX;
+      const y = (anchor.y - size.height / 2) / scale + sprite.offsetY;
+      const opacity =
+        sprite.opacity * fade * computeFeatureClearance(sprite, x, y, frame.featureZones);
       if (opacity > 0) appendSprite(mesh, { ...sprite, opacity }, anchor, scale);
     }
   }
@@ -143,7 +153,7 @@ export function prepareGlow(graphics: GraphicsContext, frame: GlowFrame, size: S
     runWithDisposal((track) => {
       const paint = track(Skia.Paint());
       paint.setShader(createTextureShader(Skia, atlas, track));
-      paint.setBlendMode(BLEND_SCREEN);
+      if (glow.blendMode === 'screen') paint.setBlendMode(BLEND_SCREEN);
       const vertices = track(
         Skia.MakeVertices(VERTEX_TRIANGLES, positions, textureCoordinates, colors, indices),
       );

@@ -5,6 +5,7 @@ import type { Size } from '@/domain/geometry';
 import type { Tilt } from '@/domain/tilt';
 
 import { prepareGlow } from './glowPass';
+import { listFeatureZones } from './glows/featureClearance';
 import { drawProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
 import { getPixelsPerUnit } from './graphics/pictureSpace';
@@ -87,8 +88,10 @@ export function renderFrame(
     scene.personMatte && presence > 0
       ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
       : null;
+  const featureZones = listFeatureZones(scene.faces, extent);
   const drawGlow =
-    particleField && prepareGlow(graphics, { particleField, timeMs, loop, lighting }, output.size);
+    particleField &&
+    prepareGlow(graphics, { particleField, timeMs, loop, lighting, featureZones }, output.size);
 
   const composite = {
     program: createCompositeProgram(look),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import type { EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
@@ -19,6 +19,10 @@ import {
 } from '../../tests/support/rendering/createCpuHost';
 import { createPicture, readColor } from '../../tests/support/rendering/testPictures';
 import { createNeutralLandmarks } from '../../tests/support/vision/createFakeModels';
+
+vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
+  (await import('../../tests/support/rendering/limitPassSizes')).limitPassSizes(importOriginal),
+);
 
 const skia = await loadCpuSkia();
 const SIZE = { width: 128, height: 128 };

@@ -21,6 +21,10 @@ import { LOOKS } from '../looks';
 import { createRenderEngine } from './createRenderEngine';
 import { PREVIEW_STREAM_ID, type CameraFrame, type FrameParameters } from './engineTypes';
 
+vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
+  (await import('../../../tests/support/rendering/limitPassSizes')).limitPassSizes(importOriginal),
+);
+
 const skia = await loadCpuSkia();
 const SIZE = { width: 96, height: 96 };
 const BALL = createPicture(SIZE, paintBall);

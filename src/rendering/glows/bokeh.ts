@@ -20,10 +20,10 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   const { age, randomSeed } = particle;
   const defocus = getRandomValue(randomSeed, 0) ** 1.8;
   const lampColor = LAMP_COLORS[Math.floor(getRandomValue(randomSeed, 1) * LAMP_COLORS.length)];
-  const spread = 0.04 + 0.03 * age;
+  const spread = 0.06 + 0.04 * age;
   const parallax = 0.05 * defocus;
   return [
-    createSprite(0.026 + 0.078 * defocus, {
+    createSprite(0.03 + 0.08 * defocus, {
       offsetX: spread * getSignedRandomValue(randomSeed, 2) + parallax * lighting.tilt[0],
       offsetY: spread * getSignedRandomValue(randomSeed, 3) + parallax * lighting.tilt[1],
       variantIndex: Math.floor(defocus * DEPTH_COUNT),
@@ -38,9 +38,11 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const bokeh: GlowDefinition = {
   id: 'bokeh',
   name: 'Bokeh',
-  particleCount: 44,
+  particleCount: 42,
+  minSpacing: 0.035,
   minLifetimeMs: 2200,
   maxLifetimeMs: 4000,
+  blendMode: 'screen',
   variantCount: DEPTH_COUNT,
   sprite: `
     float3 bakeSprite(float2 point, float variantIndex) {

@@ -13,10 +13,10 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   'worklet';
   const { age, randomSeed } = particle;
   const inflation = Math.min(1, age / INFLATED_AGE);
-  const radius = (0.024 + 0.085 * getRandomValue(randomSeed, 0) ** 2.4) * Math.sqrt(inflation);
+  const radius = (0.03 + 0.085 * getRandomValue(randomSeed, 0) ** 2.4) * Math.sqrt(inflation);
   const phase = getRandomValue(randomSeed, 1);
   const wobble = 0.045 * computeSine(4 * age + phase);
-  const sway = 0.1 * getSignedRandomValue(randomSeed, 2) + 0.02 * computeSine(1.5 * age + phase);
+  const sway = 0.14 * getSignedRandomValue(randomSeed, 2) + 0.02 * computeSine(1.5 * age + phase);
   const bubble = createSprite(radius * (1 + wobble), {
     offsetX: age * sway,
     offsetY: -age * (0.07 + 0.09 * getRandomValue(randomSeed, 3)),
@@ -39,8 +39,10 @@ export const bubbles: GlowDefinition = {
   id: 'bubbles',
   name: 'Bubbles',
   particleCount: 32,
+  minSpacing: 0.08,
   minLifetimeMs: 2400,
   maxLifetimeMs: 4200,
+  blendMode: 'tint',
   variantCount: FILM_VARIANT_COUNT + 1,
   sprite: `
     // A window, bent along the sphere, in the direction of the unit vector axis.
@@ -55,7 +57,7 @@ export const bubbles: GlowDefinition = {
       float swirl = computeNoise(1.6 * point + 1.5 * computeNoise(2.0 * point) + 7.0 * variantIndex);
       // The film drains, so it is thicker at the bottom.
       float thicknessNm = 330.0 + 45.0 * variantIndex + 90.0 * point.y + 230.0 * swirl;
-      float3 film = sampleThinFilm(thicknessNm, sqrt(1.0 - grazing));
+      float3 film = 0.24 + 0.76 * sampleThinFilm(thicknessNm, sqrt(1.0 - grazing));
       float3 color = film * (0.07 + 0.2 * grazing + 0.8 * grazing * grazing * grazing);
       color += 0.42 * smoothstep(0.93, 0.99, radius);
       // The far wall mirrors the same window upside down.

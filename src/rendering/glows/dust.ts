@@ -27,7 +27,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
     opacity,
   });
   const nearness = getRandomValue(randomSeed, 6) ** 2;
-  const mote = createSprite(0.012 + 0.018 * nearness, {
+  const mote = createSprite(0.014 + 0.016 * nearness, {
     offsetX: 2.6 * spread * getSignedRandomValue(randomSeed, 7) + 0.03 * lighting.tilt[0],
     offsetY: 2.6 * spread * getSignedRandomValue(randomSeed, 8) + 0.03 * lighting.tilt[1],
     variantIndex: MOTE_VARIANT,
@@ -41,9 +41,11 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const dust: GlowDefinition = {
   id: 'dust',
   name: 'Dust',
-  particleCount: 34,
+  particleCount: 36,
+  minSpacing: 0.06,
   minLifetimeMs: 3000,
   maxLifetimeMs: 5000,
+  blendMode: 'tint',
   variantCount: CLOUD_VARIANT_COUNT + 1,
   sprite: `
     float3 bakeMote(float radius) {
@@ -55,9 +57,9 @@ export const dust: GlowDefinition = {
       const float CELLS_PER_UNIT = 4.0;
       float2 cell = floor(CELLS_PER_UNIT * point);
       float4 random = hashCell(cell + 20.0 * variantIndex);
-      float radius = 0.13 + 0.24 * random.z * random.z * random.z;
+      float radius = 0.14 + 0.32 * random.z * random.z * random.z;
       float2 center = cell + radius + (1.0 - 2.0 * radius) * random.xy;
-      float presence = step(random.w, 1.25 * (1.0 - smoothstep(0.1, 1.15, length(center) / CELLS_PER_UNIT)));
+      float presence = step(random.w, 0.8 * (1.0 - smoothstep(0.4, 1.15, length(center) / CELLS_PER_UNIT)));
       return presence * (0.7 + 0.4 * random.z) * bakeMote(distance(CELLS_PER_UNIT * point, center) / radius);
     }
 

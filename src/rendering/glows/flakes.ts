@@ -1,21 +1,19 @@
 import type { Lighting } from '../lighting';
 import { getRandomValue, hashIntegers } from '../random';
 import type { GlowDefinition, ParticleSample, Sprite } from './glowDefinition';
-import { computeHueColor, intensifyColor, mixColors, WHITE } from './spriteColors';
+import { mixColors, WHITE } from './spriteColors';
 import { computeEnvelope, computeSine, createSprite, getSignedRandomValue } from './sprites';
 
-const SHAPE_COUNT = 3;
+const SHAPE_COUNT = 6;
 const FLASH_VARIANT = SHAPE_COUNT;
 
 function createFlake(particle: ParticleSample, lighting: Lighting, seed: number): Sprite[] {
   'worklet';
   const { age } = particle;
-  const radius = 0.015 + 0.03 * getRandomValue(seed, 0) ** 2;
+  const radius = 0.018 + 0.034 * getRandomValue(seed, 0) ** 2;
   const tumbleTurns = getRandomValue(seed, 1) + age * (0.8 + getRandomValue(seed, 2));
   const facing = Math.abs(computeSine(tumbleTurns));
   const flash = Math.max(0, computeSine(tumbleTurns + 0.05 + 0.1 * lighting.tilt[0])) ** 14;
-  const hue = computeHueColor(getRandomValue(seed, 3) + lighting.huePhase + 0.25 * facing);
-  const color = intensifyColor(mixColors(particle.color, hue, 0.65), 1);
   const spread = 0.045 + 0.04 * age;
   const envelope = computeEnvelope(age, 4);
   const foil = createSprite(radius, {
@@ -25,7 +23,7 @@ function createFlake(particle: ParticleSample, lighting: Lighting, seed: number)
     rotationRadians:
       2 * Math.PI * getRandomValue(seed, 6) + 3 * age * getSignedRandomValue(seed, 7),
     variantIndex: Math.floor(SHAPE_COUNT * getRandomValue(seed, 8)),
-    color: mixColors(color, WHITE, 0.8 * flash),
+    color: mixColors(particle.color, WHITE, 0.75 + 0.25 * flash),
     opacity: envelope,
   });
   if (flash < 0.02) return [foil];
@@ -40,29 +38,31 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   );
 }
 
-/** Torn pieces of holographic foil that tumble as they fall. */
+/** Torn pieces of gold and holographic foil that tumble as they fall. */
 export const flakes: GlowDefinition = {
   id: 'flakes',
   name: 'Flakes',
   particleCount: 46,
+  minSpacing: 0.05,
   minLifetimeMs: 2000,
   maxLifetimeMs: 3600,
+  blendMode: 'tint',
   variantCount: SHAPE_COUNT + 1,
   sprite: `
     float3 bakeFoil(float2 point, float variantIndex) {
-      float sideCount = 3.0 + variantIndex;
+      float sideCount = 3.0 + floor(0.5 * variantIndex);
       float outside = -1.0;
       for (int index = 0; index < 5; index++) {
         float side = mod(float(index), sideCount);
         float4 random = hashCell(float2(side, variantIndex));
         float2 direction = computeDirection((side + 0.3 * random.x) / sideCount);
-        outside = max(outside, dot(point, direction) - (0.36 + 0.11 * variantIndex + 0.12 * random.y));
+        outside = max(outside, dot(point, direction) - (0.03 + 0.11 * sideCount + 0.12 * random.y));
       }
       // Two creases divide the piece into facets, each of which catches its own share of light.
       float2 facet = smoothstep(-0.02, 0.02, float2(point.x + 0.5 * point.y - 0.1, point.y - 0.7 * point.x - 0.25));
       float sheen = computeWave(0.55 * point.x - 0.3 * point.y + 0.35 * facet.x + 0.2 * facet.y);
-      float3 color = mix(sampleRainbow(0.5 * point.y + 0.3 * facet.x + 0.3 * variantIndex), float3(1), 0.6 + 0.4 * sheen);
-      color = color * (0.62 + 0.42 * sheen) + 0.35 * smoothstep(-0.1, -0.03, outside);
+      float3 metal = mix(float3(1.0, 0.7, 0.26), sampleRainbow(0.72 + 0.3 * point.y + 0.14 * facet.x), mod(variantIndex, 2.0));
+      float3 color = mix(0.82 * metal, float3(1.05), sheen * sheen) + 0.3 * smoothstep(-0.1, -0.03, outside);
       return saturate(color) * (1.0 - smoothstep(-0.02, 0.02, outside));
     }
 

@@ -1,11 +1,14 @@
+import type { RgbColor } from '@/domain/trackingSnapshot';
+
 import type { Lighting } from '../lighting';
 import { getRandomValue } from '../random';
 import type { GlowDefinition, ParticleSample, Sprite } from './glowDefinition';
-import { mixColors, WHITE } from './spriteColors';
+import { intensifyColor, mixColors } from './spriteColors';
 import { computeEnvelope, createSprite } from './sprites';
 
 const BLADE_VARIANT = 0;
 const FLASH_VARIANT = 1;
+const FLARE_COLOR: RgbColor = [1, 0.78, 0.45];
 const TRAVEL_DISTANCE = 0.09;
 
 function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
@@ -14,10 +17,10 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   const size = (0.6 + 0.4 * getRandomValue(randomSeed, 0)) * (0.4 + 0.6 * computeEnvelope(age, 1));
   const headingRadians = edgeAngleRadians + (getRandomValue(randomSeed, 1) < 0.5 ? 0 : Math.PI);
   const travel = TRAVEL_DISTANCE * (age - 0.5);
-  const blade = createSprite(0.24 * size, {
+  const blade = createSprite(0.29 * size, {
     offsetX: travel * Math.cos(headingRadians),
     offsetY: travel * Math.sin(headingRadians),
-    halfHeight: 0.034 * size,
+    halfHeight: 0.042 * size,
     rotationRadians: headingRadians,
     variantIndex: BLADE_VARIANT,
     opacity: computeEnvelope(age, 2.5),
@@ -27,7 +30,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
     halfWidth: 0.1 * size,
     halfHeight: 0.1 * size,
     variantIndex: FLASH_VARIANT,
-    color: mixColors(particle.color, WHITE, 0.55),
+    color: intensifyColor(mixColors(particle.color, FLARE_COLOR, 0.6), 1),
   };
   const crossBlade = {
     ...blade,
@@ -43,8 +46,10 @@ export const glint: GlowDefinition = {
   id: 'glint',
   name: 'Glint',
   particleCount: 10,
+  minSpacing: 0.2,
   minLifetimeMs: 700,
   maxLifetimeMs: 1300,
+  blendMode: 'tint',
   variantCount: 2,
   sprite: `
     float3 bakeBlade(float2 point) {

@@ -13,10 +13,11 @@ export function mixColors(start: RgbColor, end: RgbColor, fraction: number): Rgb
   ];
 }
 
-/** Returns a bright hue. `phase` is in turns, and 0 is red. */
-export function computeHueColor(phase: number): RgbColor {
+/** Swings from aqua through pink to gold and back in one turn of `phase`. Green would not suit skin. */
+export function computeIridescentColor(phase: number): RgbColor {
+  const hueTurns = 0.52 + 1.2 * Math.abs(phase - Math.round(phase));
   const computeChannel = (offset: number) =>
-    Math.min(1, 0.6 + 0.6 * Math.cos(2 * Math.PI * (phase - offset)));
+    Math.min(1, 0.6 + 0.6 * Math.cos(2 * Math.PI * (hueTurns - offset)));
   return [computeChannel(0), computeChannel(1 / 3), computeChannel(2 / 3)];
 }
 

@@ -35,9 +35,11 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const stars: GlowDefinition = {
   id: 'stars',
   name: 'Stars',
-  particleCount: 18,
+  particleCount: 15,
+  minSpacing: 0.11,
   minLifetimeMs: 1500,
   maxLifetimeMs: 2800,
+  blendMode: 'tint',
   variantCount: 2,
   sprite: `
     float3 bakeSpike(float2 point) {

@@ -37,8 +37,10 @@ export const streaks: GlowDefinition = {
   id: 'streaks',
   name: 'Streaks',
   particleCount: 14,
+  minSpacing: 0.1,
   minLifetimeMs: 1500,
   maxLifetimeMs: 3000,
+  blendMode: 'screen',
   variantCount: 3,
   sprite: `
     float3 bakeSprite(float2 point, float variantIndex) {

@@ -1,64 +1,80 @@
 'worklet';
 
+import { clampValue } from '@/domain/math';
 import type { Particle } from '@/domain/trackingSnapshot';
 
-import { getCellLuminance, getCellWeight, type EdgeMap } from './edgeMap';
+import { getCellOffset, type EdgeMap } from './edgeMap';
 
-const TEMPLATE_OFFSETS = [-2, 0, 2];
+/** A template is 3x3 taps at this spacing, so particles keep this far from the border of the map. */
+export const TEMPLATE_RADIUS_CELLS = 2;
+const TAP_STEPS = [-TEMPLATE_RADIUS_CELLS, 0, TEMPLATE_RADIUS_CELLS];
 const SEARCH_RADIUS_CELLS = 5;
-// Errors are mean absolute differences in levels of 255.
-const STILL_ERROR = 5;
-const LOST_ERROR = 26;
+const SEARCH_STEPS = Array.from(
+  { length: 2 * SEARCH_RADIUS_CELLS + 1 },
+  (_, index) => index - SEARCH_RADIUS_CELLS,
+);
+/** Shortest first, so that a search ends as soon as no longer move can win. */
+const MOVES = SEARCH_STEPS.flatMap((y) =>
+  SEARCH_STEPS.map((x) => ({ x, y, length: Math.hypot(x, y) })),
+)
+  .filter(({ length }) => length < SEARCH_RADIUS_CELLS + 0.5)
+  .sort((first, second) => first.length - second.length);
+
+// Errors are sums of absolute differences in levels of 255, for a template of REFERENCE_CONTRAST.
+const REFERENCE_CONTRAST = 70;
+const MATCHED_ERROR = 45;
+const LOST_ERROR = 234;
 /** Prefers the shortest move, since a straight edge matches equally well along its length. */
-const ERROR_PER_CELL_MOVED = 1;
+const ERROR_PER_CELL_MOVED = 9;
+
+/** Returns each tap's distance in bytes from its cell. Green stands in for luminance. */
+function listTapOffsets(map: EdgeMap): number[] {
+  return TAP_STEPS.flatMap((y) => TAP_STEPS.map((x) => 4 * (y * map.width + x) + 1));
+}
 
 export function readTemplate(map: EdgeMap, column: number, row: number): number[] {
-  return TEMPLATE_OFFSETS.flatMap((rowOffset) =>
-    TEMPLATE_OFFSETS.map((offset) => getCellLuminance(map, column + offset, row + rowOffset)),
-  );
+  const cellOffset = getCellOffset(map, column, row);
+  return listTapOffsets(map).map((tapOffset) => map.cells[cellOffset + tapOffset]);
 }
 
-/** Stops early once the error reaches `maxError`. */
-function computeMatchError(
-  map: EdgeMap,
-  column: number,
-  row: number,
-  template: number[],
-  maxError: number,
-): number {
-  const side = TEMPLATE_OFFSETS.length;
-  let error = 0;
-  for (let index = 0; index < template.length && error < maxError; index++) {
-    const luminance = getCellLuminance(
-      map,
-      column + TEMPLATE_OFFSETS[index % side],
-      row + TEMPLATE_OFFSETS[Math.floor(index / side)],
-    );
-    error += Math.abs(luminance - template[index]) / template.length;
-  }
-  return error;
-}
+/** Block matching. Its loops call no function of ours, because phones interpret them. */
+function findMove(map: EdgeMap, { x, y, template }: Particle): { x: number; y: number } | null {
+  const { cells, width, height, noiseLevel } = map;
+  const tapOffsets = listTapOffsets(map);
+  const contrast = Math.max(...template) - Math.min(...template);
+  const errorScale = clampValue(contrast / REFERENCE_CONTRAST, 0.25, 2);
+  const startColumn = Math.floor(x * width);
+  const startRow = Math.floor(y * height);
+  const margin = TEMPLATE_RADIUS_CELLS;
+  let bestMove = null;
+  let bestError = errorScale * LOST_ERROR;
+  for (const move of MOVES) {
+    const penalty = errorScale * ERROR_PER_CELL_MOVED * move.length;
+    if (penalty + errorScale * MATCHED_ERROR >= bestError) break;
+    const column = startColumn + move.x;
+    const row = startRow + move.y;
+    if (column < margin || row < margin) continue;
+    if (column >= width - margin || row >= height - margin) continue;
+    const cellOffset = 4 * (row * width + column);
+    if (move.length > 0 && cells[cellOffset + 3] <= noiseLevel) continue;
 
-/** Moves a particle to where its edge is now, by block matching, or fades it out. */
-export function followEdge(particle: Particle, map: EdgeMap): Particle {
-  const { x, y, opacity, template } = particle;
-  const next = { ...particle, previousX: x, previousY: y, previousOpacity: opacity };
-  const column = Math.floor(x * map.width);
-  const row = Math.floor(y * map.height);
-  const stillError = computeMatchError(map, column, row, template, LOST_ERROR);
-  if (stillError <= STILL_ERROR) return next;
-
-  let best = { error: Math.min(stillError, LOST_ERROR), columnOffset: 0, rowOffset: 0 };
-  for (let rowOffset = -SEARCH_RADIUS_CELLS; rowOffset <= SEARCH_RADIUS_CELLS; rowOffset++) {
-    for (let offset = -SEARCH_RADIUS_CELLS; offset <= SEARCH_RADIUS_CELLS; offset++) {
-      if (getCellWeight(map, column + offset, row + rowOffset) === 0) continue;
-      const penalty = ERROR_PER_CELL_MOVED * Math.hypot(offset, rowOffset);
-      const error =
-        penalty +
-        computeMatchError(map, column + offset, row + rowOffset, template, best.error - penalty);
-      if (error < best.error) best = { error, columnOffset: offset, rowOffset };
+    let error = penalty;
+    for (let index = 0; index < template.length && error < bestError; index++) {
+      error += Math.abs(cells[cellOffset + tapOffsets[index]] - template[index]);
+    }
+    if (error < bestError) {
+      bestMove = move;
+      bestError = error;
     }
   }
-  if (best.error >= LOST_ERROR) return { ...next, opacity: 0 };
-  return { ...next, x: x + best.columnOffset / map.width, y: y + best.rowOffset / map.height };
+  return bestMove;
+}
+
+/** Moves a particle to where its edge is now, or fades it out. */
+export function followEdge(particle: Particle, map: EdgeMap): Particle {
+  const { x, y, opacity } = particle;
+  const next = { ...particle, previousX: x, previousY: y, previousOpacity: opacity };
+  const move = findMove(map, particle);
+  if (!move) return { ...next, opacity: 0 };
+  return { ...next, x: x + move.x / map.width, y: y + move.y / map.height };
 }

@@ -4,23 +4,23 @@ import { interpolateLinear } from '@/domain/math';
 import type { Particle, RgbColor } from '@/domain/trackingSnapshot';
 
 import type { GlowDefinition } from '../glows/glowDefinition';
+import { getPixelsPerUnit } from '../graphics/pictureSpace';
 import { getRandomValue, hashIntegers } from '../random';
 import { getCellLuminance, getCellOffset, getCellWeight, type EdgeMap } from './edgeMap';
-import { readTemplate } from './particleMotion';
+import { readTemplate, TEMPLATE_RADIUS_CELLS } from './particleMotion';
 
 const MAX_SPAWN_ATTEMPTS = 3000;
-/** Stops a whole population from piling up on one small highlight. */
-const MIN_SPACING_CELLS = 2.5;
 
 interface Cell {
   column: number;
   row: number;
 }
 
-function isOccupied(map: EdgeMap, { column, row }: Cell, particles: Particle[]): boolean {
+function isOccupied(map: EdgeMap, cell: Cell, particles: Particle[], minSpacing: number): boolean {
+  const spacingCells = minSpacing * getPixelsPerUnit(map);
   return particles.some(
     ({ x, y }) =>
-      Math.hypot(x * map.width - column - 0.5, y * map.height - row - 0.5) < MIN_SPACING_CELLS,
+      Math.hypot(x * map.width - cell.column - 0.5, y * map.height - cell.row - 0.5) < spacingCells,
   );
 }
 
@@ -28,15 +28,33 @@ function isOccupied(map: EdgeMap, { column, row }: Cell, particles: Particle[]):
  * Draws a free cell with probability proportional to its weight. Unlike a cumulative sum, rejection
  * sampling picks the same cell in two maps that differ only by noise.
  */
-function findSpawnCell(map: EdgeMap, randomSeed: number, particles: Particle[]): Cell | null {
+function findSpawnCell(map: EdgeMap, seed: number, isFree: (cell: Cell) => boolean): Cell | null {
+  const columnCount = map.width - 2 * TEMPLATE_RADIUS_CELLS;
+  const rowCount = map.height - 2 * TEMPLATE_RADIUS_CELLS;
+  if (columnCount < 1 || rowCount < 1) return null;
   for (let attempt = 0; attempt < MAX_SPAWN_ATTEMPTS; attempt++) {
-    const column = Math.floor(getRandomValue(randomSeed, 3 * attempt) * map.width);
-    const row = Math.floor(getRandomValue(randomSeed, 3 * attempt + 1) * map.height);
-    const isAccepted =
-      getRandomValue(randomSeed, 3 * attempt + 2) < getCellWeight(map, column, row);
-    if (isAccepted && !isOccupied(map, { column, row }, particles)) return { column, row };
+    const index = hashIntegers(seed, 2 * attempt) % (columnCount * rowCount);
+    const column = TEMPLATE_RADIUS_CELLS + (index % columnCount);
+    const row = TEMPLATE_RADIUS_CELLS + Math.floor(index / columnCount);
+    const weight = getCellWeight(map, column, row);
+    const isAccepted = weight > 0 && getRandomValue(seed, 2 * attempt + 1) < weight;
+    if (isAccepted && isFree({ column, row })) return { column, row };
   }
   return null;
+}
+
+/** Averages the gradient over 5x5 cells, so that the angle follows an outline and not its texture. */
+function measureEdgeAngle(map: EdgeMap, { column, row }: Cell): number {
+  let gradientX = 0;
+  let gradientY = 0;
+  for (let y = -2; y <= 2; y++) {
+    for (let x = -2; x <= 2; x++) {
+      const luminance = getCellLuminance(map, column + x, row + y);
+      gradientX += x * luminance;
+      gradientY += y * luminance;
+    }
+  }
+  return Math.atan2(gradientX, -gradientY);
 }
 
 /** Returns the cell's hue at full brightness. A dark cell, whose hue is noise, tends to white. */
@@ -50,11 +68,12 @@ function readLightColor(map: EdgeMap, { column, row }: Cell): RgbColor {
 /** Returns a particle of age 0 on an edge, or null if the map has no free edge. */
 export function spawnParticle(
   map: EdgeMap,
-  glow: Pick<GlowDefinition, 'minLifetimeMs' | 'maxLifetimeMs'>,
+  glow: Pick<GlowDefinition, 'minSpacing' | 'minLifetimeMs' | 'maxLifetimeMs'>,
   randomSeed: number,
   particles: Particle[],
 ): Particle | null {
-  const cell = findSpawnCell(map, hashIntegers(randomSeed, 0), particles);
+  const isFree = (candidate: Cell) => !isOccupied(map, candidate, particles, glow.minSpacing);
+  const cell = findSpawnCell(map, hashIntegers(randomSeed, 0), isFree);
   if (!cell) return null;
   const { column, row } = cell;
   const x = (column + 0.5) / map.width;
@@ -70,11 +89,7 @@ export function spawnParticle(
     age: 0,
     lifetimeMs: interpolateLinear(glow.minLifetimeMs, glow.maxLifetimeMs, lifetimeFraction),
     randomSeed: hashIntegers(randomSeed, 2),
-    strength: getCellWeight(map, column, row),
-    edgeAngleRadians: Math.atan2(
-      getCellLuminance(map, column + 1, row) - getCellLuminance(map, column - 1, row),
-      getCellLuminance(map, column, row - 1) - getCellLuminance(map, column, row + 1),
-    ),
+    edgeAngleRadians: measureEdgeAngle(map, cell),
     color: readLightColor(map, cell),
     template: readTemplate(map, column, row),
   };

@@ -44,6 +44,24 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
     }
   });
 
+  test('intensity 0 is within 0.3 of the source', async () => {
+    const output = await renderVariant('small', { intensity: 0 });
+    expect(computeMeanDifference(output, await decodeImage(getPath('small')))).toBeLessThanOrEqual(
+      0.3,
+    );
+  });
+
+  test('the same time and randomSeed give identical pixels', async () => {
+    const render = () =>
+      renderVariant('small', {
+        lookId: 'glitter',
+        glowId: 'sparkles',
+        timeMs: 1234,
+        randomSeed: 7,
+      });
+    expect(computeMeanDifference(await render(), await render())).toBe(0);
+  });
+
   test.for(LOOKS)('$id meets the figures', async ({ id: lookId, index }, { annotate }) => {
     const upright = await renderUpright(lookId);
     const renderTilted = (degrees: number) =>
