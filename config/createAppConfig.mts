@@ -35,6 +35,15 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_SETTINGS',
 ];
 
+/** Release builds run R8, and these libraries ship no rules for it. */
+const PROGUARD_RULES = [
+  // C++ looks these classes and their members up by name.
+  '-keep class com.reactnative.skia.** { *; }',
+  '-keep class com.margelo.nitro.** { *; }',
+  // LiteRT's unused GPU delegate refers to a missing class, which would fail the build.
+  '-dontwarn org.tensorflow.lite.gpu.**',
+];
+
 function createExtra(environment: BuildEnvironment): AppConfigExtra {
   return {
     backendUrl: environment.BACKEND_URL,
@@ -89,6 +98,8 @@ export function createAppConfig(
       },
     },
     web: { output: 'single', favicon: getIconPath('favicon'), themeColor: BACKGROUND_COLOR },
+    // The default strategy loads at launch whatever two lazy chunks share, which is mediabunny.
+    experiments: { chunking: { mode: 'granular' } },
     plugins: [
       ['expo-router', { asyncRoutes: false }],
       'expo-iap',
@@ -99,10 +110,16 @@ export function createAppConfig(
       ],
       [
         'expo-build-properties',
-        { android: { minSdkVersion: 29, manifestQueries: { package: ['com.instagram.android'] } } },
+        {
+          android: {
+            minSdkVersion: 29,
+            extraProguardRules: PROGUARD_RULES.join('\n'),
+            manifestQueries: { package: ['com.instagram.android'] },
+          },
+        },
       ],
       `${rootDirectory}/plugins/withDataExtractionRules`,
-      `${rootDirectory}/plugins/withSharedNamespaces`,
+      `${rootDirectory}/plugins/withGradleSettings`,
     ],
     extra: { ...createExtra(environment), eas: { projectId: environment.EAS_PROJECT_ID } },
   };

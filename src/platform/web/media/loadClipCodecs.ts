@@ -1,6 +1,6 @@
 import type * as ClipCodecs from './clipCodecs';
 
-/** The only way to mediabunny. Expo loads at launch whatever two lazy chunks share. */
+/** Keeps mediabunny out of the code that loads at launch. */
 export function loadClipCodecs(): Promise<typeof ClipCodecs> {
   return import('./clipCodecs');
 }
