@@ -21,7 +21,7 @@ export const bismuth: LookDefinition = {
     filter: 'linear',
     sksl: `
       const float CELLS_PER_UNIT = 3.0;
-      const float TERRACE_WIDTH = 0.085;
+      const float TERRACE_WIDTH = 0.105;
       const float RISER_FRACTION = 0.42;
       // The crystals along the frame stand this many terraces above the rest.
       const float FRONT_HEIGHT = 40.0;

@@ -80,7 +80,7 @@ export const compactDisc: LookDefinition = {
       // The spectra are bright enough to show over shadows, and the plain mirror is not.
       mirror *= 0.3 + 0.7 * smoothstep(0.0, 0.7, surface.smoothTone);
       float3 metal = 1.0 - (1.0 - mirror * ALUMINUM_COLOR) * (1.0 - saturate(envelope * spectrum));
-      float rim = 0.9 * smoothstep(0.62, 0.97, length(point)) * (1.0 - computeHeadProximity(surface.position, 0.5, 0.8));
+      float rim = 0.9 * smoothstep(0.62, 0.97, length(point)) * (1.0 - computeHeadProximity(surface.position, 0.58, 0.82));
       return float4(metal, max(computeMetalWeight(surface), rim * (1.0 - surface.skinWeight * surface.skinWeight)));
     }
   `,

@@ -8,10 +8,17 @@ export const crystal: LookDefinition = {
   baseSaturation: 1,
   shading: `
     ${BACKDROP_SHADING_SKSL}
+    const float3 TABLE_COLOR = float3(0.58, 0.7, 0.98);
 
     Material shadeSurface(Surface surface) {
       float3 fire = sampleRainbow(huePhase + 0.62 + 0.25 * surface.normal.y);
-      return applyCrossLight(surface, float3(0.9, 0.88, 1.0), fire);
+      Material material = applyCrossLight(surface, float3(0.9, 0.88, 1.0), fire);
+      float backdrop = computeBackdropWeight(surface);
+      material.gain *= mix(float3(1), TABLE_COLOR, backdrop);
+      // The table mirrors a strip light, with spectral borders.
+      float offset = dot(surface.position - 0.6 * lightDirection.xy, float2(3.6, 2.4));
+      float3 glare = float3(computeBump(offset - 0.22), computeBump(offset), computeBump(offset + 0.22));
+      return addLight(material, 0.7 * backdrop * surface.tone * glare);
     }
   `,
   pattern: {
@@ -27,7 +34,7 @@ export const crystal: LookDefinition = {
       // The pavilion behind the facets: radial splinters, each cut across by a chevron. Returns the
       // splinter's phase in x, and its dispersion in y.
       float2 findSplinter(float2 point) {
-        float sector = 44.0 * atan(point.y, point.x + 1e-5) / TAU;
+        float sector = 36.0 * atan(point.y, point.x + 1e-5) / TAU;
         float tier = 5.0 * length(point) + 2.6 * abs(fract(0.5 * sector) - 0.5);
         float3 random = hashCell(floor(float2(sector, tier))).xyz;
         return float2(0.6 * random.x + 0.7 * random.y * fract(tier), step(0.66, random.z) * fract(sector));
@@ -59,8 +66,9 @@ export const crystal: LookDefinition = {
         float2 splinter = findSplinter(point + 0.4 * (random.xy - 0.5));
         float sweep = computeWave(1.9 * dot(point, computeDirection(random.w)));
         float fringe = saturate(1.0 - edgeDistance / FRINGE_WIDTH);
-        float2 slope = computeDirection(random.z + 0.2 * sweep + 0.33 * splinter.x);
-        return float4(0.5 + 0.5 * slope, max(splinter.y, sweep * fringe), 0.5 + 0.5 * computeBump(edgeDistance / 0.0035));
+        // Neighbouring facets face far apart, so that they never flash together.
+        float2 slope = computeDirection(0.4 * column + 0.5 * tier + 0.15 * random.z + 0.2 * sweep + 0.33 * splinter.x);
+        return float4(0.5 + 0.5 * slope, max(splinter.y, sweep * fringe), 0.5 + 0.5 * computeBump(edgeDistance / 0.0048));
       }
     `,
   },
@@ -86,7 +94,7 @@ export const crystal: LookDefinition = {
       float alignment = 0.5 + 2.0 * dot(slope, detail.controls.rg - 0.5);
       float flash = alignment * alignment;
       float3 refracted = sampleSource(detail.position - REFRACTION * slope);
-      float3 facet = mix(refracted * (SHADOW_COLOR + 0.6 * alignment), FLASH_COLOR, 0.62 * flash + 0.7 * detail.pattern.a - 0.28);
+      float3 facet = mix(refracted * (SHADOW_COLOR + 0.6 * alignment), FLASH_COLOR, 0.7 * flash + 0.7 * detail.pattern.a - 0.3);
       // Each wavelength leaves the stone at its own angle.
       float3 fire = abs(2.0 * fract(detail.pattern.b + alignment - CHANNEL_PHASES) - 1.0) - FIRE_BIAS;
       facet += FIRE_GAIN * fire * (detail.pattern.b * (0.4 + 0.7 * alignment));

@@ -56,12 +56,12 @@ export const foil: LookDefinition = {
           float2 gradient = rotatePoint(fold.yz * FOLD_STRETCH, direction * float2(1, -1));
           float creaseDistance = abs(fold.x) / (frequency * length(gradient) + 0.01);
           // The sheet is steepest beside a crease and sags flat between creases.
-          float steepness = min(creaseDistance / 0.004, 1.0) * (0.12 + 1.2 * exp(-7.0 * abs(fold.x)));
+          float steepness = min(creaseDistance / 0.0048, 1.0) * (0.12 + 1.2 * exp(-7.0 * abs(fold.x)));
           slope += amplitude * steepness * sign(fold.x) * gradient;
           ridge = max(ridge, amplitude * computeBump(creaseDistance / 0.0028) * smoothstep(0.2, 0.7, bulge.x));
           // Each fold kinks the finer folds that cross it, and they gather along its crease.
           point += 0.3 * abs(fold.x) * direction / frequency;
-          amplitude *= 0.84 - 0.8 * abs(fold.x);
+          amplitude *= 0.81 - 0.8 * abs(fold.x);
           frequency *= 2.1;
         }
         return float4(0.5 + 0.3 * slope, ridge, mix(0.5 - 0.3 * computeBump(tear / 0.26), 1.0, front));

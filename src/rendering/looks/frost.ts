@@ -10,6 +10,7 @@ export const frost: LookDefinition = {
     ${BACKDROP_SHADING_SKSL}
     const float3 DEEP_ICE_COLOR = float3(0.01, 0.06, 0.17);
     const float3 THIN_ICE_COLOR = float3(0.07, 0.32, 0.6);
+    const float3 COLD_FILTER = float3(0.78, 0.98, 1.18);
     const float3 RIME_COLOR = float3(0.42, 0.8, 1.0);
 
     Material shadeSurface(Surface surface) {
@@ -21,6 +22,7 @@ export const frost: LookDefinition = {
         applyCrossLight(surface, float3(0.8, 0.9, 1.0), float3(0.3, 0.58, 1.0)),
         paintSurface(surface, ice, surface.tone),
         0.97 * backdrop);
+      material.gain *= mix(COLD_FILTER, float3(1), surface.skinWeight);
       float scatter = 0.42 * computeBump(distance(surface.position, 0.9 * lightDirection.xy) / 0.75) * surface.tone;
       material = addLight(material, 0.5 * (1.0 - surface.tone) * smoothstep(0.7, 1.25, radius) * computeForegroundWeight(surface) * THIN_ICE_COLOR);
       return addLight(material, backdrop * scatter * RIME_COLOR);
@@ -35,7 +37,7 @@ export const frost: LookDefinition = {
       float computeDendrite(float2 point, float size, float seed) {
         float height = abs(point.y);
         if (height > 0.3 * size || point.x > size || point.x < 0.0) return 0.0;
-        float spacing = 0.006 + 0.024 * size;
+        float spacing = 0.007 + 0.026 * size;
         float root = point.x - 0.6 * height - 4.5 * height * height / size;
         float branchIndex = floor(root / spacing + 0.25 * sign(point.y) + 0.5);
         float branchDistance = 0.75 * abs(root - (branchIndex - 0.25 * sign(point.y)) * spacing);
@@ -44,10 +46,10 @@ export const frost: LookDefinition = {
         float reach = size * (0.3 + 0.7 * random.x * random.x) * min(0.36 * (1.0 - progress), 0.14 + 0.5 * progress);
         float taper = saturate(1.0 - height / (reach + 1e-4));
         float stem = computeBump(height / (0.0012 + 0.006 * (size - point.x)));
-        float branch = computeBump(branchDistance / (0.0012 + 0.0014 * taper)) * smoothstep(0.0, 0.15, taper);
+        float branch = computeBump(branchDistance / (0.0015 + 0.0016 * taper)) * smoothstep(0.0, 0.15, taper);
         float blade = saturate((0.5 * spacing * sqrt(taper) - branchDistance) / 0.003);
-        float barbs = blade * (0.22 + 0.45 * computeWave((height - 0.8 * branchDistance) / 0.0065 + random.y));
-        float glaze = 0.3 * computeBump(height / (0.26 * (size - point.x) + 1e-4));
+        float barbs = blade * (0.26 + 0.33 * computeWave((height - 0.8 * branchDistance) / 0.0065 + random.y));
+        float glaze = 0.36 * computeBump(height / (0.26 * (size - point.x) + 1e-4));
         return max(max(stem, glaze), max(branch, barbs) * (0.6 + 0.4 * random.y));
       }
 
@@ -81,7 +83,7 @@ export const frost: LookDefinition = {
           growBorder(float2(inset.x, position.y), 3.0 + sign(position.x), size.x),
           growBorder(float2(inset.y, position.x), 8.0 + sign(position.y), size.y));
         float rime = computeBump(inset.x * inset.y / (inset.x + inset.y) / (0.05 + 0.17 * computeFractalNoise(9.0 * position)));
-        ice = mix(ice, float2(1, 0.5), rime * (0.15 + 0.45 * computeNoise(260.0 * position)));
+        ice = mix(ice, float2(1, computeNoise(14.0 * position)), rime * (0.16 + 0.26 * computeNoise(260.0 * position)));
 
         float4 random = hashCell(floor(9.0 * position));
         float2 offset = abs(fract(9.0 * position) - 0.3 - 0.4 * random.xy) / (0.1 + 0.2 * random.z);
@@ -109,7 +111,7 @@ export const frost: LookDefinition = {
       float phase = 2.0 * huePhase + driftPhase;
       float sheen = computeWave(detail.pattern.g / (detail.pattern.r + 0.01) + phase);
       float3 refracted = TRANSMITTANCE * sampleSource(detail.position + REFRACTION * detail.pattern.r);
-      float3 ice = mix(refracted, detail.controls.rgb, 0.35 + 0.95 * sheen) + SCATTER_COLOR;
+      float3 ice = mix(refracted, detail.controls.rgb, 0.36 + 0.7 * sheen) + SCATTER_COLOR;
       float glint = detail.pattern.b * computeWave(detail.pattern.a + 2.0 * phase);
       return detail.color + detail.controls.a * (detail.pattern.r * (ice - detail.color) + glint);
     }

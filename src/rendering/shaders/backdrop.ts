@@ -35,7 +35,7 @@ export const BACKDROP_SKSL = `
     float hairline = computeAxisProximity(surface.position, 0.08, 0.28, 0.44);
     hair = max(hair, hairline * (1.0 - smoothstep(0.5, 0.75, surface.luminance)));
     float center = (1.0 - smoothstep(0.4, 1.0, computeFrameRadius(surface.position)))
-      * (1.0 - computeHeadProximity(surface.position, 1.0, 2.2));
+      * (1.0 - computeHeadProximity(surface.position, 3.0, 6.0));
     return (1.0 - smoothstep(0.15, 0.85, surface.skinWeight)) * (1.0 - hair) * (1.0 - 0.85 * center);
   }
 
