@@ -86,6 +86,8 @@ async function checkAndroidProject(directory: string): Promise<void> {
   const gradleProperties = readGeneratedFile(directory, 'android/gradle.properties');
   assert.match(gradleProperties, /^android\.minSdkVersion=29$/m);
   assert.match(gradleProperties, /^android\.uniquePackageNames=false$/m);
+  const proguardRules = readGeneratedFile(directory, 'android/app/proguard-rules.pro');
+  assert.match(proguardRules, /^-dontwarn org\.tensorflow\.lite\.gpu/m);
 }
 
 function checkIosProject(directory: string): void {

@@ -1,4 +1,4 @@
-// Runs at postinstall. Each patch is a fix that upstream made after the installed version.
+// Runs at postinstall. Each patch fixes a fault of the installed version.
 import { join } from 'node:path';
 
 import { applySourcePatch, type SourcePatch } from './sourcePatch';
@@ -19,6 +19,14 @@ const PATCHES: SourcePatch[] = [
     filePatterns: ['react-native-vision-camera/android/src/**/HybridFrameOutput.kt'],
     search: 'setBackgroundExecutor(executor)',
     replacement: '// Patched: CameraX uses its default background executor.',
+  },
+  {
+    // Despite this prop, an unmounting player deactivates the audio session that it activated. That
+    // would stop the microphone of the camera, which restarts as Review closes.
+    upstreamIssue: 'disableAudioSessionManagement',
+    filePatterns: ['react-native-video/ios/Video/AudioSessionManager.swift'],
+    search: 'if isAudioSessionActive {',
+    replacement: 'if isAudioSessionActive || isAudioSessionManagementDisabled {',
   },
 ];
 

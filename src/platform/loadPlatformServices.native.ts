@@ -42,9 +42,10 @@ function createServices(): Services {
   const platform: NativePlatform =
     Platform.OS === 'android' ? { os: 'android', apiLevel: Platform.Version } : { os: 'ios' };
   const files = createNativeFileService(FileSystem, mediaCodec.getNoBackupDirectory());
+  const inference = loadInferenceService();
   const render = createNativeRenderService(
     { skia: Skia, skiaViewApi: SkiaViewApi, worklets: Worklets, cameraThreads },
-    loadInferenceService(),
+    inference,
     Math.floor(Math.random() * 2 ** 31),
   );
   const { frameSink } = render;
@@ -52,9 +53,16 @@ function createServices(): Services {
   return {
     ...createCommonServices(),
     brightness: createNativeBrightnessService(Brightness, platform),
-    camera: createNativeCameraService({ visionCamera: VisionCamera, platform, files, frameSink }),
+    camera: createNativeCameraService({
+      visionCamera: VisionCamera,
+      platform,
+      files,
+      frameSink,
+      isMicrophoneSilenced: () => mediaCodec.isMicrophoneSilenced(),
+    }),
     files,
     haptics: createNativeHapticsService(Haptics),
+    inference,
     media: createNativeMediaService({ codec: mediaCodec, files }),
     motion: createNativeMotionService(Accelerometer, platform),
     permissions: createNativePermissionService(VisionCamera, Linking),

@@ -44,6 +44,7 @@ export async function loadPlatformServices(
     }),
     files,
     haptics: createWebHapticsService(navigator),
+    inference,
     media: createWebMediaService({ files }),
     motion: createWebMotionService(window),
     permissions: createWebPermissionService(navigator),

@@ -12,6 +12,7 @@ import type {
   NetworkService,
 } from './DeviceServices';
 import type { FileService } from './FileService';
+import type { InferenceService } from './InferenceService';
 import type { MediaService } from './MediaService';
 import type { PermissionService } from './PermissionService';
 import type { PurchaseService } from './PurchaseService';
@@ -29,6 +30,7 @@ export interface Services {
   files: FileService;
   haptics: HapticsService;
   ids: IdService;
+  inference: InferenceService;
   keepAwake: KeepAwakeService;
   media: MediaService;
   motion: MotionService;

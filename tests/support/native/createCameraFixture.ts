@@ -34,6 +34,7 @@ export function createCameraFixture(platform: NativePlatform): {
     platform,
     files,
     frameSink,
+    isMicrophoneSilenced: () => platform.os === 'android' && visionCamera.microphone === 'busy',
   });
   return { camera, files, frameSink, visionCamera };
 }

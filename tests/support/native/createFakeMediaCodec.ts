@@ -91,6 +91,7 @@ export function createFakeMediaCodec(): FakeMediaCodec {
     writers: [],
     seekTimesMs: [],
     getNoBackupDirectory: () => 'file:///media/',
+    isMicrophoneSilenced: () => false,
 
     probePhoto: async (uri) => getEntry(codec.photos, uri),
     async convertPhoto(uri, _outputUri, maxDimensionPx) {

@@ -88,6 +88,12 @@ export function createFakeNativeSkia(
 
   const api: SkiaApi = {
     ...cpuSkia,
+    MakeVertices(mode, positions, textureCoordinates, colors, indices) {
+      if (colors?.some((color) => color.some((component) => component > 1))) {
+        throw new Error('The C++ implementation draws a colour component above 1 as opaque black');
+      }
+      return cpuSkia.MakeVertices(mode, positions, textureCoordinates, colors, indices);
+    },
     Data: extendFactory(cpuSkia.Data, {
       // The C++ implementation ignores `byteOffset` and `length`.
       fromBytes: (bytes) => cpuSkia.Data.fromBytes(new Uint8Array(bytes.buffer).slice()),

@@ -78,13 +78,16 @@ export function createCameraOutputs(
   };
 }
 
-/** Binds one capture output at a time: not every Android camera supports three streams. */
+/** Not every Android camera supports three streams, and CameraX would lower their resolution. */
+export function canCapturePhotoInVideoMode(platform: NativePlatform): boolean {
+  return platform.os === 'ios';
+}
+
+/** The resolution of an earlier output has priority. */
 export function createConnection(
   device: CameraDevice,
-  captureOutput: CameraOutput,
-  frameOutput: CameraFrameOutput,
+  outputs: CameraOutput[],
 ): CameraSessionConnection {
-  const outputs = [captureOutput, frameOutput];
   return {
     input: device,
     outputs: outputs.map((output) => ({ output, mirrorMode: 'off' })),

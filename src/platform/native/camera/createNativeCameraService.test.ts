@@ -13,7 +13,7 @@ afterEach(() => void vi.useRealTimers());
 
 describe.each(PLATFORMS)('on $os', (platform) => {
   test.each([PHOTO_MODE, VIDEO_MODE])(
-    '$mode mode binds two unmirrored SDR streams with one field of view',
+    '$mode mode binds unmirrored SDR streams with one field of view',
     async (configuration) => {
       const { camera, frameSink, visionCamera } = createCameraFixture(platform);
       await camera.startCamera(configuration);
@@ -22,7 +22,8 @@ describe.each(PLATFORMS)('on $os', (platform) => {
       const [capture, frames] = outputs.map(({ output }) =>
         visionCamera.outputOptions.get(output)!,
       );
-      expect(outputs.map(({ mirrorMode }) => mirrorMode)).toEqual(['off', 'off']);
+      expect(outputs).toHaveLength(platform.os === 'ios' && configuration.mode === 'video' ? 3 : 2);
+      expect(outputs.every(({ mirrorMode }) => mirrorMode === 'off')).toBe(true);
       expect(capture.targetResolution.width / capture.targetResolution.height).toBe(
         frames.targetResolution.width / frames.targetResolution.height,
       );
@@ -136,6 +137,22 @@ test.each(['busy', 'missing'] as const)(
     expect((await camera.startCamera(VIDEO_MODE)).isMicrophoneUnavailable).toBe(false);
   },
 );
+
+test('Android reports a microphone that a call has silenced', async () => {
+  const { camera, visionCamera } = createCameraFixture(ANDROID);
+  visionCamera.microphone = 'busy';
+  expect((await camera.startCamera(VIDEO_MODE)).isMicrophoneUnavailable).toBe(true);
+  visionCamera.microphone = 'available';
+  expect((await camera.startCamera(VIDEO_MODE)).isMicrophoneUnavailable).toBe(false);
+});
+
+test('iOS takes a still in video mode without reconfiguring the session', async () => {
+  const { camera, visionCamera } = createCameraFixture(IOS);
+  await camera.startCamera(VIDEO_MODE);
+  const { connection } = visionCamera;
+  await camera.capturePhoto('photo.jpg');
+  expect(visionCamera.connection === connection).toBe(true);
+});
 
 test('iOS restarts without sound after a call took the microphone', async () => {
   const { camera, visionCamera } = createCameraFixture(IOS);

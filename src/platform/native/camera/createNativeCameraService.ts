@@ -15,7 +15,7 @@ import type {
 
 import type { NativeFileService } from '../createNativeFileService';
 import type { NativePlatform } from '../NativePlatform';
-import { createCameraOutputs, createConnection } from './cameraOutputs';
+import { canCapturePhotoInVideoMode, createCameraOutputs, createConnection } from './cameraOutputs';
 import { startRecorder, writePhoto, type RecordingOptions } from './captureFiles';
 import type { FrameSink } from './FrameSink';
 import {
@@ -31,6 +31,7 @@ interface CameraDependencies {
   platform: NativePlatform;
   files: NativeFileService;
   frameSink: FrameSink;
+  isMicrophoneSilenced: () => boolean;
 }
 
 interface ActiveCamera {
@@ -47,6 +48,8 @@ interface ActiveCamera {
 const MAX_ZOOM = 8;
 const ZOOM_TIMEOUT_MS = 3000;
 const FINALIZE_TIMEOUT_MS = 3000;
+/** A new session restarts automatic exposure, and a capture without flash does not wait for it. */
+const EXPOSURE_CONVERGENCE_MS = 400;
 
 async function loadCameraResources({ visionCamera, platform, frameSink }: CameraDependencies) {
   const [session, devices] = await Promise.all([
@@ -59,7 +62,7 @@ async function loadCameraResources({ visionCamera, platform, frameSink }: Camera
 }
 
 export function createNativeCameraService(dependencies: CameraDependencies): CameraService {
-  const { visionCamera, files, frameSink } = dependencies;
+  const { visionCamera, platform, files, frameSink, isMicrophoneSilenced } = dependencies;
   const errors = createEmitter<AppError>();
   const enqueueTask = createTaskQueue();
   let resources: Awaited<ReturnType<typeof loadCameraResources>> | null = null;
@@ -108,7 +111,9 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
 
     const recorderOutput = hasAudio ? outputs.videoWithAudio : outputs.silentVideo;
     const videoOutput = mode === 'video' ? recorderOutput : null;
-    const connection = createConnection(device, videoOutput ?? outputs.photo, outputs.frames[mode]);
+    const boundOutputs = [videoOutput ?? outputs.photo, outputs.frames[mode]];
+    if (videoOutput && canCapturePhotoInVideoMode(platform)) boundOutputs.push(outputs.photo);
+    const connection = createConnection(device, boundOutputs);
     // iOS mutes haptics while a microphone is connected, unless they are allowed.
     const audioOptions = hasAudio ? { allowHapticsAndSystemSoundsPlayback: true } : {};
     const [controller] = await session.configure([connection], audioOptions);
@@ -141,7 +146,9 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     wasMicrophoneInterrupted = false;
     if (needsAudio && canUseAudio) {
       try {
-        return { ...(await connectCamera(configuration, true)), isMicrophoneUnavailable: false };
+        const info = await connectCamera(configuration, true);
+        // The microphone stays connected, so that sound returns when the call ends.
+        return { ...info, isMicrophoneUnavailable: isMicrophoneSilenced() };
       } catch (error) {
         // On iOS, `configure` rejects without a microphone, and a busy one interrupts the session.
         if (error instanceof AppError && !isMicrophoneInterruption(error)) throw error;
@@ -171,7 +178,9 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     if (!resources || !activeCamera) throw new Error('capturePhoto needs a running camera');
     const { configuration, zoomFactor } = activeCamera;
     const photoOutput = resources.outputs.photo;
-    if (configuration.mode === 'photo') return writePhoto(photoOutput, files, outputPath);
+    if (configuration.mode === 'photo' || canCapturePhotoInVideoMode(platform)) {
+      return writePhoto(photoOutput, files, outputPath);
+    }
 
     async function switchMode(mode: CaptureType) {
       await startCamera({ ...configuration, mode });
@@ -179,6 +188,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     }
     try {
       await switchMode('photo');
+      await new Promise((resolve) => setTimeout(resolve, EXPOSURE_CONVERGENCE_MS));
       return await writePhoto(photoOutput, files, outputPath);
     } finally {
       await switchMode('video').catch(errors.emit);
