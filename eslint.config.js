@@ -28,6 +28,10 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
   message: `src/${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
 }));
 
+/** Expo's configuration does not treat .mts files as TypeScript. */
+const includeMtsFiles = (config) =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config;
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
@@ -36,7 +40,7 @@ module.exports = defineConfig([
     '{,dev/}{public,ios,android}/',
     'test-results/',
   ]),
-  expoConfig,
+  expoConfig.map(includeMtsFiles),
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
@@ -68,7 +72,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
