@@ -22,8 +22,8 @@ export const chrome: LookDefinition = {
       float radius = length(offset * float2(1.0, 0.68));
       float dome = min(mix(0.44, 1.05, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
       float key = computeSoftbox(offset - 0.22 * lightDirection.xy, float2(0.06, 0.07), 0.13);
-      float rim = 0.07 + computeEdge(radius - 0.68, 0.2);
-      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.48, 0.075));
+      float rim = 0.07 + computeEdge(radius - 0.67, 0.17);
+      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.5, 0.07));
     }
 
     // Rounded folds that follow the contours of a slow swell. They mirror a softbox above a dark
@@ -32,7 +32,7 @@ export const chrome: LookDefinition = {
     float2 reflectInFolds(float2 position) {
       const float2 FOLD_FREQUENCY = float2(1.5, 2.2);
       float3 swell = computeRipples(1.1 * position + 0.4, driftPhase);
-      float phase = 0.5 * swell.x + dot(position, FOLD_FREQUENCY) - 0.5 * (tilt.x + tilt.y);
+      float phase = 0.5 * swell.x + dot(position, FOLD_FREQUENCY) - 0.2 * (tilt.x + tilt.y);
       float elevation = (0.85 + 0.25 * swell.z) * (2.0 * computeWave(phase) - 1.0) + 0.5 * swell.y;
       // The change of elevation over one texel, so that no edge aliases.
       float softness = 0.02 + 5.0 * texelSize.x * length(1.9 * swell.yz + FOLD_FREQUENCY);

@@ -41,7 +41,7 @@ export const pearl: LookDefinition = {
     Material shadeSkin(Surface surface, float2 slope) {
       float evenness = surface.faceWeight * computeBump((surface.tone - surface.smoothTone) / 0.14);
       float smoothing = mix(1.0, (surface.smoothTone + 0.02) / (surface.tone + 0.02), 0.7 * evenness);
-      Material material = paintSurface(surface, smoothing * surface.color * float3(0.99, 0.95, 0.96), 1.0 - 0.5 * evenness);
+      Material material = paintSurface(surface, smoothing * surface.color * float3(1.02, 0.97, 0.98), 1.0 - 0.5 * evenness);
       float reflectance = smoothstep(0.1, 0.75, surface.tone) * (1.08 - 0.08 * exposureGain);
       float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.27);
       float lustre = gleam * (0.42 + 0.4 * surface.highlight) + 0.3 * surface.highlight * surface.highlight;

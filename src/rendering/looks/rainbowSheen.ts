@@ -50,10 +50,10 @@ export const rainbowSheen: LookDefinition = {
       float3 spectrum = protectSkin(sampleRainbow(0.6 + 3.0 * angle), 0.6);
 
       // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
-      float facing = slope - 0.3 * (tilt.x + tilt.y) + 0.7 * (pattern.g - 0.5);
-      float relief = 0.68 + 0.4 * smoothstep(-0.7, 0.1, facing);
-      float3 diffracted = relief * smoothstep(-0.15, 0.85, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.1 + 0.62 * band);
-      float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.5 + 0.45 * band) * (1.0 - 0.55 * portrait.subjectWeight);
+      float facing = slope - 0.13 * (lightDirection.x + lightDirection.y) + 0.7 * (pattern.g - 0.56);
+      float relief = 0.74 + 0.34 * smoothstep(-0.7, 0.1, facing);
+      float3 diffracted = relief * smoothstep(-0.15, 0.85, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.3 + 0.42 * band);
+      float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.68 + 0.27 * band) * (1.0 - 0.55 * portrait.subjectWeight);
       Material material = mixMaterials(createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage);
 
       // The clear top coat reflects the lamp, over shadows too.
@@ -62,13 +62,13 @@ export const rainbowSheen: LookDefinition = {
       float3 reflected = 0.95 * glare * mix(spectrum, float3(1), 0.3 + 0.7 * surface.tone) + 0.35 * bloom * spectrum;
       // Dim yellow and green look muddy, so the light turns violet over shadows.
       reflected = mix(reflected.ggg * float3(0.15, 0.1, 0.6) + 0.6 * reflected, reflected, surface.tone);
-      return addLight(material, opacity * mix(0.08 + 0.55 * pattern.b, 1.0, surface.tone * surface.tone) * (0.6 + 0.4 * band) * (1.0 - 0.4 * portrait.subjectWeight) * reflected);
+      return addLight(material, opacity * mix(0.08 + 0.55 * pattern.b, 1.0, surface.tone * surface.tone) * (0.75 + 0.25 * band) * (1.0 - 0.4 * portrait.subjectWeight) * reflected);
     }
 
     Material shadeSurface(Surface surface) {
       Portrait portrait = estimatePortrait(surface);
       float2 slope = rotatePoint(surface.normal.xy, GRATING_DIRECTION);
-      float sweep = 0.45 * rotatePoint(surface.position, GRATING_DIRECTION).x + huePhase + 0.04 * drift.y;
+      float sweep = 0.52 * rotatePoint(surface.position, GRATING_DIRECTION).x + huePhase + 0.04 * drift.y;
       Material material = shadeSheet(surface, sweep + 0.05 * slope.x, portrait);
 
       // On the subject, the spectrum rides on highlights and on the outline of the face.
