@@ -14,6 +14,8 @@ const RAY_PATH = 'M0-1L.05 0L0 1L-.05 0Z';
 interface Motif {
   particleCount: number;
   maxRadius: number;
+  /** An index of `IRIDESCENT_STOPS`, for a glow of one colour. */
+  colorIndex?: number;
   /** Draws within a radius of about 1. `halo` is a paint of `color` that fades outward. */
   drawParticle: (paints: { color: string; halo: string; index: number }) => ReactNode;
 }
@@ -58,6 +60,7 @@ const MOTIFS: Record<GlowId, Motif> = {
   streaks: {
     particleCount: 5,
     maxRadius: 62,
+    colorIndex: 0,
     drawParticle: ({ halo }) => (
       <>
         <Ellipse rx={1.3} ry={0.1} fill={halo} />
@@ -84,6 +87,7 @@ const MOTIFS: Record<GlowId, Motif> = {
   glint: {
     particleCount: 2,
     maxRadius: 34,
+    colorIndex: 3,
     drawParticle: ({ halo }) => (
       <G transform="rotate(58)">
         <Ellipse rx={0.3} ry={1.1} fill={halo} />
@@ -102,12 +106,13 @@ const MOTIFS: Record<GlowId, Motif> = {
   dust: {
     particleCount: 40,
     maxRadius: 4,
-    drawParticle: ({ index }) => (
+    colorIndex: 3,
+    drawParticle: ({ color, index }) => (
       <Circle
         cx={index % 5}
         cy={index % 7}
         r={index < 2 ? 0.5 : 1}
-        fill={IRIDESCENT_STOPS[3]}
+        fill={color}
         opacity={1 - (index % 3) * 0.25}
       />
     ),
@@ -147,7 +152,8 @@ export const GlowIllustration = memo(function GlowIllustration({
       </Defs>
       {motif ? (
         Array.from({ length: motif.particleCount }, (_, index) => {
-          const colorIndex = (index + motif.particleCount) % IRIDESCENT_STOPS.length;
+          const colorIndex =
+            motif.colorIndex ?? (index + motif.particleCount) % IRIDESCENT_STOPS.length;
           const halo = `url(#${id}${colorIndex})`;
           return (
             <G key={index} transform={getParticleTransform(index, motif.maxRadius)}>
