@@ -6,6 +6,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { CameraSection } from './CameraSection';
 import { DeviceSection } from './DeviceSection';
+import { SelfTestSection } from './SelfTestSection';
 import { SharingSection } from './SharingSection';
 import { StoreSection } from './StoreSection';
 import type { FakesProps } from './useFakeState';
@@ -33,6 +34,7 @@ export function DevPanel({ fakes }: FakesProps) {
               <StoreSection fakes={fakes} />
               <DeviceSection fakes={fakes} />
               {isBrowser && <CameraSection fakes={fakes} />}
+              <SelfTestSection fakes={fakes} />
             </ScrollView>
           )}
         </Sheet>

@@ -1,6 +1,5 @@
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { VideoWriter, VideoWriterOptions } from '@/services/MediaService';
-import type { FrameHandle } from '@/services/RenderService';
 
 import {
   awaitCodecCall,
@@ -10,7 +9,7 @@ import {
 } from './codecCalls';
 import { encodePcmBytes } from './pcm';
 import type { WriterFormat } from '../../../../modules/media-codec/MediaCodecModule';
-import type { NativeFramePayload } from '../render/framePayload';
+import { getFramePixels } from '../render/framePayload';
 
 /** 15.6 Mbit/s at 1080p30. Glitter and grain compress worse than camera footage. */
 const BITS_PER_PIXEL = 0.25;
@@ -26,12 +25,6 @@ function createWriterFormat({ size, framesPerSecond, audio }: VideoWriterOptions
     sampleRate: audio?.sampleRate ?? 0,
     channelCount: audio?.channelCount ?? 0,
   };
-}
-
-function getPixels(frame: FrameHandle): Uint8Array {
-  const payload = frame.payload as NativeFramePayload;
-  if (payload.kind === 'pixels') return payload.pixels;
-  throw new Error('frame must come from renderVideoFrame or a VideoReader');
 }
 
 export async function openVideoWriter(
@@ -59,7 +52,7 @@ export async function openVideoWriter(
 
   return {
     writeFrame: (frame, timeMs) =>
-      callWriter('writeFrame', () => codec.writeFrame(writerId, getPixels(frame), timeMs)),
+      callWriter('writeFrame', () => codec.writeFrame(writerId, getFramePixels(frame), timeMs)),
     finish: () =>
       callWriter('finishWriter', () => codec.finishWriter(writerId)).finally(closeWriter),
     cancel: closeWriter,

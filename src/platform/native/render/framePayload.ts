@@ -50,3 +50,9 @@ export function convertToPixelFrame(frame: FrameHandle): FrameHandle {
     image.dispose();
   }
 }
+
+export function getFramePixels(frame: FrameHandle): Uint8Array {
+  const payload = frame.payload as NativeFramePayload;
+  if (payload.kind === 'pixels') return payload.pixels;
+  throw new Error('frame must come from renderVideoFrame or a VideoReader');
+}

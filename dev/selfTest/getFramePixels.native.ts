@@ -1,0 +1,1 @@
+export { getFramePixels } from '@/platform/native/render/framePayload';
