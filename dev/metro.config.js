@@ -6,4 +6,7 @@ const { createMetroConfig } = require('../metro.base');
 // Expo serves `public` only from inside the project directory.
 cpSync(join(__dirname, '../public'), join(__dirname, 'public'), { recursive: true });
 
-module.exports = createMetroConfig(__dirname);
+// Metro's cache keys hold paths relative to the project directory. An export therefore uses the
+// repository's root, and reuses the modules that the production export has transformed.
+const isExport = process.env.NODE_ENV === 'production';
+module.exports = createMetroConfig(isExport ? join(__dirname, '..') : __dirname);

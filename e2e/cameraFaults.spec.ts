@@ -2,22 +2,6 @@ import { updateFakeState } from './support/fakes';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/steps';
 
-test('a camera that the browser denies is named, and works once it is allowed', async ({
-  page,
-  context,
-  openApp,
-}) => {
-  await context.grantPermissions([]);
-  await openApp({ cameraSource: 'device' });
-  await expect(page.getByText('Camera access is off')).toBeVisible();
-  await expect(page.getByTestId('camera-preview')).toHaveCount(0);
-
-  await getButton(page, 'Open settings').click();
-  await context.grantPermissions(['camera', 'microphone']);
-  await getButton(page, 'Check again').click();
-  await expect(getButton(page, 'Take photo')).toBeEnabled();
-});
-
 test('a missing and a busy camera are named, and Retry recovers', async ({ page, openApp }) => {
   await openApp({ cameraFault: 'missing' });
   await getButton(page, 'Continue').click();

@@ -1,92 +1,63 @@
-import type { Page } from '@playwright/test';
-
-import { probeClip } from './support/clips';
 import { listStoredFiles, readStoredFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { computeMeanDifference, decodeImage } from './support/images';
+import { compareImageFiles } from './support/images';
 import {
   createScenePhoto,
+  editEffect,
   importPhoto,
   saveCapture,
   SCENE_PHOTO_SIZE,
   waitForReviewPicture,
 } from './support/reviewSteps';
-import { enterCamera, getButton, recordClip, selectOption, trimClip } from './support/steps';
+import { getButton, selectOption } from './support/steps';
 
 /** Mean differences, in levels of 255. */
 const MAX_SCALING_DIFFERENCE = 3;
 const MIN_VISIBLE_DIFFERENCE = 6;
 
-async function comparePhotos(first: Buffer, second: Buffer): Promise<number> {
+function comparePhotos(first: Buffer, second: Buffer): Promise<number> {
   const size = { width: SCENE_PHOTO_SIZE.width / 4, height: SCENE_PHOTO_SIZE.height / 4 };
-  return computeMeanDifference(await decodeImage(first, size), await decodeImage(second, size));
+  return compareImageFiles(first, second, size);
 }
 
-async function editEffect(page: Page, applyEdit: () => Promise<void>): Promise<void> {
-  await getButton(page, 'Edit').click();
-  await applyEdit();
-  await getButton(page, 'Done').click();
-}
-
-test.describe('a photo', () => {
-  test.beforeEach(async ({ page, openApp }) => {
-    await openApp({}, '/gallery');
-    await importPhoto(page, await createScenePhoto());
-  });
-
-  test('exports an edited look, keeps it after a relaunch, and resets', async ({ page }) => {
-    const captured = await saveCapture(page);
-    await editEffect(page, () => selectOption(page, 'Chrome'));
-    const edited = await saveCapture(page);
-    expect(await comparePhotos(edited, captured)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
-
-    await expect(async () => {
-      const thumbnailPath = (await listStoredFiles(page)).find((path) => /thumbnail/.test(path));
-      const thumbnail = await readStoredFile(page, thumbnailPath!);
-      expect(await comparePhotos(thumbnail, edited)).toBeLessThan(MAX_SCALING_DIFFERENCE);
-    }).toPass();
-
-    await page.reload();
-    await expect(page.getByRole('heading', { name: 'Chrome' })).toBeVisible();
-    await editEffect(page, () => getButton(page, 'Reset').click());
-    expect(await comparePhotos(await saveCapture(page), captured)).toBe(0);
-  });
-
-  test('shows the original while held, and exports the dragged light', async ({ page }) => {
-    const picture = await waitForReviewPicture(page);
-    const expectPicture = (expected: Buffer) =>
-      expect
-        .poll(async () => comparePhotos(await picture.screenshot(), expected))
-        .toBeLessThan(MAX_SCALING_DIFFERENCE);
-
-    await picture.hover();
-    await page.mouse.down();
-    await expectPicture(await createScenePhoto());
-    await page.mouse.up();
-
-    const captured = await saveCapture(page);
-    await picture.dragTo(picture, { targetPosition: { x: 340, y: 150 }, steps: 8 });
-    const relit = await saveCapture(page);
-    expect(await comparePhotos(relit, captured)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
-    await expectPicture(relit);
-  });
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp({}, '/gallery');
+  await importPhoto(page, await createScenePhoto());
 });
 
-test('a locked clip exports on the free tier after an edit', async ({ page, openApp }) => {
-  const backgroundOnlySwitch = page.getByRole('switch', { name: 'Background only' });
-  await openApp();
-  await enterCamera(page);
-  await backgroundOnlySwitch.click();
-  await recordClip(page, 2);
-  await trimClip(page, 1000);
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Background only');
+test('a photo exports an edited look, keeps it after a relaunch, and resets', async ({ page }) => {
+  const captured = await saveCapture(page);
+  await editEffect(page, () => selectOption(page, 'Chrome'));
+  const edited = await saveCapture(page);
+  expect(await comparePhotos(edited, captured)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
 
-  await editEffect(page, () => backgroundOnlySwitch.click());
+  await expect(async () => {
+    const thumbnailPath = (await listStoredFiles(page)).find((path) => /thumbnail/.test(path));
+    const thumbnail = await readStoredFile(page, thumbnailPath!);
+    expect(await comparePhotos(thumbnail, edited)).toBeLessThan(MAX_SCALING_DIFFERENCE);
+  }).toPass();
 
-  await expect(getButton(page, 'Unlock')).toBeHidden();
-  expect(await probeClip(await saveCapture(page))).toMatchObject({
-    frameCount: 30,
-    audioCodec: 'aac',
-  });
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Chrome' })).toBeVisible();
+  await editEffect(page, () => getButton(page, 'Reset').click());
+  expect(await comparePhotos(await saveCapture(page), captured)).toBe(0);
+});
+
+test('a photo shows the original while held, and exports the dragged light', async ({ page }) => {
+  const picture = await waitForReviewPicture(page);
+  const expectPicture = (expected: Buffer) =>
+    expect
+      .poll(async () => comparePhotos(await picture.screenshot(), expected))
+      .toBeLessThan(MAX_SCALING_DIFFERENCE);
+
+  await picture.hover();
+  await page.mouse.down();
+  await expectPicture(await createScenePhoto());
+  await page.mouse.up();
+
+  const captured = await saveCapture(page);
+  await picture.dragTo(picture, { targetPosition: { x: 340, y: 150 }, steps: 8 });
+  const relit = await saveCapture(page);
+  expect(await comparePhotos(relit, captured)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
+  await expectPicture(relit);
 });

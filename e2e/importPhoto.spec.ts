@@ -5,11 +5,12 @@ import { expect, test } from './support/fixtures';
 import { computeMeanDifference, decodeImage } from './support/images';
 import {
   createScenePhoto,
+  editEffect,
   importPhoto,
   saveCapture,
   SCENE_PHOTO_SIZE,
 } from './support/reviewSteps';
-import { getButton } from './support/steps';
+import { getButton, setIntensityToZero } from './support/steps';
 
 test.beforeEach(({ openApp }) => openApp({}, '/gallery'));
 
@@ -23,9 +24,7 @@ test('a picked photo exports upright and without its location', async ({ page })
     .toBuffer();
 
   await importPhoto(page, rotatedJpeg, 'Фото 写真.PNG');
-  await getButton(page, 'Edit').click();
-  await page.getByRole('slider', { name: 'Intensity' }).press('Home');
-  await getButton(page, 'Done').click();
+  await editEffect(page, () => setIntensityToZero(page));
   const saved = await saveCapture(page);
 
   const { width, height, exif } = await sharp(saved).metadata();

@@ -1,11 +1,22 @@
 import { globSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { extractClipFrames, probeClip } from './support/clips';
 import { exportWebBuild } from './support/exportWebBuild';
 import { expect, test } from './support/fixtures';
-import { enterCamera, getButton, takePhoto } from './support/steps';
+import {
+  enterCamera,
+  getButton,
+  recordClip,
+  returnToCamera,
+  selectOption,
+  takePhoto,
+  trimClip,
+} from './support/steps';
+import { measureWatermarkOpacity, MIN_WATERMARK_OPACITY } from './support/watermark';
 import { FAKE_STATE_STORAGE_KEY } from '../dev/fakes/fakeState';
 import { serveDirectory } from '../scripts/browser/serveDirectory';
 
@@ -14,6 +25,9 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|tests|scripts|benchmarks)\//;
 
 let productionDirectory: string;
 let devDirectory: string;
+
+// One worker runs this file, so that the build runs once.
+test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
   test.setTimeout(BUILD_TIMEOUT_MS);
@@ -54,7 +68,16 @@ test('the fakes are in the dev build and not in the production build', () => {
   });
 });
 
-test('the production build runs from a static server, saves by download and has no store', async ({
+async function downloadCapture(page: Page, expectedExtension: string): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Save').click(),
+  ]);
+  expect(extname(download.suggestedFilename())).toBe(expectedExtension);
+  return readFileSync(await download.path());
+}
+
+test('the production build captures and downloads from a static server, and has no store', async ({
   page,
   context,
 }) => {
@@ -62,22 +85,30 @@ test('the production build runs from a static server, saves by download and has 
   await context.grantPermissions(['camera', 'microphone']);
   const failedUrls: string[] = [];
   context.on('response', (response) => response.status() >= 400 && failedUrls.push(response.url()));
-
   await page.goto(server.url);
   await enterCamera(page);
-  await takePhoto(page);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Save').click(),
-  ]);
-  expect(download.suggestedFilename()).toMatch(/\.jpg$/);
-  expect(await sharp(await download.path()).metadata()).toMatchObject({
-    format: 'jpeg',
-    width: 499,
-    height: 1080,
-  });
+  const expectedSize = { width: 608, height: 1080 };
 
-  await page.goto(`${server.url}/paywall`);
+  await takePhoto(page);
+  const photo = await downloadCapture(page, '.jpg');
+  expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', ...expectedSize });
+  await returnToCamera(page);
+
+  await recordClip(page, 1);
+  await trimClip(page, 1000);
+  await selectOption(page, '2x');
+  const clip = await downloadCapture(page, '.mp4');
+  expect(await probeClip(clip)).toMatchObject({
+    ...expectedSize,
+    frameCount: 15,
+    audioCodec: 'aac',
+  });
+  for (const file of [photo, ...(await extractClipFrames(page, clip, [0]))]) {
+    expect(await measureWatermarkOpacity(file)).toBeGreaterThan(MIN_WATERMARK_OPACITY);
+  }
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Pro').click();
   await expect(page.getByText('Store unavailable, try again')).toBeVisible();
   expect(failedUrls).toEqual([]);
 });

@@ -1,10 +1,10 @@
 // The browser adapters whose behaviour depends on real OPFS, MediaRecorder or WebCodecs.
 import sharp from 'sharp';
 
-import { extractClipFrame, probeClip } from './support/clips';
+import { extractClipFrames, probeClip } from './support/clips';
 import { listStoredFiles, readStoredFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { computeMeanDifference, decodeImage } from './support/images';
+import { compareImageFiles } from './support/images';
 import { getButton } from './support/steps';
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -31,18 +31,18 @@ test('zoom crops a photo, and leaves the frames of a clip for the renderer to cr
   });
   const fullPhoto = await readStoredFile(page, 'full.jpg');
   const center = await sharp(fullPhoto)
-    .extract({ left: 240, top: 320, width: 480, height: 640 })
+    .extract({ left: 180, top: 240, width: 360, height: 480 })
     .png()
     .toBuffer();
   const clip = await readStoredFile(page, 'clip.mp4');
 
-  async function compareFiles(first: Uint8Array, second: Uint8Array): Promise<number> {
-    const size = { width: 120, height: 160 };
-    return computeMeanDifference(await decodeImage(first, size), await decodeImage(second, size));
-  }
+  const [lastFrame] = await extractClipFrames(page, clip, [1490]);
+  const size = { width: 120, height: 160 };
   expect(await probeClip(clip)).toMatchObject({ durationMs: 1500, audioCodec: expect.any(String) });
-  expect(await compareFiles(await readStoredFile(page, 'zoomed.jpg'), center)).toBeLessThan(1);
-  expect(await compareFiles(await extractClipFrame(page, clip, 1490), fullPhoto)).toBeLessThan(4);
+  expect(
+    await compareImageFiles(await readStoredFile(page, 'zoomed.jpg'), center, size),
+  ).toBeLessThan(1);
+  expect(await compareImageFiles(lastFrame, fullPhoto, size)).toBeLessThan(4);
 });
 
 test('files are copied, replaced and deleted, and a URI follows the content', async ({ page }) => {

@@ -51,6 +51,7 @@ export interface FakeState {
   /** Read when the stream opens. Streams and stills have the scene's 3:4 aspect ratio. */
   streamHeightPx: number;
   stillHeightPx: number;
+  framesPerSecond: number;
 }
 
 export const FAKE_STATE_STORAGE_KEY = 'holographic-camera-fake-state';
@@ -78,4 +79,5 @@ export const INITIAL_FAKE_STATE: FakeState = {
   noiseStandardDeviation: 0,
   streamHeightPx: 1280,
   stillHeightPx: 2048,
+  framesPerSecond: 30,
 };

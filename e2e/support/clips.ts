@@ -3,6 +3,8 @@ import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 
 import type { Size } from '@/domain/geometry';
 
+import { decodeDataUrl } from './images';
+
 export interface ClipInfo extends Size {
   /** The end of the longest track. */
   durationMs: number;
@@ -11,10 +13,15 @@ export interface ClipInfo extends Size {
   audioCodec: string | null;
 }
 
-export async function probeClip(bytes: Uint8Array): Promise<ClipInfo> {
+async function openClip(bytes: Uint8Array) {
   const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) throw new Error(`The clip of ${bytes.length} bytes has no video track`);
+  return { input, videoTrack };
+}
+
+export async function probeClip(bytes: Uint8Array): Promise<ClipInfo> {
+  const { input, videoTrack } = await openClip(bytes);
   const audioTrack = await input.getPrimaryAudioTrack();
   return {
     width: await videoTrack.getDisplayWidth(),
@@ -26,34 +33,35 @@ export async function probeClip(bytes: Uint8Array): Promise<ClipInfo> {
   };
 }
 
-/** Returns the frame at `timeMs` as a PNG file, decoded by WebCodecs in the page. */
-export async function extractClipFrame(
+/** Returns the frames at `timesMs` as PNG files. Node has no H.264 decoder, so the page decodes. */
+export async function extractClipFrames(
   page: Page,
   bytes: Uint8Array,
-  timeMs: number,
-): Promise<Uint8Array> {
-  const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
-  const track = (await input.getPrimaryVideoTrack())!;
-  const config = (await track.getDecoderConfig())!;
+  timesMs: number[],
+): Promise<Buffer[]> {
+  const { videoTrack } = await openClip(bytes);
+  const config = (await videoTrack.getDecoderConfig())!;
   config.description &&= new Uint8Array(config.description as Uint8Array);
-  const sink = new EncodedPacketSink(track);
-  const timeSeconds = Math.max(timeMs / 1000, await track.getFirstTimestamp());
-  const framePacket = (await sink.getPacket(timeSeconds))!;
-  const chunks: EncodedVideoChunkInit[] = [];
-  for await (const packet of sink.packets((await sink.getKeyPacket(timeSeconds))!)) {
-    const { type, microsecondTimestamp: timestamp } = packet;
-    chunks.push({ type, timestamp, data: new Uint8Array(packet.data) });
-    if (packet.sequenceNumber === framePacket.sequenceNumber) break;
-  }
+  const chunks = await Array.fromAsync(new EncodedPacketSink(videoTrack).packets(), (packet) => ({
+    type: packet.type,
+    timestamp: packet.microsecondTimestamp,
+    data: new Uint8Array(packet.data),
+  }));
+  const timestamps = timesMs.map(
+    (timeMs) =>
+      (chunks.findLast((chunk) => chunk.timestamp <= timeMs * 1000) ?? chunks[0]).timestamp,
+  );
 
-  return page.evaluate(
+  const dataUrls = await page.evaluate(
     async (clip) => {
-      let canvas: OffscreenCanvas | undefined;
+      const canvas = document.createElement('canvas');
+      const dataUrlsByTimestamp: Record<number, string> = {};
       const decoder = new VideoDecoder({
         output(frame) {
-          if (frame.timestamp === clip.timestamp) {
-            canvas = new OffscreenCanvas(frame.displayWidth, frame.displayHeight);
+          if (clip.timestamps.includes(frame.timestamp)) {
+            Object.assign(canvas, { width: frame.displayWidth, height: frame.displayHeight });
             canvas.getContext('2d', { willReadFrequently: true })!.drawImage(frame, 0, 0);
+            dataUrlsByTimestamp[frame.timestamp] = canvas.toDataURL();
           }
           frame.close();
         },
@@ -64,11 +72,11 @@ export async function extractClipFrame(
       for (const chunk of clip.chunks) decoder.decode(new EncodedVideoChunk(chunk));
       await decoder.flush();
       decoder.close();
-      if (!canvas) throw new Error(`No frame has timestamp (${clip.timestamp})`);
-      return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+      return clip.timestamps.map((timestamp) => dataUrlsByTimestamp[timestamp]);
     },
-    { config, chunks, timestamp: framePacket.microsecondTimestamp },
+    { config, chunks, timestamps },
   );
+  return dataUrls.map(decodeDataUrl);
 }
 
 /** Measures the first audio channel. `frequencyHz` is meaningful for a single tone only. */

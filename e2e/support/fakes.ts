@@ -3,14 +3,15 @@ import type { Page } from '@playwright/test';
 import { INITIAL_STORE_STATE } from '../../dev/fakes/createFakePurchaseService';
 import { FAKE_STATE_STORAGE_KEY, type FakeState } from '../../dev/fakes/fakeState';
 
-/** A small, motionless fake camera with both permissions granted. */
+/** A small, slow, motionless fake camera, because each frame costs CPU time without a GPU. */
 const DEFAULT_PRESET: Partial<FakeState> = {
   cameraSource: 'fake',
   cameraPermission: 'granted',
   microphonePermission: 'granted',
   hasSceneMotion: false,
-  streamHeightPx: 640,
-  stillHeightPx: 1280,
+  streamHeightPx: 480,
+  stillHeightPx: 960,
+  framesPerSecond: 8,
   availableBytes: 10e9,
 };
 

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { APP_DIRECTORY_NAME } from '@/platform/web/createWebFileService';
 
-import type { OutputFile } from '../../dev/fakes/fakeState';
 import { getFakeState } from './fakes';
+import type { OutputFile } from '../../dev/fakes/fakeState';
 
 function readUri(page: Page, uri: string): Promise<Buffer> {
   return page

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { CropRect, Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 
 /** Tightly packed RGB. */
 export interface RgbImage extends Size {
@@ -16,18 +16,6 @@ export async function decodeImage(bytes: Uint8Array, size?: Size): Promise<RgbIm
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, pixels: data };
-}
-
-export function cropImage(image: RgbImage, region: CropRect): RgbImage {
-  const left = Math.floor(region.x * image.width);
-  const top = Math.floor(region.y * image.height);
-  const width = Math.round(region.width * image.width);
-  const height = Math.round(region.height * image.height);
-  const rows = Array.from({ length: height }, (_, rowIndex) => {
-    const start = ((top + rowIndex) * image.width + left) * 3;
-    return image.pixels.subarray(start, start + width * 3);
-  });
-  return { width, height, pixels: Buffer.concat(rows) };
 }
 
 /** Returns the mean absolute difference per channel, in levels of 255. */
@@ -57,19 +45,20 @@ export function computeGreyLevels({ pixels }: RgbImage): number[] {
   );
 }
 
-function computeMeanLevel({ pixels }: RgbImage): number {
-  return pixels.reduce((sum, level) => sum + level, 0) / pixels.length;
+/** Returns the mean difference of two JPEG or PNG files, after scaling both to `size`. */
+export async function compareImageFiles(
+  first: Uint8Array,
+  second: Uint8Array,
+  size: Size = { width: 96, height: 96 },
+): Promise<number> {
+  return computeMeanDifference(await decodeImage(first, size), await decodeImage(second, size));
 }
 
-/**
- * Returns how many levels brighter the watermark's square is than the square above it. On the fake
- * camera's scene that is above 15 with a watermark and below 5 without.
- */
-export function measureWatermarkContrast(image: RgbImage): number {
-  const aspectRatio = image.width / image.height;
-  const square = { x: 0.93, y: 1 - 0.07 * aspectRatio, width: 0.04, height: 0.04 * aspectRatio };
-  const squareAbove = { ...square, y: square.y - 1.25 * square.height };
-  return (
-    computeMeanLevel(cropImage(image, square)) - computeMeanLevel(cropImage(image, squareAbove))
-  );
+/** A source file is stored unmirrored, and the front camera's output is mirrored. */
+export function mirrorImageFile(file: Uint8Array): Promise<Buffer> {
+  return sharp(file).flop().png().toBuffer();
+}
+
+export function decodeDataUrl(dataUrl: string): Buffer {
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
 }

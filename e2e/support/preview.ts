@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { decodeDataUrl } from './images';
 
 const PREVIEW_ONLY_STYLE = `
   body * { visibility: hidden !important; transition: none !important; }
@@ -8,4 +10,12 @@ const PREVIEW_ONLY_STYLE = `
 /** Returns the preview as a PNG file, without the controls over it. */
 export function capturePreview(page: Page): Promise<Buffer> {
   return page.getByTestId('camera-preview').screenshot({ style: PREVIEW_ONLY_STYLE });
+}
+
+/** Returns the canvas inside each element of `views` as a PNG file, all from the same instant. */
+export async function readCanvases(views: Locator): Promise<Buffer[]> {
+  const dataUrls = await views
+    .locator('canvas')
+    .evaluateAll((canvases: HTMLCanvasElement[]) => canvases.map((canvas) => canvas.toDataURL()));
+  return dataUrls.map(decodeDataUrl);
 }

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { getFakeState } from './fakes';
 import { waitForOutputFile } from './files';
+import { readCanvases } from './preview';
 import { getButton } from './steps';
 
 export const SCENE_PHOTO_SIZE = { width: 192, height: 256 };
@@ -23,6 +24,18 @@ export async function waitForReviewPicture(page: Page): Promise<Locator> {
   const picture = page.getByRole('img', { name: /^Your (photo|clip)/ });
   await expect(picture).toHaveAttribute('aria-busy', 'false');
   return picture;
+}
+
+/** Returns the picture that Review shows as a PNG file. */
+export async function readReviewPicture(page: Page): Promise<Buffer> {
+  const [file] = await readCanvases(await waitForReviewPicture(page));
+  return file;
+}
+
+export async function editEffect(page: Page, applyEdit: () => Promise<void>): Promise<void> {
+  await getButton(page, 'Edit').click();
+  await applyEdit();
+  await getButton(page, 'Done').click();
 }
 
 /** Presses Save in Review, and returns the file that the photo library receives. */

@@ -1,5 +1,5 @@
-import { serveDirectory } from '../../scripts/browser/serveDirectory';
 import { exportWebBuild } from './exportWebBuild';
+import { serveDirectory } from '../../scripts/browser/serveDirectory';
 
 /**
  * Playwright's global setup: serves a production-mode build of the dev entry point. Set `APP_URL`

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { interpolateLinear } from '@/domain/math';
 
@@ -6,7 +6,7 @@ type Point = [x: number, y: number];
 
 const STEP_COUNT = 8;
 
-/** Moves one finger along each path, all at the same time. The context needs `hasTouch`. */
+/** Moves one finger along each path, all at the same time. */
 export async function dragFingers(
   page: Page,
   ...paths: { from: Point; to: Point }[]
@@ -24,4 +24,11 @@ export async function dragFingers(
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+}
+
+/** Drags one finger from the centre of `target` by `offset`. */
+export async function swipeFrom(target: Locator, [offsetX, offsetY]: Point): Promise<void> {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const from: Point = [x + width / 2, y + height / 2];
+  await dragFingers(target.page(), { from, to: [from[0] + offsetX, from[1] + offsetY] });
 }

@@ -5,8 +5,6 @@ import type { FakeState } from '../fakeState';
 import { createSceneCanvas } from './createSceneCanvas';
 import { createToneStream } from './createToneStream';
 
-const FRAME_INTERVAL_MS = 1000 / 30;
-
 function getCameraErrorName({ cameraPermission, cameraFault }: FakeState): string | null {
   if (cameraPermission === 'denied') return 'NotAllowedError';
   if (cameraFault === 'missing') return 'NotFoundError';
@@ -24,7 +22,8 @@ export function createFakeCameraDevices(
   { getState }: FakeStateStore,
 ): CameraDevices {
   function createSceneStream(): MediaStream {
-    const { canvas, drawScene } = createSceneCanvas(scene, getState().streamHeightPx);
+    const { streamHeightPx, framesPerSecond } = getState();
+    const { canvas, drawScene } = createSceneCanvas(scene, streamHeightPx);
     const stream = canvas.captureStream();
     const track = stream.getVideoTracks()[0];
 
@@ -38,7 +37,7 @@ export function createFakeCameraDevices(
       } else if (state.cameraFault !== 'no-frames') {
         drawScene(performance.now(), state);
       }
-    }, FRAME_INTERVAL_MS);
+    }, 1000 / framesPerSecond);
     return stream;
   }
 
