@@ -14,7 +14,13 @@ export function ActivePlanNotice() {
     <Notice
       icon={BadgeCheck}
       title={activePlan(products[source].name)}
-      message={expiresAt ? describeExpiry(new Date(expiresAt).toLocaleDateString()) : undefined}
+      message={
+        expiresAt
+          ? describeExpiry(
+              new Date(expiresAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
+            )
+          : undefined
+      }
     />
   );
 }

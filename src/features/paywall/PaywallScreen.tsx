@@ -28,6 +28,7 @@ export function PaywallScreen() {
   const isPro = useAppSelector(selectTier) === 'pro';
   const isRestoring = useAppSelector(selectPurchaseStatus) === 'restoring';
   const [wasOpenedAsPro] = useState(isPro);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useEffect(() => void dispatch(paywallViewed()), [dispatch]);
 
@@ -37,7 +38,13 @@ export function PaywallScreen() {
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, { top: insets.top }]}>
+      <View
+        style={[
+          styles.header,
+          isScrolled && styles.opaque,
+          { paddingTop: insets.top + spacing.md },
+        ]}
+      >
         <IconButton icon={X} label={strings.common.close} onPress={navigateBack} />
         <Button
           isCompact
@@ -47,7 +54,13 @@ export function PaywallScreen() {
           style={styles.restoreButton}
         />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > sizes.touchTarget)
+        }
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
         <EffectShowcase />
         <View style={styles.body}>
           <Text role="heading" variant="display" style={styles.title}>
@@ -67,13 +80,15 @@ const styles = StyleSheet.create({
   header: {
     position: 'absolute',
     zIndex: 1,
-    left: spacing.lg,
-    right: spacing.lg,
+    width: '100%',
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // Keeps the translucent buttons legible while text scrolls under them.
+  opaque: { backgroundColor: colors.background },
   restoreButton: { backgroundColor: colors.overlay },
   content: { flexGrow: 1 },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
