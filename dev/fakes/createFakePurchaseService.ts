@@ -50,7 +50,7 @@ interface FakePurchaseOptions {
   onStateChange?: (state: FakeStoreState) => void;
 }
 
-/** Its subscriptions do not renew: advancing the clock past the billing period expires them. */
+/** Advancing the clock past the billing period expires a subscription, unless `willRenew` is set. */
 export function createFakePurchaseService(options: FakePurchaseOptions): FakePurchaseService {
   const { clock, network, initialState = INITIAL_STORE_STATE, onStateChange } = options;
   const updateEmitter = createEmitter<PurchaseUpdate>();
@@ -137,7 +137,8 @@ export function createFakePurchaseService(options: FakePurchaseOptions): FakePur
       await assertReachable();
       return {
         owned: state.transactions.filter(
-          ({ expiresAt }) => expiresAt === null || Date.parse(expiresAt) > clock.getEpochMs(),
+          ({ expiresAt, willRenew }) =>
+            willRenew || expiresAt === null || Date.parse(expiresAt) > clock.getEpochMs(),
         ),
         hasPendingPurchase: state.pendingProductId !== null,
       };

@@ -33,6 +33,21 @@ export function StoreSection({ fakes }: FakesProps) {
         value={store.transactions.at(-1)?.productId ?? null}
         onChange={withVerification(setOwnedProduct)}
       />
+      {store.transactions.at(-1)?.expiresAt && (
+        <ChoiceRow<boolean>
+          label="Subscription"
+          choices={{ Ends: false, Renews: true }}
+          value={store.transactions.some(({ willRenew }) => willRenew)}
+          onChange={withVerification((willRenew) =>
+            purchases.updateState({
+              transactions: store.transactions.map((transaction) => ({
+                ...transaction,
+                willRenew,
+              })),
+            }),
+          )}
+        />
+      )}
       <ChoiceRow
         label="Next purchase"
         choices={
