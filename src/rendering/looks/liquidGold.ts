@@ -29,6 +29,7 @@ export const liquidGold: LookDefinition = {
         + 0.42 * computeSpecular(normal, computeFrontLight(), 0.3);
       // A head shadows the pool, which keeps gold skin and fair hair distinct from it.
       float shadow = 0.36 * computeHeadProximity(surface.position, 0.5, 1.5);
+      shadow *= 1.0 - smoothstep(0.4, 0.9, reflection);
       return reflection * (1.0 - shadow) * smoothstep(-0.05, 0.8, surface.tone);
     }
 
