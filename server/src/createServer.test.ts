@@ -177,6 +177,8 @@ describe('POST /events with generated bodies', () => {
     ['30,000 nested arrays', `${'['.repeat(30_000)}${']'.repeat(30_000)}`],
     ['10,000 nested objects', `${'{"a":'.repeat(10_000)}0${'}'.repeat(10_000)}`],
     ['an infinite number', '{"type":"video","durationMs":1e999}'],
+    ['__proto__', '{"type":"video","durationMs":1,"__proto__":{"a":1}}'],
+    ['constructor.prototype', '{"type":"video","durationMs":1,"constructor":{"prototype":{}}}'],
   ])('rejects an event whose properties contain %s', async (_description, propertiesJson) => {
     const body = JSON.stringify({
       installId: nanoid(),

@@ -52,6 +52,9 @@ export async function createServer(config: ServerConfig): Promise<FastifyInstanc
     ...createLoggingOptions(config.logLevel),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // By default one event with such a key fails its whole batch. No body is merged into an object.
+    onProtoPoisoning: 'ignore',
+    onConstructorPoisoning: 'ignore',
     trustProxy: config.trustedProxies,
     // The pool closes last, so a request that has arrived can still be served.
     return503OnClosing: false,
