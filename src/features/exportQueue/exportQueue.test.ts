@@ -230,6 +230,14 @@ describe('export lock', () => {
     expect(app.outputFiles).toMatchObject([{ target: expect.stringContaining(target) }]);
   });
 
+  it('does not continue a blocked job that was cancelled while it was planned', async () => {
+    const app = await setUpExport(LONG_CLIP);
+    await Promise.all([app.requestExport(), app.dispatch(exportCancelled(app.captureId))]);
+    await app.setTier('pro');
+
+    expect([app.getJob(), app.outputFiles]).toEqual([undefined, []]);
+  });
+
   it('does not continue a blocked job after Review has closed', async () => {
     const app = await setUpExport(LONG_CLIP);
     await app.requestExport();

@@ -101,7 +101,8 @@ export const exportQueueSlice = createSlice({
         state.savedCaptureId = captureId;
       }
       const isResolved = outcome.status === 'completed' || outcome.status === 'cancelled';
-      if (!job || job.isDetached || isResolved) removeJob(state, captureId);
+      const isAbandoned = !job || job.isDetached || job.status === 'cancelling';
+      if (isResolved || isAbandoned) removeJob(state, captureId);
       else Object.assign(job, outcome);
     },
     saveConfirmationExpired(state) {
