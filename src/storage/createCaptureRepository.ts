@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from '
 
 import type { Capture } from '@/domain/capture';
 import { createEmitter, type Unsubscribe } from '@/domain/emitter';
+import { getErrorCode } from '@/domain/errors';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { FileService } from '@/services/FileService';
 
@@ -141,15 +142,29 @@ export function createCaptureRepository(database: Database, files: FileService):
     }
   }
 
+  async function listIds(condition?: SQL) {
+    const query = database.select({ id: captures.id }).from(captures).where(condition);
+    return (await query.orderBy(desc(captures.createdAt))).map(({ id }) => id);
+  }
+
   async function purgeCaptures(condition?: SQL) {
-    const rows = await database.select({ id: captures.id }).from(captures).where(condition);
-    for (const { id } of rows) await files.deletePath(getCaptureDirectory(id));
+    for (const id of await listIds(condition)) await files.deletePath(getCaptureDirectory(id));
     await database.delete(captures).where(condition);
   }
 
   async function deleteCaptures(condition?: SQL) {
     await database.update(captures).set({ storageState: 'deleting' }).where(condition);
     await purgeCaptures(condition);
+  }
+
+  async function deleteAllCaptures() {
+    try {
+      await deleteCaptures();
+    } catch (error) {
+      if (getErrorCode(error) !== 'storage-full') throw error;
+      // The journal has space for one row, but not for all of them.
+      for (const id of await listIds()) await deleteCaptures(eq(captures.id, id));
+    }
   }
 
   // A capture directory is deleted only if its own row says so, never because a row is absent.
@@ -167,9 +182,8 @@ export function createCaptureRepository(database: Database, files: FileService):
 
     // Files go before rows: on a full disk, the database needs their space.
     await files.deletePath(TEMPORARY_DIRECTORY);
-    const isExportUnfinished = inArray(exportState, ['exporting', 'failed']);
-    for (const row of await database.select({ id }).from(captures).where(isExportUnfinished)) {
-      await deleteUnreferencedFiles(row.id, 'lastExportUri');
+    for (const captureId of await listIds(inArray(exportState, ['exporting', 'failed']))) {
+      await deleteUnreferencedFiles(captureId, 'lastExportUri');
     }
     await purgeCaptures(eq(storageState, 'deleting'));
 
@@ -197,14 +211,7 @@ export function createCaptureRepository(database: Database, files: FileService):
         .limit(limit)
         .all();
     },
-    async listIdsWithoutThumbnail() {
-      const rows = await database
-        .select({ id: captures.id })
-        .from(captures)
-        .where(and(isStored, isNull(captures.thumbUri)))
-        .orderBy(desc(captures.createdAt));
-      return rows.map(({ id }) => id);
-    },
+    listIdsWithoutThumbnail: () => listIds(and(isStored, isNull(captures.thumbUri))),
     addCapture: (newCapture) => runChange(newCapture.id, () => addCapture(newCapture)),
     updateCapture: (id, changes) => runChange(id, () => updateRow(id, changes)),
     attachThumbnail: (id, temporaryPath) =>
@@ -214,7 +221,7 @@ export function createCaptureRepository(database: Database, files: FileService):
         attachFile(id, temporaryPath, 'lastExportUri', { lastExportKey, exportState: 'done' }),
       ),
     deleteCapture: (id) => runChange(id, () => deleteCaptures(eq(captures.id, id))),
-    deleteAllCaptures: () => runChange(null, () => deleteCaptures()),
+    deleteAllCaptures: () => runChange(null, deleteAllCaptures),
     recoverInterruptedChanges,
     subscribeToChanges: changeEmitter.subscribe,
   };

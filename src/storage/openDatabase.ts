@@ -43,6 +43,8 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 export async function openDatabase(databaseService: DatabaseService): Promise<Database> {
   try {
     const connection = await databaseService.openConnection();
+    // The journal keeps its space between commits, so a deletion can commit on a full disk.
+    await connection.executeScript('PRAGMA journal_mode = PERSIST');
     await applyMigrations(connection);
     return drizzle(
       async (sql, parameters, method) => {
