@@ -52,12 +52,12 @@ export const chrome: LookDefinition = {
       // at the contrast of metal, under a broad reflection.
       float sheen = 0.11 * folds.y + 0.16 * dot(surface.normal.xy, lightDirection.xy);
       float objectTone = mix(surface.tone, surface.smoothTone, 0.7 * computeBump((surface.tone - surface.smoothTone) / 0.25));
-      float object = 0.2 * objectTone + 0.85 * smoothstep(0.38, 1.0, objectTone + sheen);
+      float object = 0.2 * objectTone + 0.85 * smoothstep(0.45, 1.0, objectTone + sheen);
       float light = mix(backdrop, object, 0.04 + 0.86 * portrait.subjectWeight + 0.1 * portrait.hairWeight);
 
       float cavity = smoothstep(0.4, 0.95, surface.tone / (surface.smoothTone + 0.01));
       float occlusion = smoothstep(0.0, 0.6, surface.tone) * (0.3 + 0.7 * cavity);
-      float skin = occlusion * mix(reflectPortraitLights(portrait.skinSlope), surface.tone, 0.08);
+      float skin = occlusion * mix(reflectPortraitLights(portrait.slope), surface.tone, 0.08);
       light = mix(light, skin, portrait.skinWeight);
 
       float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + surface.position.y));

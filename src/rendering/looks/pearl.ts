@@ -15,6 +15,11 @@ export const pearl: LookDefinition = {
     const float3 SHADE_COLOR = float3(0.74, 0.72, 0.82);
     const float3 BLUSH_COLOR = float3(1.0, 0.66, 0.78);
 
+    // A dim picture gets less lustre, which would otherwise outshine the skin.
+    float getLustreGain() {
+      return min(1.2 - 0.1 * exposureGain, 1.0);
+    }
+
     // The inside of a shell: rounded ribs fan out from a hinge below the picture, and a band of
     // lustre crosses them.
     float3 shadeShell(float2 position, float relief) {
@@ -32,7 +37,7 @@ export const pearl: LookDefinition = {
       float layer = computeWave(huePhase + 0.8 * sweep + 0.14 * ribSlope);
       float3 film = mix(sampleThinFilm(PINK_THICKNESS_NM, 1.0), sampleThinFilm(MINT_THICKNESS_NM, 1.0), layer * layer);
       // Scattering between the many layers dilutes the interference colour to a pastel.
-      float3 orient = 0.19 * (1.0 - lustre) * (film - computeLuminance(film));
+      float3 orient = 0.22 * (1.0 - lustre) * (film - computeLuminance(film));
       float diffuse = 0.62 + 0.42 * ribHeight + 0.6 * ribSlope * lightDirection.x;
       return mix(SHADE_COLOR, SHELL_COLOR, diffuse) + orient + 0.2 * lustre * lustre;
     }
@@ -42,7 +47,7 @@ export const pearl: LookDefinition = {
       float evenness = surface.faceWeight * computeBump((surface.tone - surface.smoothTone) / 0.14);
       float smoothing = mix(1.0, (surface.smoothTone + 0.02) / (surface.tone + 0.02), 0.7 * evenness);
       Material material = paintSurface(surface, smoothing * surface.color * float3(1.02, 0.97, 0.98), 1.0 - 0.5 * evenness);
-      float reflectance = smoothstep(0.1, 0.75, surface.tone) * (1.08 - 0.08 * exposureGain);
+      float reflectance = smoothstep(0.1, 0.75, surface.tone) * getLustreGain();
       float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.27);
       float lustre = gleam * (0.42 + 0.4 * surface.highlight) + 0.3 * surface.highlight * surface.highlight;
       float3 rimColor = mix(BLUSH_COLOR, float3(0.82, 0.76, 1.0), computeWave(huePhase + 0.4 * slope.x + 0.75));
@@ -55,14 +60,17 @@ export const pearl: LookDefinition = {
       float3 shell = shadeShell(surface.position + 0.02 * surface.normal.xy, 1.0 - 0.8 * portrait.subjectWeight);
       float border = smoothstep(0.45, 1.3, length(surface.position / halfExtent)) * (1.0 - 0.6 * portrait.subjectWeight);
 
-      // Pale surfaces turn to shell. Dark ones, hands and fur keep their colour under a milky sheen.
-      float warmth = smoothstep(0.08, 0.3, (surface.color.r - surface.color.b) / (surface.color.r + 0.05));
-      float paleness = smoothstep(0.3, 0.8, surface.tone) * (1.0 - 0.85 * warmth * portrait.subjectWeight);
-      Material painted = paintSurface(surface, shell * smoothstep(-0.2, 0.82, surface.tone), 0.8);
-      Material material = mixMaterials(createMaterial(float3(1)), painted, (0.96 - 0.15 * portrait.subjectWeight) * paleness);
-      float veil = (1.0 - paleness) * (0.04 + 0.45 * border) * (1.15 - 0.15 * exposureGain);
-      material = addLight(material, (veil + 0.3 * surface.highlight * surface.tone) * shell * shell * shell * float3(1.0, 0.95, 1.15));
-      return mixMaterials(material, shadeSkin(surface, portrait.skinSlope), portrait.skinWeight);
+      // The backdrop turns to shell. The subject keeps its shading, and hands and fur their colour.
+      float skinLikelihood = surfaceMap.eval(surface.position).a;
+      float paleness = smoothstep(0.2, mix(0.7, 0.85, portrait.subjectWeight), surface.tone);
+      float coverage = paleness * mix(0.96 - 0.25 * skinLikelihood, 0.8 - 0.65 * skinLikelihood, portrait.subjectWeight);
+      float brightness = smoothstep(-0.2, mix(0.8, 0.9, portrait.subjectWeight), surface.tone);
+      float3 shadowTint = mix(float3(0.95, 0.8, 1.1), float3(1), brightness);
+      Material painted = paintSurface(surface, getLustreGain() * brightness * shadowTint * shell, 0.8);
+      Material material = mixMaterials(createMaterial(float3(1)), painted, coverage);
+      float veil = (1.0 - paleness) * (0.04 + 0.55 * border) * getLustreGain();
+      material = addLight(material, (veil + 0.3 * surface.highlight * surface.tone) * shell * shell * shell * shadowTint);
+      return mixMaterials(material, shadeSkin(surface, portrait.slope), portrait.skinWeight);
     }
   `,
 };

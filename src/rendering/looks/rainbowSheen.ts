@@ -52,7 +52,7 @@ export const rainbowSheen: LookDefinition = {
       // Diffracted light replaces the picture's own colour, which would make the spectrum muddy.
       float facing = slope - 0.13 * (lightDirection.x + lightDirection.y) + 0.7 * (pattern.g - 0.56);
       float relief = 0.74 + 0.34 * smoothstep(-0.7, 0.1, facing);
-      float3 diffracted = relief * smoothstep(-0.15, 0.85, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.3 + 0.42 * band);
+      float3 diffracted = relief * smoothstep(-0.1, 0.8, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.36 + 0.4 * band);
       float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.68 + 0.27 * band) * (1.0 - 0.55 * portrait.subjectWeight);
       Material material = mixMaterials(createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage);
 
