@@ -184,6 +184,18 @@ test.each([0, 10] as const)(
   },
 );
 
+test('every clip has sound through three visits to Review', async () => {
+  for (let visitCount = 0; visitCount < 3; visitCount++) {
+    await app.holdShutter(1500);
+    app.store.dispatch(cameraVisibilityChanged(false));
+    // Playback must not share the audio session with a running camera.
+    expect(app.services.camera.configuration).toBeNull();
+    app.store.dispatch(cameraVisibilityChanged(true));
+    await advanceTime(0);
+  }
+  expect(await app.getStoredCaptures()).toMatchObject(Array(3).fill({ hasAudio: true }));
+});
+
 test('a capture that cannot be stored names the cause and leaves no record', async () => {
   vi.spyOn(app.services.files, 'moveFile').mockRejectedValue(
     new AppError('storage-full', 'ENOSPC'),
