@@ -75,6 +75,7 @@ export function createFakeRenderService(): FakeRenderService {
       return {
         ...OUTPUT,
         presentFrame: async (request) => void renderFrame(request, request.frame),
+        prefetchFrame: async () => undefined,
         renderVideoFrame: async (request, size) => ({
           ...size,
           payload: renderFrame(request, size),

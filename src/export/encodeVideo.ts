@@ -6,6 +6,7 @@ import { withReaderAndSession } from './captureSource';
 import {
   createPlannedRequest,
   OUTPUT_FRAMES_PER_SECOND,
+  type FrameTiming,
   type VideoExportPlan,
 } from './createExportPlan';
 import type { ExportServices } from './exportServices';
@@ -36,25 +37,34 @@ async function prepareAudio(
   return audio && stretchAudio(audio, capture.speed, signal);
 }
 
-/** Decodes each frame while the previous one is encoded. */
+/** Renders each frame while the previous one is encoded and the next one is inferred. */
 async function transferFrames(
   { reader, session, writer }: Pipeline,
   plan: VideoExportPlan,
   { signal, onProgress }: ExportOptions,
 ): Promise<void> {
-  let pendingWrite = Promise.resolve();
-  for (const [frameIndex, timing] of plan.frameTimings.entries()) {
-    const pendingRead = reader.readFrame(timing.readTimeMs);
-    // Both must be idle before a failure of either closes them.
-    await Promise.allSettled([pendingRead, pendingWrite]);
-    const [frame] = await Promise.all([pendingRead, pendingWrite]);
-    signal?.throwIfAborted();
-    onProgress?.(frameIndex / plan.frameTimings.length);
-
-    const { sourceTimeMs, outputTimeMs } = timing;
+  async function prefetchRequest({ readTimeMs, sourceTimeMs }: FrameTiming) {
+    const frame = await reader.readFrame(readTimeMs);
     const request = createPlannedRequest(plan, { frame, cropRect: reader.cropRect, sourceTimeMs });
-    const renderedFrame = await session.renderVideoFrame(request, plan.outputSize);
+    await session.prefetchFrame(request);
+    return request;
+  }
+
+  const { frameTimings, outputSize } = plan;
+  let request = await prefetchRequest(frameTimings[0]);
+  let pendingWrite = Promise.resolve();
+  for (const [frameIndex, { outputTimeMs }] of frameTimings.entries()) {
+    const nextTiming = frameTimings.at(frameIndex + 1);
+    const pendingRequest = nextTiming ? prefetchRequest(nextTiming) : Promise.resolve(request);
+    // Both must be idle before a failure of either closes them.
+    await Promise.allSettled([pendingRequest, pendingWrite]);
+    const [nextRequest] = await Promise.all([pendingRequest, pendingWrite]);
+    signal?.throwIfAborted();
+    onProgress?.(frameIndex / frameTimings.length);
+
+    const renderedFrame = await session.renderVideoFrame(request, outputSize);
     pendingWrite = writer.writeFrame(renderedFrame, outputTimeMs);
+    request = nextRequest;
   }
   await pendingWrite;
 }

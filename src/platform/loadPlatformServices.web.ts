@@ -29,11 +29,17 @@ export async function loadPlatformServices(
     createWorker: () => new Worker(new URL('./web/inference/inference.worker', location.href)),
     assetBaseUrl: '/vision/',
   });
-  const render = createWebRenderService({ canvasKit: await loadCanvasKit(), inference });
+  const commonServices = createCommonServices();
+  // Each of these downloads and compiles a WebAssembly module.
+  const [canvasKit, connection] = await Promise.all([
+    loadCanvasKit(),
+    commonServices.database.openConnection(),
+  ]);
+  const render = createWebRenderService({ canvasKit, inference });
   const { previewSink } = render;
 
   return {
-    ...createCommonServices(),
+    ...commonServices,
     brightness: UNAVAILABLE_BRIGHTNESS_SERVICE,
     camera: createWebCameraService({
       browser: window,
@@ -42,6 +48,7 @@ export async function loadPlatformServices(
       finalizeClip,
       previewSink,
     }),
+    database: { openConnection: async () => connection },
     files,
     haptics: createWebHapticsService(navigator),
     inference,

@@ -71,6 +71,11 @@ export interface RenderSessionOptions {
 export interface RenderSession extends RenderOutput {
   /** Draws to the session's views with the newest finished inference result. */
   presentFrame(request: RenderRequest): Promise<void>;
+  /**
+   * Uploads a frame and starts its inference, which then overlaps the rendering of the frame before
+   * it. Call it at most one frame ahead. The frame's pixels are not read again.
+   */
+  prefetchFrame(request: RenderRequest): Promise<void>;
   /** Awaits inference. The result is for `VideoWriter` and is valid until the next call. */
   renderVideoFrame(request: RenderRequest, outputSize: Size): Promise<FrameHandle>;
   /** Awaits inference, and returns an sRGB file without metadata. */

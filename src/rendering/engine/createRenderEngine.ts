@@ -16,6 +16,7 @@ import {
 import { presentViews } from './presentViews';
 import { createPreviewEngine } from './previewEngine';
 import { readPixelsInBlocks, readVisionPicture } from './readPictures';
+import { replaceFrame } from './replaceFrame';
 import {
   createStream,
   getSource,
@@ -76,16 +77,21 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
     },
     setFrame(streamId, frame, framing) {
       const stream = getStream(streamId);
-      if (frame) {
-        validateSize('frame', frame, MAX_IMAGE_DIMENSION_PX);
-        releaseSource(stream);
-      }
-      const image = frame ? host.loadFrame(frame) : getSource(stream).image;
+      if (frame) validateSize('frame', frame, MAX_IMAGE_DIMENSION_PX);
+      const image = frame
+        ? replaceFrame(host, frame, stream.source?.image)
+        : getSource(stream).image;
+      setSource(stream, null);
       try {
         setSource(stream, createSource(image, 0, framing));
       } finally {
         if (!stream.source) image.dispose();
       }
+    },
+    swapFrames(streamId, otherStreamId) {
+      const { source } = getStream(streamId);
+      setSource(getStream(streamId), getStream(otherStreamId).source);
+      setSource(getStream(otherStreamId), source);
     },
     readVisionPicture: (streamId) => readVisionPicture(getStream(streamId)),
     setVisionResult: (streamId, result) => setVisionResult(getStream(streamId), result),
@@ -106,8 +112,8 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
   };
 
   return {
+    ...preview,
     commands,
-    renderPreviewFrame: preview.renderPreviewFrame,
     releaseResources() {
       streams.forEach(releaseStream);
       for (const cache of [shared.programs, shared.images]) {

@@ -38,8 +38,8 @@ export interface ViewLayout {
 
 /** The platform's part of the engine. `draw` paints from the canvas origin, and is called once. */
 export interface RenderHost extends GraphicsHost {
-  /** The engine disposes the result. */
-  loadFrame(frame: FrameHandle): SkImage;
+  /** May overwrite and return `reusableImage`. The engine disposes the result. */
+  loadFrame(frame: FrameHandle, reusableImage?: SkImage): SkImage;
   presentViews(layout: ViewLayout, draw: DrawCallback): void;
   /** Returns a `FrameHandle.payload` for `VideoWriter`. */
   createVideoPayload(size: Size, draw: DrawCallback): unknown;
@@ -82,6 +82,7 @@ export interface RenderCommands {
   setViews(streamId: number, views: ViewDescription[]): void;
   /** A null `frame` keeps the current one. */
   setFrame(streamId: number, frame: FrameHandle | null, framing: Framing): void;
+  swapFrames(streamId: number, otherStreamId: number): void;
   readVisionPicture(streamId: number): VisionPicture;
   setVisionResult(streamId: number, result: VisionResult | null): void;
   presentFrame(streamId: number, parameters: FrameParameters): FrameReport;
@@ -102,6 +103,8 @@ export interface RenderCommands {
 export interface RenderEngine {
   commands: RenderCommands;
   renderPreviewFrame(frame: CameraFrame): PreviewReport;
+  /** Width / height of the region of a camera frame that is read. Null for the whole frame. */
+  getPreviewAspectRatio(): number | null;
   /** Disposes every Skia object. Streams stay open, and need `setFrame` again. */
   releaseResources(): void;
 }

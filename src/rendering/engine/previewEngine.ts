@@ -20,7 +20,10 @@ export const MIN_TILE_INTERVAL_MS = 55;
 
 type PreviewCommandName = Extract<keyof RenderCommands, `${string}Preview${string}`>;
 
-export interface PreviewEngine extends Pick<RenderEngine, 'renderPreviewFrame'> {
+export interface PreviewEngine extends Pick<
+  RenderEngine,
+  'renderPreviewFrame' | 'getPreviewAspectRatio'
+> {
   commands: Pick<RenderCommands, PreviewCommandName>;
 }
 
@@ -50,6 +53,7 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
   };
 
   return {
+    getPreviewAspectRatio: () => aspectRatio,
     renderPreviewFrame(frame) {
       firstFrameTimeMs ??= frame.timeMs;
       const timeMs = frame.timeMs - firstFrameTimeMs;

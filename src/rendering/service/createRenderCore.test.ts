@@ -61,6 +61,27 @@ describe('session', () => {
     ]);
   });
 
+  test('infers a prefetched frame during the rendering of the frame before it', async () => {
+    const { session, analyzeFrame, listCalls } = createFixture();
+    const nextInference = Promise.withResolvers<VisionResult>();
+    const nextResult = { ...RESULT, isPersonDetected: true };
+    analyzeFrame.mockResolvedValueOnce(RESULT).mockReturnValueOnce(nextInference.promise);
+    const nextRequest = { ...createRequest(), frame: { ...FRAME } };
+
+    await session.prefetchFrame(createRequest());
+    await session.prefetchFrame(nextRequest);
+    await session.renderVideoFrame(createRequest(), SIZE);
+    expect(analyzeFrame).toHaveBeenCalledTimes(2);
+
+    nextInference.resolve(nextResult);
+    await session.prefetchFrame(nextRequest);
+    await session.renderVideoFrame(nextRequest, SIZE);
+    await session.close();
+    expect(listCalls('setVisionResult').map((call) => call[2])).toEqual([RESULT, nextResult]);
+    expect(listCalls('setFrame')).toHaveLength(2);
+    expect(listCalls('closeStream')).toHaveLength(listCalls('openStream').length);
+  });
+
   test('runs no model without a visible effect', async () => {
     const { session, analyzeFrame } = createFixture();
     await session.encodeImage(createRequest({ intensity: 0 }), SIZE, 'png');

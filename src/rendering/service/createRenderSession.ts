@@ -41,7 +41,7 @@ export function createRenderSession(
   const state: OutputState = createOutputState((views) => {
     if (!closing) execute('setViews', streamId, views).then(scheduleRedraw, state.reportError);
   });
-  const frames = createSessionFrames(execute, inference, streamId, () => {
+  const frames = createSessionFrames({ execute, inference, streamId, options }, () => {
     state.updateStatus({ isBackgroundOnlyAvailable: false });
   });
   execute('openStream', streamId, options).catch(state.reportError);
@@ -90,6 +90,7 @@ export function createRenderSession(
           state.reportError(error);
           throw error;
         }),
+      prefetchFrame: (request) => enqueueTask(() => frames.prefetchFrame(request)),
       renderVideoFrame: (request, { width, height }) =>
         enqueueTask(async () =>
           execute('renderVideoFrame', streamId, await prepareExport(request), { width, height }),
@@ -100,10 +101,9 @@ export function createRenderSession(
         ),
       close() {
         clearTimeout(redrawTimer);
-        closing ??= enqueueTask(() => {
-          frames.close();
+        closing ??= enqueueTask(async () => {
           onClose();
-          return execute('closeStream', streamId);
+          await Promise.all([frames.close(), execute('closeStream', streamId)]);
         });
         return closing;
       },

@@ -1,8 +1,11 @@
 import { getErrorMessage } from '@/domain/errors';
+import type { Framing } from '@/domain/geometry';
+import { createTaskQueue } from '@/domain/taskQueue';
+import type { VisionResult } from '@/domain/vision';
 import type { InferenceService } from '@/services/InferenceService';
-import type { FrameHandle, RenderRequest } from '@/services/RenderService';
+import type { FrameHandle, RenderRequest, RenderSessionOptions } from '@/services/RenderService';
 
-import type { ExecuteCommand } from '../engine/engineTypes';
+import type { ExecuteCommand, VisionPicture } from '../engine/engineTypes';
 import { isEffectVisible } from '../renderFrame';
 import { createVisionClient } from './createVisionClient';
 
@@ -11,26 +14,44 @@ interface LoadedFrame {
   framingKey: string;
   /** `backgroundOnly` of the finished inference on this frame; null before it. */
   inferredBackgroundOnly: boolean | null;
+  prefetchedInference?: { backgroundOnly: boolean; result: Promise<VisionResult | null> };
+}
+
+interface FramesDependencies {
+  execute: ExecuteCommand;
+  inference: InferenceService;
+  /** Positive. */
+  streamId: number;
+  options: RenderSessionOptions;
 }
 
 /** Uploads each frame of a session once, and runs inference on it once. */
 export interface SessionFrames {
   loadFrame(request: RenderRequest): Promise<void>;
+  /** See `RenderSession.prefetchFrame`. */
+  prefetchFrame(request: RenderRequest): Promise<void>;
   /** Starts inference on the loaded frame. Returns null if it is not needed or already runs. */
   startInference(request: RenderRequest): Promise<void> | null;
   /** Resolves when the engine has the result for the loaded frame. */
   completeInference(request: RenderRequest): Promise<void>;
   /** Makes the next `loadFrame` upload again. */
   invalidateFrame(): void;
-  close(): void;
+  close(): Promise<void>;
+}
+
+function pickFraming({ framing: { cropRect, isMirrored } }: RenderRequest): Framing {
+  return { cropRect, isMirrored };
 }
 
 export function createSessionFrames(
-  execute: ExecuteCommand,
-  inference: InferenceService,
-  streamId: number,
+  { execute, inference, streamId, options }: FramesDependencies,
   onMaskUnavailable: () => void,
 ): SessionFrames {
+  const enqueueVisionTask = createTaskQueue();
+  // A second stream holds the prefetched frame.
+  const prefetchStreamId = -streamId;
+  let prefetchStreamOpening: Promise<void> | undefined;
+  let prefetched: LoadedFrame | null = null;
   let loaded: LoadedFrame | null = null;
   let runningInference: Promise<void> | null = null;
   let maskError: Error | null = null;
@@ -43,41 +64,74 @@ export function createSessionFrames(
     onMaskUnavailable();
   });
 
+  const needsInference = ({ effect }: RenderRequest) =>
+    isEffectVisible(effect) && vision.isAvailable();
+
+  function analyzePicture(picture: VisionPicture, { timeMs, effect }: RenderRequest) {
+    const input = { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };
+    return enqueueVisionTask(async () => (isClosed ? null : vision.analyzeFrame(input)));
+  }
+
   async function runInference(target: LoadedFrame, request: RenderRequest): Promise<void> {
-    const needsPersonMask = request.effect.backgroundOnly;
-    const picture = await execute('readVisionPicture', streamId);
-    if (isClosed) return;
-    const result = await vision.analyzeFrame({
-      ...picture,
-      timeMs: request.timeMs,
-      needsPersonMask,
-    });
+    const { backgroundOnly } = request.effect;
+    const result = await (target.prefetchedInference?.backgroundOnly === backgroundOnly
+      ? target.prefetchedInference.result
+      : analyzePicture(await execute('readVisionPicture', streamId), request));
     if (isClosed) return;
     await execute('setVisionResult', streamId, result);
-    if (result) target.inferredBackgroundOnly = needsPersonMask;
+    if (result) target.inferredBackgroundOnly = backgroundOnly;
   }
 
   function startInference(request: RenderRequest): Promise<void> | null {
     const { effect } = request;
     if (!loaded || loaded.inferredBackgroundOnly === effect.backgroundOnly) return null;
-    if (runningInference || !isEffectVisible(effect) || !vision.isAvailable()) return null;
+    if (runningInference || !needsInference(request)) return null;
     runningInference = runInference(loaded, request).finally(() => {
       runningInference = null;
     });
     return runningInference;
   }
 
+  async function setFrame(
+    targetStreamId: number,
+    request: RenderRequest,
+    isUploaded: boolean,
+  ): Promise<LoadedFrame> {
+    const { frame } = request;
+    const framing = pickFraming(request);
+    // A handle can have methods, which cannot cross threads.
+    const { width, height, payload } = frame;
+    await execute(
+      'setFrame',
+      targetStreamId,
+      isUploaded ? null : { width, height, payload },
+      framing,
+    );
+    return { frame, framingKey: JSON.stringify(framing), inferredBackgroundOnly: null };
+  }
+
+  async function loadPrefetchedFrame(): Promise<void> {
+    await execute('swapFrames', streamId, prefetchStreamId);
+    loaded = prefetched;
+    prefetched = null;
+  }
+
   return {
-    async loadFrame({ frame, framing: { cropRect, isMirrored } }) {
-      const framing = { cropRect, isMirrored };
-      const framingKey = JSON.stringify(framing);
-      const isUploaded = loaded?.frame === frame;
-      if (isUploaded && loaded?.framingKey === framingKey) return;
+    async loadFrame(request) {
+      if (prefetched?.frame === request.frame) await loadPrefetchedFrame();
+      const isUploaded = loaded?.frame === request.frame;
+      if (isUploaded && loaded?.framingKey === JSON.stringify(pickFraming(request))) return;
       loaded = null;
-      // A handle can have methods, which cannot cross threads.
-      const { width, height, payload } = frame;
-      await execute('setFrame', streamId, isUploaded ? null : { width, height, payload }, framing);
-      loaded = { frame, framingKey, inferredBackgroundOnly: null };
+      loaded = await setFrame(streamId, request, isUploaded);
+    },
+    async prefetchFrame(request) {
+      if ((prefetched ?? loaded)?.frame === request.frame) return;
+      if (prefetched) await loadPrefetchedFrame();
+      await (prefetchStreamOpening ??= execute('openStream', prefetchStreamId, options));
+      const target = (prefetched = await setFrame(prefetchStreamId, request, false));
+      if (!needsInference(request)) return;
+      const result = analyzePicture(await execute('readVisionPicture', prefetchStreamId), request);
+      target.prefetchedInference = { backgroundOnly: request.effect.backgroundOnly, result };
     },
     startInference,
     async completeInference(request) {
@@ -88,10 +142,12 @@ export function createSessionFrames(
     },
     invalidateFrame() {
       loaded = null;
+      prefetched = null;
     },
-    close() {
+    async close() {
       isClosed = true;
       vision.close();
+      if (prefetchStreamOpening) await execute('closeStream', prefetchStreamId);
     },
   };
 }

@@ -12,7 +12,7 @@ import { openCameraTrack, openMicrophoneTrack, type CameraTrack } from './camera
 import { encodePhoto } from './encodePhoto';
 import { playVideoTrack, type PlaybackApis, type TrackPlayer } from './playVideoTrack';
 import { startClipRecorder, type ClipRecorder, type RecordedClip } from './startClipRecorder';
-import type { PreviewSink } from '../render/createWebRenderService';
+import type { PreviewSink } from '../render/createPreviewSink';
 
 export interface WebCameraDependencies {
   browser: PlaybackApis & { MediaRecorder: typeof MediaRecorder };
@@ -69,9 +69,8 @@ export function createWebCameraService(dependencies: WebCameraDependencies): Cam
     const cameraTrack = await openCameraTrack(devices, facing);
     const { track, isMirrored } = cameraTrack;
     track.addEventListener('ended', () => enqueueTask(() => handleTrackEnd(track)));
-    const player = playVideoTrack(browser, track, (source) => {
-      const { videoWidth: width, videoHeight: height } = source;
-      previewSink.submitFrame({ source, width, height, isMirrored, zoomFactor });
+    const player = playVideoTrack(browser, track, (video) => {
+      previewSink.submitFrame(video, { isMirrored, zoomFactor });
     });
     return { ...cameraTrack, facing, player };
   }

@@ -1,4 +1,5 @@
 import { computeCroppedSize, roundDownToEven, type CropRect, type Size } from '@/domain/geometry';
+import type { Rect } from '@/rendering/graphics/pictureSpace';
 import type { FrameHandle } from '@/services/RenderService';
 
 import { createCanvasContext } from '../camera/createCanvasContext';
@@ -11,11 +12,11 @@ export interface DecodedFrame extends Size {
   drawUpright(context: OffscreenCanvasRenderingContext2D, x: number, y: number): void;
 }
 
-/** The result is valid until the next call. */
-export type ConvertFrame = (frame: DecodedFrame) => Promise<FrameHandle>;
+/** `rect` is in pixels. The result is valid until the next call. */
+export type ConvertFrame = (frame: DecodedFrame, rect: Rect) => Promise<FrameHandle>;
 
 /** Aligned to chroma samples, and as large as the exported video, so nothing is resampled. */
-function computePixelRect(frameSize: Size, cropRect: CropRect) {
+export function computePixelRect(frameSize: Size, cropRect: CropRect): Rect {
   return {
     x: 2 * Math.floor((frameSize.width * cropRect.x) / 2),
     y: 2 * Math.floor((frameSize.height * cropRect.y) / 2),
@@ -24,21 +25,26 @@ function computePixelRect(frameSize: Size, cropRect: CropRect) {
 }
 
 /** Safari ignores the `format` option, which shows in the size that it asks for. */
-function canCopyPixels({ videoFrame, isStoredUpright, width, height }: DecodedFrame): boolean {
+export function canCopyPixels({
+  videoFrame,
+  isStoredUpright,
+  width,
+  height,
+}: DecodedFrame): boolean {
   const isRgbaSize = videoFrame.allocationSize({ format: 'RGBA' }) === width * height * 4;
   return isStoredUpright && videoFrame.visibleRect?.width === width && isRgbaSize;
 }
 
 /**
  * Crops frames and converts them to sRGB. WebGL would accept them as they are, but it clips HDR
- * instead of tone-mapping it, and blends the decoder's padding into the last row.
+ * instead of tone-mapping it, blends the decoder's padding into the last row, and without a GPU
+ * takes ten times as long.
  */
-export function createFrameConverter(cropRect: CropRect): ConvertFrame {
+export function createFrameConverter(): ConvertFrame {
   let imageData: ImageData | undefined;
   let context: OffscreenCanvasRenderingContext2D | undefined;
 
-  return async (frame) => {
-    const rect = computePixelRect(frame, cropRect);
+  return async (frame, rect) => {
     const { width, height } = rect;
     const hasSize = (target: Size) => target.width === width && target.height === height;
     try {

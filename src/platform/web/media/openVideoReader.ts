@@ -5,7 +5,7 @@ import type { VideoReader, VideoReaderOptions } from '@/services/MediaService';
 import type { FrameHandle } from '@/services/RenderService';
 
 import { assertDecodable, createInput, readTracks } from './clipInput';
-import { createFrameConverter, type DecodedFrame } from './createFrameConverter';
+import { computePixelRect, createFrameConverter, type DecodedFrame } from './createFrameConverter';
 import { createSampleCursor } from './createSampleCursor';
 import { runDecoder } from './mediaErrors';
 import { normalizeColorTags } from './normalizeColorTags';
@@ -28,12 +28,15 @@ async function createVideoReader(input: Input, cropRect: CropRect): Promise<Vide
   await assertDecodable(videoTrack);
   const cursor = createSampleCursor(new VideoSampleSink(videoTrack));
   const colorTags = await videoTrack.getColorSpace();
-  const convertFrame = createFrameConverter(cropRect);
+  const convertFrame = createFrameConverter();
   let current: { sample: VideoSample; frame: FrameHandle } | undefined;
 
   async function convertSample(sample: VideoSample): Promise<FrameHandle> {
     const taggedSample = await normalizeColorTags(sample, colorTags);
-    return convertFrame(describeSample(taggedSample)).finally(() => taggedSample.close());
+    const frame = describeSample(taggedSample);
+    return convertFrame(frame, computePixelRect(frame, cropRect)).finally(() =>
+      taggedSample.close(),
+    );
   }
 
   return {

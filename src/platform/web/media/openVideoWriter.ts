@@ -30,13 +30,18 @@ function createVideoFrame({ payload, width, height }: FrameHandle): VideoFrame {
   });
 }
 
-function createVideoSource({ size, framesPerSecond }: VideoWriterOptions): VideoSampleSource {
+export function createVideoSource({
+  size,
+  framesPerSecond,
+}: Pick<VideoWriterOptions, 'size' | 'framesPerSecond'>): VideoSampleSource {
   const scaledBitrate = Math.round(size.width * size.height * framesPerSecond * BITS_PER_PIXEL);
   const quality = new Quality({ bitrate: Math.max(MIN_VIDEO_BITRATE, scaledBitrate) });
   return new VideoSampleSource({ codec: 'avc', quality });
 }
 
-async function createAudioSource(audio: PcmAudio): Promise<AudioSampleSource> {
+export async function createAudioSource(
+  audio: Omit<PcmAudio, 'samples'>,
+): Promise<AudioSampleSource> {
   // At lower rates, the padding of the last AAC packet outlasts a video frame.
   const sampleRate = audio.sampleRate === 44_100 ? audio.sampleRate : 48_000;
   const configuration = {

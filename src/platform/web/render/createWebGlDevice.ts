@@ -15,6 +15,10 @@ export interface WebGlDevice {
   getOutputSurface(size: Size): Surface;
   /** The caller deletes the result. */
   uploadFrame(source: TexImageSource, size: Size): Image;
+  /** Overwrites a result of `uploadFrame` that has the size of `source`. */
+  updateFrame(image: Image, source: TexImageSource): void;
+  /** Returns `canvas` as RGBA rows from the bottom up, valid until the next call. */
+  readOutputPixels(): Uint8Array;
 }
 
 export interface DeviceListeners {
@@ -62,6 +66,7 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
   let connection: Connection | null = null;
   let outputSurface: Surface | null = null;
   let isLost = false;
+  let outputPixels = new Uint8Array();
 
   canvas.addEventListener('webglcontextlost', (event) => {
     // The browser restores the context only if the event is cancelled.
@@ -104,6 +109,21 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
     createSurface: (width, height) =>
       canvasKit.MakeRenderTarget(getConnection().grContext, width, height),
     getOutputSurface,
+    updateFrame(image, source) {
+      // Frames are opaque, so declaring them premultiplied only skips a conversion.
+      getOutputSurface(canvas).updateTextureFromSource(image, source as ImageBitmap, true);
+    },
+    readOutputPixels() {
+      const { gl } = getConnection();
+      const { width, height } = canvas;
+      if (outputPixels.length !== width * height * 4)
+        outputPixels = new Uint8Array(width * height * 4);
+      const skiaFramebuffer = gl.getParameter(gl.READ_FRAMEBUFFER_BINDING);
+      gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null);
+      gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, outputPixels);
+      gl.bindFramebuffer(gl.READ_FRAMEBUFFER, skiaFramebuffer);
+      return outputPixels;
+    },
     uploadFrame(source, frameSize) {
       const size = limitSize(frameSize, getConnection().maxTextureSize);
       const isScaled = size.width !== frameSize.width || size.height !== frameSize.height;

@@ -7,13 +7,12 @@ import type { CanvasKit } from 'canvaskit-wasm';
 
 import type { Size } from '@/domain/geometry';
 import type { DrawCallback, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
-import { describePixels } from '@/rendering/graphics/graphicsContext';
 
 import { createVerticesFactory } from './createVerticesFactory';
 import type { WebGlDevice } from './createWebGlDevice';
 import { createCanvasContext } from '../camera/createCanvasContext';
 
-const JPEG_QUALITY = 0.93;
+export const JPEG_QUALITY = 0.93;
 
 function resizeCanvas(canvas: HTMLCanvasElement, { width, height }: Size): void {
   // Assigning even the same size clears a canvas.
@@ -64,14 +63,30 @@ export function createWebRenderHost(
       const surface = device.createSurface(width, height);
       return surface && new JsiSkSurface(canvasKit, surface);
     },
-    loadFrame: (frame): SkImage =>
-      new JsiSkImage(canvasKit, device.uploadFrame(frame.payload as TexImageSource, frame)),
+    loadFrame(frame, reusableImage): SkImage {
+      const source = frame.payload as TexImageSource;
+      if (reusableImage?.width() !== frame.width || reusableImage.height() !== frame.height) {
+        return new JsiSkImage(canvasKit, device.uploadFrame(source, frame));
+      }
+      device.updateFrame(JsiSkImage.fromValue(reusableImage), source);
+      return reusableImage;
+    },
     presentViews: (layout, draw) =>
       (layout.type === 'view' ? presentView : presentTiles)(layout, draw),
     createVideoPayload(size, draw) {
-      const canvas = new JsiSkSurface(canvasKit, device.getOutputSurface(size)).getCanvas();
-      draw(canvas);
-      return canvas.readPixels(0, 0, describePixels(size));
+      const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(size));
+      const canvas = surface.getCanvas();
+      // Skia's own readback flips the rows and copies them twice more, so this draws upside down.
+      canvas.save();
+      try {
+        canvas.translate(0, size.height);
+        canvas.scale(1, -1);
+        draw(canvas);
+      } finally {
+        canvas.restore();
+      }
+      surface.flush();
+      return device.readOutputPixels();
     },
     async encodePixels(pixels, size, format) {
       // A context that was lost during the readback has returned black pixels.

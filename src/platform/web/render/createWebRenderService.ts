@@ -1,29 +1,18 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import type { CanvasKit } from 'canvaskit-wasm';
 
 import type { Unsubscribe } from '@/domain/emitter';
-import type { Size } from '@/domain/geometry';
 import { createRenderEngine } from '@/rendering/engine/createRenderEngine';
 import type { ExecuteCommand, ViewDescription } from '@/rendering/engine/engineTypes';
+import { replaceFrame } from '@/rendering/engine/replaceFrame';
 import { runCommand } from '@/rendering/engine/runCommand';
 import { createRenderCore } from '@/rendering/service/createRenderCore';
 import type { InferenceService } from '@/services/InferenceService';
-import type { RenderOutput, RenderService } from '@/services/RenderService';
+import type { FrameHandle, RenderOutput, RenderService } from '@/services/RenderService';
 
+import { createPreviewSink, type CameraState, type PreviewSink } from './createPreviewSink';
 import { createWebGlDevice } from './createWebGlDevice';
 import { createWebRenderHost } from './createWebRenderHost';
-
-export interface PreviewFrame extends Size {
-  source: TexImageSource;
-  isMirrored: boolean;
-  zoomFactor: number;
-}
-
-/** Receives the camera's frames. A failure appears in the preview's status. */
-export interface PreviewSink {
-  submitFrame(frame: PreviewFrame): void;
-  /** Forgets the previous camera's frames. */
-  reset(): void;
-}
 
 export interface WebRenderService extends RenderService {
   previewSink: PreviewSink;
@@ -44,9 +33,12 @@ export function createWebRenderService({
 }): WebRenderService {
   const viewCanvases = new Map<number, HTMLCanvasElement>();
   let lastViewId = 0;
+  let cameraImage: SkImage | undefined;
 
   const device = createWebGlDevice(canvasKit, {
     onContextLost(error) {
+      cameraImage?.dispose();
+      cameraImage = undefined;
       engine.releaseResources();
       core.handlePreviewError(error);
       core.restoreSessions();
@@ -61,28 +53,21 @@ export function createWebRenderService({
     );
   const core = createRenderCore(execute, inference);
 
-  function renderPreviewFrame({ source, width, height, ...camera }: PreviewFrame): void {
-    const image = host.loadFrame({ payload: source, width, height });
-    try {
-      const frame = { ...camera, image, clockwiseDegrees: 0, timeMs: performance.now() };
-      core.handlePreviewReport(engine.renderPreviewFrame(frame));
-    } finally {
-      image.dispose();
-    }
+  function renderFrame(frame: FrameHandle, camera: CameraState): void {
+    const image = (cameraImage = replaceFrame(host, frame, cameraImage));
+    const timeMs = performance.now();
+    core.handlePreviewReport(
+      engine.renderPreviewFrame({ ...camera, image, clockwiseDegrees: 0, timeMs }),
+    );
   }
 
   return {
     ...core.service,
-    previewSink: {
-      submitFrame(frame) {
-        try {
-          renderPreviewFrame(frame);
-        } catch (error) {
-          core.handlePreviewError(error);
-        }
-      },
-      reset: core.resetPreview,
-    },
+    previewSink: createPreviewSink({
+      events: core,
+      getAspectRatio: engine.getPreviewAspectRatio,
+      renderFrame,
+    }),
     attachCanvas(output, canvas, view) {
       const viewId = ++lastViewId;
       viewCanvases.set(viewId, canvas);
