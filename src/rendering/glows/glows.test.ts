@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { GLOW_IDS, type GlowId } from '@/domain/effects';
 
 import { getGlowDefinition, GLOWS } from '.';
+import { listFeatureZones, type FeatureZone } from './featureClearance';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import { createCpuHost } from '../../../tests/support/rendering/createCpuHost';
 import { createTestFace } from '../../../tests/support/rendering/createTestFace';
@@ -14,7 +15,6 @@ import {
 import { prepareGlow } from '../glowPass';
 import { computeLighting } from '../lighting';
 import { updateParticleField } from '../tracking/particleField';
-import { listFeatureZones, type FeatureZone } from './featureClearance';
 
 vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
   (await import('../../../tests/support/rendering/limitPassSizes')).limitPassSizes(importOriginal),

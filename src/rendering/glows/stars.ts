@@ -21,14 +21,17 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
       halfHeight: 0.007 + 0.04 * radius,
       rotationRadians: rotationRadians + (Math.PI * index) / spikeCount,
       variantIndex: SPIKE_VARIANT,
-      color: mixColors(particle.color, WHITE, 0.85),
       opacity,
     }),
   );
-  const color = mixColors(particle.color, WHITE, 0.5);
-  return spikes.concat(
-    createSprite(0.42 * radius, { rotationRadians, variantIndex: CORE_VARIANT, color, opacity }),
-  );
+  const color = mixColors(particle.color, WHITE, 0.65);
+  const core = createSprite(0.42 * radius, {
+    rotationRadians,
+    variantIndex: CORE_VARIANT,
+    color,
+    opacity,
+  });
+  return [core].concat(spikes);
 }
 
 /** A cross-screen filter: its gratings spread each highlight into rays that end in a spectrum. */
@@ -45,7 +48,7 @@ export const stars: GlowDefinition = {
     float3 bakeSpike(float2 point) {
       float along = abs(point.x);
       float dispersion = smoothstep(0.28, 0.55, along);
-      float3 color = mix(float3(1.15), sampleRainbow(1.22 - 1.42 * along), 0.92 * dispersion);
+      float3 color = mix(float3(1.15), sampleRainbow(1.22 - 1.42 * along), 0.8 * dispersion);
       float profile = computeGaussian(point.y / (0.17 + 0.17 * along)) + 0.22 * computeBump(point.y);
       return color * profile * (1.0 - 0.3 * along) * (1.0 - smoothstep(0.72, 0.98, along));
     }
@@ -53,7 +56,7 @@ export const stars: GlowDefinition = {
     float3 bakeCore(float2 point) {
       float radius = length(point);
       float corona = computeNoise(7.0 * normalizeSafely(point));
-      return float3(computeGaussian(radius / 0.19) + (0.6 + 0.5 * corona) * exp(-2.6 * radius) * computeBump(radius));
+      return float3(computeGaussian(radius / 0.14) + (0.6 + 0.5 * corona) * exp(-2.6 * radius) * computeBump(radius));
     }
 
     float3 bakeSprite(float2 point, float variantIndex) {

@@ -1,5 +1,5 @@
-import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 
 /** A liquid mirror in a photo studio. */
 export const chrome: LookDefinition = {
@@ -57,7 +57,9 @@ export const chrome: LookDefinition = {
 
       float cavity = smoothstep(0.4, 0.95, surface.tone / (surface.smoothTone + 0.01));
       float occlusion = smoothstep(0.0, 0.6, surface.tone) * (0.3 + 0.7 * cavity);
-      float skin = occlusion * mix(reflectPortraitLights(portrait.slope), surface.tone, 0.08);
+      // Normals turn quickly where the mesh fades out, and a reflection there would outline a mask.
+      float dullness = 0.08 + 0.85 * computeBump(1.9 * surface.faceWeight - 1.0);
+      float skin = occlusion * mix(reflectPortraitLights(portrait.slope), surface.tone, dullness);
       light = mix(light, skin, portrait.skinWeight);
 
       float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + surface.position.y));

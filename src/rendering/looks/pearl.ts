@@ -1,5 +1,5 @@
-import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 
 /** Translucent nacre: a soft lustre, with second-order interference colours at grazing angles. */
 export const pearl: LookDefinition = {
@@ -44,8 +44,8 @@ export const pearl: LookDefinition = {
 
     // Skin keeps its tone. It is softened, and wears the lustre as highlighter.
     Material shadeSkin(Surface surface, float2 slope) {
-      float evenness = surface.faceWeight * computeBump((surface.tone - surface.smoothTone) / 0.14);
-      float smoothing = mix(1.0, (surface.smoothTone + 0.02) / (surface.tone + 0.02), 0.7 * evenness);
+      float evenness = surface.faceWeight * computeBump((surface.tone - surface.smoothTone) / 0.18);
+      float smoothing = mix(1.0, (surface.smoothTone + 0.02) / (surface.tone + 0.02), 0.55 * surface.tone * evenness);
       Material material = paintSurface(surface, smoothing * surface.color * float3(1.02, 0.97, 0.98), 1.0 - 0.5 * evenness);
       float reflectance = smoothstep(0.1, 0.75, surface.tone) * getLustreGain();
       float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.27);
@@ -67,7 +67,7 @@ export const pearl: LookDefinition = {
       float brightness = smoothstep(-0.2, mix(0.8, 0.9, portrait.subjectWeight), surface.tone);
       float3 shadowTint = mix(float3(0.95, 0.8, 1.1), float3(1), brightness);
       Material painted = paintSurface(surface, getLustreGain() * brightness * shadowTint * shell, 0.8);
-      Material material = mixMaterials(createMaterial(float3(1)), painted, coverage);
+      Material material = mixMaterials(createMaterial(float3(1)), painted, coverage * (1.0 - 0.8 * portrait.hairWeight));
       float veil = (1.0 - paleness) * (0.04 + 0.55 * border) * getLustreGain();
       material = addLight(material, (veil + 0.3 * surface.highlight * surface.tone) * shell * shell * shell * shadowTint);
       return mixMaterials(material, shadeSkin(surface, portrait.slope), portrait.skinWeight);

@@ -1,5 +1,5 @@
-import { PORTRAIT_SKSL } from '../shaders/portrait';
 import type { LookDefinition } from './lookDefinition';
+import { PORTRAIT_SKSL } from '../shaders/portrait';
 
 const GRATING_SKSL = 'const float2 GRATING_DIRECTION = float2(0.72, -0.694);';
 
@@ -75,9 +75,11 @@ export const rainbowSheen: LookDefinition = {
       float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.3);
       float rim = surface.faceWeight * smoothstep(0.14, 0.45, surface.normal.x * surface.normal.x);
       float gloss = min(0.45 * surface.highlight + 0.6 * gleam + 0.55 * rim, 0.8) * smoothstep(0.15, 0.8, surface.tone);
+      // Colour along a jaw would read as stubble.
+      gloss *= 1.0 - 0.85 * surface.faceWeight * smoothstep(0.1, 0.35, surface.normal.y);
       float3 glint = protectSkin(sampleRainbow(0.8 + 3.0 * sweep + 0.75 * slope.x), portrait.skinWeight);
       // Aqua over light skin adds up to grey, so it becomes lavender there.
-      glint.rg += portrait.skinWeight * max(0.8 - glint.r, 0.0) * float2(0.9, -0.25) * surface.luminance;
+      glint.rg += portrait.skinWeight * max(0.8 - glint.r, 0.0) * float2(1.25, -0.35) * surface.luminance;
       float brightness = min(0.4 + 0.6 * getMaxChannel(surface.color) + 0.3 * gloss, 1.05);
       return mixMaterials(material, paintSurface(surface, brightness * mix(glint, float3(1), 0.34), 1.0), gloss);
     }

@@ -2,6 +2,12 @@ import { describe, expect, test, vi } from 'vitest';
 
 import type { ParticleField } from '@/domain/trackingSnapshot';
 
+import { getCellWeight, readEdgeMap, type EdgeMap } from './edgeMap';
+import { measureExposureGain } from './exposure';
+import { updateParticleField } from './particleField';
+import { followEdge } from './particleMotion';
+import { spawnParticle } from './particleSpawn';
+import { updateTrackingState, type TrackingState } from './trackingState';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import { createCpuHost } from '../../../tests/support/rendering/createCpuHost';
 import { createTestScene } from '../../../tests/support/rendering/createTestScene';
@@ -11,12 +17,6 @@ import {
   type Painter,
 } from '../../../tests/support/rendering/testPictures';
 import { sparkles } from '../glows/sparkles';
-import { getCellWeight, readEdgeMap, type EdgeMap } from './edgeMap';
-import { measureExposureGain } from './exposure';
-import { updateParticleField } from './particleField';
-import { followEdge } from './particleMotion';
-import { spawnParticle } from './particleSpawn';
-import { updateTrackingState, type TrackingState } from './trackingState';
 
 vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
   (await import('../../../tests/support/rendering/limitPassSizes')).limitPassSizes(importOriginal),

@@ -55,7 +55,7 @@ export function createCpuHost(skia: SkiaApi): CpuHost {
       host.presentations.push({ layout, picture });
     },
     createVideoPayload: readPixels,
-    encodePixels: (pixels) => pixels,
+    encodeImage: readPixels,
   };
   return host;
 }
