@@ -23,12 +23,16 @@ type LaunchState =
   | { status: 'failed'; error: unknown }
   | { status: 'running'; services: Services; store: AppStore };
 
+/** A recreated Android activity remounts the root, and a second store would repeat every listener. */
+let launchResult: Promise<LaunchState> | null = null;
+
 async function launchApp(loadServices: LoadServices): Promise<LaunchState> {
   try {
     const [services] = await Promise.all([loadServices(), loadFonts()]);
     return { status: 'running', services, store: await launchStore(services) };
   } catch (error) {
     console.error(error);
+    launchResult = null;
     return { status: 'failed', error };
   } finally {
     SplashScreen.hide();
@@ -44,7 +48,9 @@ export function AppRoot({
   const isLoading = launch.status === 'loading';
 
   useEffect(() => {
-    if (isLoading) void launchApp(loadServices).then(setLaunch);
+    if (!isLoading) return;
+    launchResult ??= launchApp(loadServices);
+    void launchResult.then(setLaunch);
   }, [isLoading, loadServices]);
 
   return (

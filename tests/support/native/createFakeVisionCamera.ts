@@ -39,6 +39,8 @@ export interface FakeVisionCamera {
   microphone: 'available' | 'busy' | 'missing';
   isRecorderResponsive: boolean;
   isRunning: boolean;
+  /** A change destroys the lifecycle of every existing session, as Android's `onHostDestroy` does. */
+  activityId: number;
   zoom: number;
   lastPhotoZoom: number | null;
   connection: CameraSessionConnection | null;
@@ -134,40 +136,44 @@ export function createFakeVisionCamera(
     },
   });
 
-  const session = createPartialFake<CameraSession>({
-    get isRunning() {
-      return fake.isRunning;
-    },
-    async configure([connection]) {
-      if (fake.activeRecording) throw new Error('The fake forbids reconfiguring under a recording');
-      fake.connection = connection;
-      if (usesMicrophone() && fake.microphone === 'missing') {
-        throw new Error('This device does not have a microphone!');
-      }
-      if (os === 'android') fake.isRunning = false;
-      return [controller];
-    },
-    async start() {
-      // Both platforms resolve, and report a failure through an event.
-      const openCamera = () => {
-        if (fake.isCameraBusy) fake.interruptSession('video-device-in-use-by-another-client');
-        else if (usesMicrophone() && fake.microphone === 'busy') {
-          fake.interruptSession('audio-device-in-use-by-another-client');
-        } else fake.resumeSession();
-      };
-      if (os === 'android') setImmediate(openCamera);
-      else openCamera();
-    },
-    async stop() {
-      if (fake.activeRecording && fake.isRecorderResponsive) {
-        throw new Error('The fake forbids stopping under a recording');
-      }
-      fake.isRunning = false;
-    },
-    addOnStartedListener: toListenerAdder(starts),
-    addOnErrorListener: toListenerAdder(createEmitter<Error>()),
-    addOnInterruptionStartedListener: toListenerAdder(interruptions),
-  });
+  const createSession = (activityId: number) =>
+    createPartialFake<CameraSession>({
+      dispose: () => void (fake.connection = null),
+      get isRunning() {
+        return fake.isRunning;
+      },
+      async configure([connection]) {
+        if (activityId !== fake.activityId) throw new Error('The lifecycle is destroyed');
+        if (fake.activeRecording)
+          throw new Error('The fake forbids reconfiguring under a recording');
+        fake.connection = connection;
+        if (usesMicrophone() && fake.microphone === 'missing') {
+          throw new Error('This device does not have a microphone!');
+        }
+        if (os === 'android') fake.isRunning = false;
+        return [controller];
+      },
+      async start() {
+        // Both platforms resolve, and report a failure through an event.
+        const openCamera = () => {
+          if (fake.isCameraBusy) fake.interruptSession('video-device-in-use-by-another-client');
+          else if (usesMicrophone() && fake.microphone === 'busy') {
+            fake.interruptSession('audio-device-in-use-by-another-client');
+          } else fake.resumeSession();
+        };
+        if (os === 'android') setImmediate(openCamera);
+        else openCamera();
+      },
+      async stop() {
+        if (fake.activeRecording && fake.isRecorderResponsive) {
+          throw new Error('The fake forbids stopping under a recording');
+        }
+        fake.isRunning = false;
+      },
+      addOnStartedListener: toListenerAdder(starts),
+      addOnErrorListener: toListenerAdder(createEmitter<Error>()),
+      addOnInterruptionStartedListener: toListenerAdder(interruptions),
+    });
 
   const library: VisionCameraLibrary = {
     get cameraPermissionStatus() {
@@ -178,7 +184,7 @@ export function createFakeVisionCamera(
     },
     requestCameraPermission: () => requestPermission('camera'),
     requestMicrophonePermission: () => requestPermission('microphone'),
-    createCameraSession: async () => session,
+    createCameraSession: async () => createSession(fake.activityId),
     createDeviceFactory: async () =>
       createPartialFake<CameraDeviceFactory>({
         getDefaultCamera: (position) =>
@@ -222,6 +228,7 @@ export function createFakeVisionCamera(
     microphone: 'available',
     isRecorderResponsive: true,
     isRunning: false,
+    activityId: 0,
     zoom: 1,
     lastPhotoZoom: null,
     connection: null,

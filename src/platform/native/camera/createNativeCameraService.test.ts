@@ -183,6 +183,15 @@ test('a recorder that does not respond times out, and the camera still stops', a
   expect(visionCamera.isRunning).toBe(false);
 });
 
+test('Android starts again after its activity was recreated', async () => {
+  const { camera, visionCamera } = createCameraFixture(ANDROID);
+  await camera.startCamera(PHOTO_MODE);
+  await camera.stopCamera();
+  visionCamera.activityId++;
+  await camera.startCamera(PHOTO_MODE);
+  expect(visionCamera.isRunning).toBe(true);
+});
+
 test('Android starts once the previous client has closed the camera', async () => {
   vi.useFakeTimers();
   const { camera, visionCamera } = createCameraFixture(ANDROID);

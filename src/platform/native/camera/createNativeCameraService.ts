@@ -1,4 +1,8 @@
-import type { CameraController, CameraVideoOutput } from 'react-native-vision-camera';
+import type {
+  CameraController,
+  CameraSession,
+  CameraVideoOutput,
+} from 'react-native-vision-camera';
 
 import type { CaptureType } from '@/domain/captureSettings';
 import { createEmitter, type Unsubscribe } from '@/domain/emitter';
@@ -48,17 +52,14 @@ interface ActiveCamera {
 const MAX_ZOOM = 8;
 const ZOOM_TIMEOUT_MS = 3000;
 const FINALIZE_TIMEOUT_MS = 3000;
-/** A new session restarts automatic exposure, and a capture without flash does not wait for it. */
+/** Rebinding restarts automatic exposure, and a capture without flash does not wait for it. */
 const EXPOSURE_CONVERGENCE_MS = 400;
 
 async function loadCameraResources({ visionCamera, platform, frameSink }: CameraDependencies) {
-  const [session, devices] = await Promise.all([
-    visionCamera.createCameraSession(false),
-    visionCamera.createDeviceFactory(),
-  ]);
+  const devices = await visionCamera.createDeviceFactory();
   const outputs = createCameraOutputs(visionCamera, platform);
   for (const output of new Set(Object.values(outputs.frames))) frameSink.attachOutput(output);
-  return { session, devices, outputs };
+  return { devices, outputs };
 }
 
 export function createNativeCameraService(dependencies: CameraDependencies): CameraService {
@@ -66,6 +67,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
   const errors = createEmitter<AppError>();
   const enqueueTask = createTaskQueue();
   let resources: Awaited<ReturnType<typeof loadCameraResources>> | null = null;
+  let session: CameraSession | null = null;
   let activeCamera: ActiveCamera | null = null;
   let recording: Recording | null = null;
   let wasMicrophoneInterrupted = false;
@@ -97,13 +99,19 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
 
   async function closeCamera() {
     await releaseCamera();
-    await resources?.session.stop();
+    await session?.stop();
+    // An Android session ends with its activity, which the JavaScript runtime can outlive.
+    if (platform.os === 'android') {
+      session?.dispose();
+      session = null;
+    }
   }
 
   async function connectCamera(configuration: CameraConfiguration, hasAudio: boolean) {
     const { facing, mode } = configuration;
     resources ??= await loadCameraResources(dependencies);
-    const { session, devices, outputs } = resources;
+    session ??= await visionCamera.createCameraSession(false);
+    const { devices, outputs } = resources;
     const frontDevice = devices.getDefaultCamera('front');
     const rearDevice = devices.getDefaultCamera('back');
     const device = (facing === 'front' ? frontDevice : rearDevice) ?? frontDevice ?? rearDevice;

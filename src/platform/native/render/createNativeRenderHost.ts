@@ -8,6 +8,7 @@ import type {
 
 import { computeCropRect, type Size } from '@/domain/geometry';
 import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
+import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
   createImageFromPixels,
   renderPass,
@@ -94,6 +95,12 @@ export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): R
       image.dispose();
     },
     createVideoPayload: (size, draw) => renderCpuImage(graphics, { name: 'video', size }, draw),
-    encodePixels: (pixels, size, format) => encodePixels(skia, pixels, size, format),
+    encodeImage: (size, draw, format) =>
+      encodePixels(
+        skia,
+        readPixelsInBlocks(graphics, draw, size, MAX_BLOCK_LENGTH_PX),
+        size,
+        format,
+      ),
   };
 }
