@@ -1,14 +1,11 @@
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 
 const SKY_SKSL = `
   // The upper part of the backdrop becomes the sky, and dark objects stand in front of it.
-  float computeSkyWeight(Surface surface, MaterialRegion region) {
-    float altitude = 1.0 - smoothstep(0.2, 0.8, surface.position.y / halfExtent.y);
-    // Without a face, plain surfaces are sky even near the centre.
-    float plainness = (1.0 - faceOpacities[0]) * (1.0 - smoothstep(0.0, 0.12, computeGrazing(surface.normal)));
-    float coverage = max(region.coverage, plainness * smoothstep(0.3, 0.55, computeFrameRadius(surface.position)));
-    return altitude * coverage * (1.0 - region.torsoWeight) * mix(0.3, 1.0, smoothstep(0.2, 0.7, region.brightness));
+  float computeSkyWeight(float2 position, MaterialRegion region) {
+    float altitude = 1.0 - smoothstep(0.2, 0.8, position.y / halfExtent.y);
+    return altitude * region.coverage * (1.0 - region.torsoWeight) * mix(0.3, 1.0, smoothstep(0.2, 0.7, region.brightness));
   }
 `;
 
@@ -18,10 +15,10 @@ export const aurora: LookDefinition = {
   name: 'Aurora',
   baseSaturation: 1,
   pattern: {
-    pixelsPerUnit: 200,
+    pixelsPerUnit: 128,
     filter: 'linear',
     sksl: `
-      const int STEP_COUNT = 64;
+      const int STEP_COUNT = 40;
       const float HORIZON = 0.62;
 
       // A thin sheet that meanders from the horizon to overhead. elevation is that of its lower edge.
@@ -80,22 +77,23 @@ export const aurora: LookDefinition = {
 
     Material shadeSurface(Surface surface) {
       MaterialRegion region = computeMaterialRegion(surface);
-      float skyWeight = computeSkyWeight(surface, region);
+      float skyWeight = computeSkyWeight(surface.position, region);
       float3 sky = mix(ZENITH_COLOR, HORIZON_COLOR, smoothstep(-0.6, 0.5, surface.position.y / halfExtent.y));
       float3 moonlit = MOONLIGHT_COLOR * surface.tone * mix(float3(surface.tone), exposureGain * surface.color, 0.4);
       moonlit *= 1.0 - 0.45 * saturate(surface.position.y / halfExtent.y);
       float3 rimColor = mix(float3(0.1, 0.85, 0.7), NITROGEN_COLOR, smoothstep(-0.2, 0.3, surface.position.x));
       // Without a face the scene is the subject, so more of it shows through the sky.
-      float3 night = mix(moonlit, sky, skyWeight * mix(0.75, 0.95, faceOpacities[0]));
+      float3 night = mix(moonlit, sky, skyWeight * (0.95 - 0.15 * region.sceneWeight));
       night += skyWeight * computeEmission(surface.position) * (1.0 - night);
 
-      // Green light stays off skin.
-      float headWeight = computeHeadProximity(surface.position, 1.3, 2.2);
-      Material subject = glazeSubject(surface, mix(float3(0.3, 1.1, 0.9), float3(0.6, 0.62, 1.0), headWeight), float3(0.6, 0.2, 0.95), 0.25);
-      subject.gain *= mix(float3(0.66, 0.95, 1.25), float3(0.94, 0.89, 0.92), headWeight);
-      Material material = mixMaterials(subject, paintOpaque(surface, night, 0.85), max(region.coverage, skyWeight));
+      // Skin takes only the violet light, and other subjects the green too.
+      Material subject = glazeSubject(surface, float3(0.6, 0.62, 1.0), float3(0.6, 0.2, 0.95), 0.25);
+      subject.gain *= mix(float3(0.91, 0.9, 0.97), float3(0.65, 0.8, 1.0), region.sceneWeight);
+      subject = coatObject(subject, surface, mix(float3(0.45, 1.0, 0.88), float3(0.55, 0.5, 1.0), smoothstep(-0.5, 0.5, surface.normal.x)));
+      float objectWeight = max(smoothstep(0.55, 0.9, surface.tone), 0.8 * computeVividness(surface));
+      Material material = mixMaterials(subject, paintOpaque(surface, night, 0.85), max(region.coverage, region.sceneWeight * (1.0 - objectWeight)));
       float rim = computeRimWeight(surface) * (1.0 - skyWeight) * (1.0 - smoothstep(0.15, 0.5, surface.skinWeight));
-      return addLight(material, 1.5 * rim * rimColor);
+      return addLight(material, 1.1 * rim * rimColor);
     }
   `,
   controls: `
@@ -109,7 +107,7 @@ export const aurora: LookDefinition = {
       float4 star = hashCell(floor(point));
       float2 offset = fract(point) - 0.25 - 0.5 * star.xy;
       float brightness = star.z * star.z * star.z * (0.6 + 0.4 * computeWave(4.0 * driftPhase + star.w));
-      float skyWeight = smoothstep(0.3, 0.9, computeSkyWeight(surface, computeMaterialRegion(surface)));
+      float skyWeight = smoothstep(0.3, 0.9, computeSkyWeight(surface.position, computeMaterialRegion(surface)));
       return float4(0.5 + offset, brightness * skyWeight * step(length(offset), 0.2), 1);
     }
   `,

@@ -1,5 +1,5 @@
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 
 const GLARE_SKSL = `
   // From 0 to 1: the share of flakes that face the light, which peaks along a curved band.
@@ -26,30 +26,35 @@ export const glitter: LookDefinition = {
     sksl: `
       const float PERIOD = 0.6;
 
-      // One flake for each cell. xyz are three groups that flash separately, and w is the reflectance.
-      float4 scatterFlakes(float2 position, float cellCount, float radius, float flashShare, float bloom) {
-        float2 point = cellCount * position / PERIOD;
-        float4 sum = float4(0);
-        for (int y = -1; y <= 1; y++) {
-          for (int x = -1; x <= 1; x++) {
-            float2 cell = floor(point) + float2(x, y);
-            float4 flake = hashCell(mod(cell, cellCount) + cellCount);
-            float2 offset = abs(point - cell - flake.xy) / radius;
-            float shape = 1.0 - smoothstep(0.55, 1.25, length(offset));
-            float spikes = computeBump(length(offset) / 7.0) * computeBump(min(offset.x, offset.y) / 0.36);
-            shape += bloom * (0.85 * spikes + 0.5 * exp(-0.7 * length(offset)));
-            float3 group = step(abs(3.0 * flake.z / flashShare - float3(0.5, 1.5, 2.5)), float3(0.5));
-            sum = max(sum, shape * float4(group, flake.w * flake.w));
-          }
-        }
-        return sum;
+      // Assigns flashShare of the flakes to one of three groups.
+      float3 selectGroup(float randomValue, float flashShare) {
+        return step(abs(3.0 * randomValue / flashShare - float3(0.5, 1.5, 2.5)), float3(0.5));
       }
 
+      // One large flake inside each cell. flare is the strength of its bloom and diffraction spikes.
+      float3 scatterLargeFlakes(float2 position, float cellCount, float radius, float flare) {
+        float2 point = cellCount * position / PERIOD;
+        float4 flake = hashCell(floor(point) + cellCount);
+        float2 offset = abs(fract(point) - 0.33 - 0.34 * flake.xy) / radius;
+        float spikes = computeBump(length(offset) / 6.5) * computeBump(min(offset.x, offset.y) / 0.36);
+        float shape = 1.0 - smoothstep(0.55, 1.25, length(offset)) + flare * (0.85 * spikes + 0.5 * exp(-0.8 * length(offset)));
+        return shape * selectGroup(flake.z, 0.3 + 0.3 * flare);
+      }
+
+      // Three groups of flakes that flash separately in xyz, and the reflectance of the bed in w.
       float4 bakePattern(float2 position) {
-        float4 fine = scatterFlakes(position, 100.0, 0.52, 0.3, 0.0);
-        float3 coarse = scatterFlakes(position, 30.0, 0.26, 0.3, 0.0).rgb;
-        float3 flared = scatterFlakes(position, 7.0, 0.075, 0.45, 1.0).rgb;
-        return float4(max(0.7 * fine.rgb, max(coarse, flared)), fine.a);
+        const float CELL_COUNT = 92.0;
+        float2 point = CELL_COUNT * position / PERIOD;
+        float4 bed = float4(0);
+        for (int y = 0; y < 2; y++) {
+          for (int x = 0; x < 2; x++) {
+            float2 cell = floor(point - 0.5) + float2(x, y);
+            float4 flake = hashCell(mod(cell, CELL_COUNT));
+            float shape = 1.0 - smoothstep(0.28, 0.6, distance(point, cell + 0.05 + 0.9 * flake.xy));
+            bed = max(bed, shape * float4(0.62 * selectGroup(flake.z, 0.3), flake.w * flake.w));
+          }
+        }
+        return max(bed, float4(scatterLargeFlakes(position, 30.0, 0.26, 0.0) + scatterLargeFlakes(position, 6.0, 0.06, 1.0), 0));
       }
     `,
   },
@@ -75,8 +80,9 @@ export const glitter: LookDefinition = {
         + float3(0.6, 0.3, 0.45) * computeBokeh(rotatePoint(surface.position, float2(9, -13)))
         + float3(0.6, 0.5, 0.45) * computeBokeh(rotatePoint(surface.position, float2(24, 9)));
       color += bokeh * computeDefocus(surface.position);
+      Material subject = glazeSubject(surface, GLARE_COLOR, float3(0.95, 0.3, 0.7), 0.25);
       return mixMaterials(
-        glazeSubject(surface, GLARE_COLOR, float3(0.95, 0.3, 0.7), 0.25),
+        coatObject(subject, surface, float3(1.1, 0.82, 0.68)),
         paintOpaque(surface, color * smoothstep(-0.1, 1.05, region.brightness), 0.8),
         region.coverage);
     }
@@ -91,18 +97,18 @@ export const glitter: LookDefinition = {
       // The angle changes within a few flakes, so neighbours of one group do not flash together.
       float angle = 2.0 * computeNoise(21.0 * surface.position) + 3.0 * huePhase + 2.0 * driftPhase;
       float3 flash = smoothstep(0.35, 0.95, abs(2.0 * fract(angle + float3(0, 1, 2) / 3.0) - 1.0));
-      float coverage = region.coverage * (1.0 - 0.85 * computeDefocus(surface.position));
+      float coverage = max(region.coverage, 0.4 * region.sceneWeight) * (1.0 - 0.85 * computeDefocus(surface.position));
       float backdrop = coverage * (0.45 + 0.55 * computeGlare(surface)) * smoothstep(-0.2, 0.85, region.brightness);
       // Loose flakes lie on the subject's highlights, but not on skin, where they look like blemishes.
       float dusting = surface.highlight * (1.0 - smoothstep(0.15, 0.6, surface.skinWeight));
-      return float4(flash * max(backdrop, 0.8 * dusting), coverage);
+      return float4(flash * max(backdrop, 0.8 * dusting), coverage * (1.0 - 0.25 * region.torsoWeight));
     }
   `,
   detail: `
     const float3x3 FLASH_COLORS = float3x3(1.5, 1.3, 0.8, 1.4, 1.0, 1.4, 0.7, 1.3, 1.6);
 
     float3 shadeDetail(Detail detail) {
-      float bed = 1.0 + detail.controls.a * (1.05 * detail.pattern.a - 0.36);
+      float bed = 1.0 + detail.controls.a * (0.92 * detail.pattern.a - 0.34);
       return detail.color * bed + FLASH_COLORS * (detail.pattern.rgb * detail.controls.rgb);
     }
   `,

@@ -1,5 +1,5 @@
-import { BUST_SKSL } from '../shaders/bust';
 import type { LookDefinition } from './lookDefinition';
+import { BUST_SKSL } from '../shaders/bust';
 
 /** A projection in cyan light. Plain surfaces are transparent; faces, texture and outlines emit. */
 export const hologram: LookDefinition = {
@@ -34,15 +34,16 @@ export const hologram: LookDefinition = {
       float sweep = 0.45 * computeBump(sweepOffset / 0.14) + computeBump(sweepOffset / 0.012);
 
       // Without a face, the middle of the picture is the subject.
-      float center = computeBump(0.72 * computeFrameRadius(surface.position)) * (1.0 - faceOpacities[0]);
-      float subject = max(smoothstep(0.15, 0.9, surface.skinWeight), max(center, 0.42 * computeTorsoWeight(surface.position)));
+      float center = computeBump(0.8 * computeFrameRadius(surface.position)) * (1.0 - faceOpacities[0]);
+      float subject = max(smoothstep(0.15, 0.9, surface.skinWeight), max(0.85 * center, 0.42 * computeTorsoWeight(surface.position)));
       float diffuse = saturate(dot(surface.normal, lightDirection));
       // Dividing by smoothTone gives dark and light skin a similar brightness, and keeps their contrast.
       float reflectance = surface.tone / (0.5 + 0.45 * surface.smoothTone);
       float body = subject * (0.25 + 0.5 * diffuse * diffuse) * reflectance * reflectance;
+      body += center * (0.3 * computeVividness(surface) + 0.5 * smoothstep(0.7, 1.0, surface.tone));
       float outline = mix(1.2, 1.7, faceOpacities[0]) * min(length(surface.gradient) + 0.1, 0.55) * surface.edge * (1.0 - 0.9 * surface.faceWeight);
       float fresnel = 0.6 * smoothstep(0.42, 0.8, abs(computeFormSlope(surface).x)) * surface.skinWeight * surface.tone;
-      float gloss = (0.28 + 0.3 * surface.faceWeight) * surface.highlight
+      float gloss = 0.38 * surface.highlight
         + 0.3 * surface.faceWeight * surface.tone * computeSpecular(surface.normal, lightDirection, 0.45);
       float emission = (body + outline + fresnel + gloss) * (0.95 + 0.2 * sweep)
         + 0.07 * sweep + computeBeam(surface.position) * (1.0 - 0.7 * subject);

@@ -1,5 +1,5 @@
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 
 const VIEW_SKSL = `
   // One view, printed in three inks. Its neighbours leak into it as copies displaced toward direction.
@@ -30,7 +30,7 @@ export const lenticular: LookDefinition = {
       return mixMaterials(
         glazeSubject(surface, float3(1.0, 0.4, 0.6), float3(0.3, 0.42, 1.2), 0.25),
         paintOpaque(surface, printView(surface, -1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), 0.85),
-        region.coverage);
+        max(region.coverage, 0.4 * region.sceneWeight));
     }
   `,
   controls: `
@@ -45,7 +45,7 @@ export const lenticular: LookDefinition = {
       MaterialRegion region = computeMaterialRegion(surface);
       float viewAngle = huePhase + dot(surface.position, float2(0.72, 0.3)) + 0.03 * drift.x - 0.25;
       float share = smoothstep(0.05, 0.95, computeWave(viewAngle));
-      return float4(printView(surface, 1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), mix(0.15, 1.0, share) * max(region.coverage, 0.4 * (1.0 - faceOpacities[0])));
+      return float4(printView(surface, 1.0, SHADOW_INK, MIDDLE_INK, LIGHT_INK), mix(0.15, 1.0, share) * max(region.coverage, 0.4 * region.sceneWeight));
     }
   `,
   detail: `

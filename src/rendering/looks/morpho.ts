@@ -1,5 +1,5 @@
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 
 const WING_SKSL = `
   // The distance from the wing's root, which is below the bottom left corner, and the bowed angle around it.
@@ -79,11 +79,12 @@ export const morpho: LookDefinition = {
       // A subject without a face is modelled by its own tone.
       facing = saturate(mix(surface.tone, facing, region.coverage) * region.brightness + 0.4 * surface.highlight);
       float3 color = mix(mix(GRAZING_COLOR, BODY_COLOR, smoothstep(-0.15, 0.55, facing)), PEAK_COLOR, smoothstep(0.45, 1.1, facing));
+      color += 0.55 * (1.0 - region.coverage) * smoothstep(0.75, 1.05, surface.tone);
       float margin = smoothstep(-0.05, 0.045, computeMarginDepth(wingPoint) + 0.5 * pleat * computeWave(cell));
       return mixMaterials(
         glazeSubject(surface, float3(0.62, 0.6, 0.95), float3(0.15, 0.3, 1.2), 0.25),
         paintOpaque(surface, mix(color, VELVET_COLOR, margin) * smoothstep(0.0, 1.0, region.brightness), 0.8),
-        max(region.coverage, (1.0 - faceOpacities[0]) * (1.0 - 0.6 * smoothstep(0.75, 1.0, surface.tone))));
+        max(region.coverage, region.sceneWeight));
     }
   `,
   controls: `

@@ -1,5 +1,5 @@
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
 
 const LATTICE_SKSL = `
   const float DIAMETER = 0.0625;
@@ -25,7 +25,7 @@ const ORIENTATION_SKSL = `
   float2 computeMisalignment(float2 center) {
     float2 wave = computeRipples(1.25 * center + 0.4, driftPhase).yz;
     float2 jitter = hashCell(floor(2.0 * center / float2(DIAMETER, ROW_PITCH) + 0.5)).xy - 0.5;
-    return 0.36 * wave + 0.44 * jitter - 0.35 * lightDirection.xy;
+    return 0.36 * wave + 0.44 * jitter - 0.22 * computeDirection(huePhase + 0.63);
   }
 
   // A half-transparent disc looks printed, so the fade is short.

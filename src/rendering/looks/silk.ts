@@ -1,5 +1,5 @@
-import { MATERIAL_REGION_SHADING_SKSL } from '../shaders/materialRegion';
 import type { LookDefinition } from './lookDefinition';
+import { MATERIAL_REGION_SHADING_SKSL } from '../shaders/materialRegion';
 
 /** Draped shot silk: a ruby warp and an indigo weft, which each show on one side of a fold. */
 export const silk: LookDefinition = {
@@ -14,7 +14,7 @@ export const silk: LookDefinition = {
       float computeDrapeHeight(float2 position) {
         float2 point = rotatePoint(position, float2(0.8, -0.6));
         float across = point.x + 0.16 * sin(2.7 * point.y - 1.2) + 0.02 * sin(6.3 * point.y + 5.0 * point.x);
-        across *= exp(-0.4 * point.y);
+        across *= exp(-0.27 * point.y);
         float fold = 23.0 * across + 1.5 * sin(8.0 * across + 2.6 * point.y) + 0.6 * sin(13.0 * across - 3.7 * point.y);
         float depth = 0.45 + 0.55 * computeWave(1.3 * across - 0.75 * point.y + 0.3);
         float crease = 52.0 * across + 9.0 * point.y + 2.0 * sin(11.0 * across + 4.0 * point.y);
@@ -57,8 +57,9 @@ export const silk: LookDefinition = {
       cloth = mix(cloth, mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, sheen * sheen), band * sheen * smoothstep(0.2, 0.8, drape.z));
       cloth *= mix(drape.z, 1.0, 0.1 + 0.4 * region.torsoWeight);
 
+      Material subject = glazeSubject(surface, float3(1.0, 0.55, 0.5), float3(0.9, 0.2, 0.65), 0.25);
       return mixMaterials(
-        glazeSubject(surface, float3(1.0, 0.55, 0.5), float3(0.9, 0.2, 0.65), 0.25),
+        coatObject(subject, surface, mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, surface.tone * surface.tone)),
         paintOpaque(surface, cloth * region.brightness, 0.6),
         region.coverage);
     }

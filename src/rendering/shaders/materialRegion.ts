@@ -1,3 +1,5 @@
+import { MAXIMUM_FACE_COUNT } from '@/domain/vision';
+
 import { BUST_SHADING_SKSL, BUST_SKSL } from './bust';
 
 const REGION_SKSL = `
@@ -5,25 +7,57 @@ const REGION_SKSL = `
     float coverage;
     float brightness;
     float torsoWeight;
+    // 1 in a picture without a large face, except on its small faces.
+    float sceneWeight;
   };
 
+  // A scene's subject is usually central or vivid, so the material takes the frame and the sky.
+  float computeSceneCoverage(Surface surface) {
+    float blueness = (surface.color.b - surface.color.r) / (surface.color.b + 0.05);
+    float skyWeight = smoothstep(-0.05, 0.05, blueness) * (1.0 - smoothstep(0.55, 0.8, blueness))
+      * smoothstep(0.45, 0.65, surface.tone) * (1.0 - smoothstep(-0.1, 0.6, surface.position.y / halfExtent.y));
+    skyWeight *= 1.0 - smoothstep(0.03, 0.2, computeGrazing(surface.normal));
+    float frameWeight = smoothstep(0.35, 0.95, computeFrameRadius(surface.position) - 0.22 * computeVividness(surface));
+    return mix(0.15, 1.0, max(skyWeight, frameWeight));
+  }
+
+  // A neck in shade or coloured light can fail the skin colour test.
+  float computeNeckWeight(float2 position) {
+    float weight = 0.0;
+    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+      float2 axis = faceAxes[index].zw;
+      float radius = distance(position, headCenters[index] + 0.68 * axis) / (length(axis) + 1e-4);
+      // A turned head has backdrop below its chin.
+      float yaw = abs(dot(headCenters[index] - faceAxes[index].xy, float2(axis.y, -axis.x))) / (dot(axis, axis) + 1e-6);
+      weight = max(weight, faceOpacities[index] * (1.0 - smoothstep(0.19, 0.34, radius)) * (1.0 - smoothstep(0.06, 0.16, yaw)));
+    }
+    return weight;
+  }
+
   MaterialRegion computeMaterialRegion(Surface surface) {
-    float torsoWeight = computeTorsoWeight(surface.position);
+    float portraitWeight = 0.0;
+    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+      portraitWeight = max(portraitWeight, faceOpacities[index] * smoothstep(0.14, 0.28, length(faceAxes[index].zw)));
+    }
     float nonSkinWeight = 1.0 - smoothstep(0.15, 0.7, surface.skinWeight);
-    float clothingWeight = torsoWeight * smoothstep(0.35, 0.62, surface.tone);
-    // In a dark picture the backdrop looks like hair, so the material enters from the frame instead.
-    float borderWeight = smoothstep(1.8, 3.8, exposureGain) * smoothstep(0.62, 1.1, computeFrameRadius(surface.position))
-      * (1.0 - computeHeadProximity(surface.position, 0.45, 0.8));
-    // Foliage behind a face is dark for its saturation, and would leave blotches.
-    float greenness = faceOpacities[0] * (1.0 - torsoWeight) * max(surface.color.g - surface.color.r, 0.0);
-    float foliageWeight = smoothstep(0.15, 0.45, greenness / (getMaxChannel(surface.color) + 0.02))
-      * (1.0 - computeHeadProximity(surface.position, 0.55, 0.75));
-    float tone = computeTone(surface.luminance + 2.0 * greenness * (1.0 - surface.tone));
-    tone = max(tone, 0.68 * max(borderWeight, foliageWeight));
+    float nonHeadWeight = nonSkinWeight * (1.0 - computeHeadProximity(surface.position, 0.5, 0.8));
+    float torsoWeight = portraitWeight * computeTorsoWeight(surface.position);
+    float clothingWeight = nonSkinWeight * torsoWeight * smoothstep(0.35, 0.62, surface.tone);
+
+    // Two backdrops are as dark as hair, and need fill light: foliage, and the frame of a dim picture.
+    float greenness = portraitWeight * (1.0 - torsoWeight) * max(surface.color.g - surface.color.r, 0.0);
+    float fillWeight = nonHeadWeight * max(
+      smoothstep(0.15, 0.45, greenness / (getMaxChannel(surface.color) + 0.02)),
+      smoothstep(1.8, 3.8, exposureGain) * smoothstep(0.62, 1.1, computeFrameRadius(surface.position)));
+    float tone = max(computeTone(surface.luminance + 2.0 * greenness * (1.0 - surface.tone)), 0.68 * fillWeight);
+
+    float portraitCoverage = (1.0 - computeNeckWeight(surface.position))
+      * max(computeBackdropWeight(surface), max(clothingWeight, fillWeight));
     return MaterialRegion(
-      max(computeBackdropWeight(surface), nonSkinWeight * max(clothingWeight, max(borderWeight, foliageWeight))),
+      mix(nonHeadWeight * computeSceneCoverage(surface), portraitCoverage, portraitWeight),
       (0.04 + 1.14 * tone) * (1.0 - 0.2 * torsoWeight),
-      torsoWeight);
+      torsoWeight,
+      nonHeadWeight * (1.0 - portraitWeight));
   }
 `;
 
