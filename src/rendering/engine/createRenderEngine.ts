@@ -15,7 +15,7 @@ import {
 } from './engineTypes';
 import { presentViews } from './presentViews';
 import { createPreviewEngine } from './previewEngine';
-import { readPixelsInBlocks, readVisionPicture } from './readPictures';
+import { readVisionPicture } from './readPictures';
 import { replaceFrame } from './replaceFrame';
 import {
   createStream,
@@ -27,7 +27,6 @@ import {
 } from './stream';
 
 const MAX_IMAGE_DIMENSION_PX = 16_384;
-const MAX_BLOCK_LENGTH_PX = 2048;
 
 function releaseSource(stream: Stream): void {
   stream.source?.image.dispose();
@@ -104,10 +103,8 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
     },
     encodeImage(streamId, parameters, outputSize, format) {
       validateSize('outputSize', outputSize, MAX_IMAGE_DIMENSION_PX);
-      const stream = getStream(streamId);
-      const draw = renderStream(stream, parameters, outputSize);
-      const pixels = readPixelsInBlocks(stream.graphics, draw, outputSize, MAX_BLOCK_LENGTH_PX);
-      return host.encodePixels(pixels, outputSize, format);
+      const draw = renderStream(getStream(streamId), parameters, outputSize);
+      return host.encodeImage(outputSize, draw, format);
     },
   };
 

@@ -36,17 +36,17 @@ export interface ViewLayout {
   regions: { viewId: number; rect: Rect }[];
 }
 
-/** The platform's part of the engine. `draw` paints from the canvas origin, and is called once. */
+/** The platform's part of the engine. `draw` paints from the canvas origin. */
 export interface RenderHost extends GraphicsHost {
   /** May overwrite and return `reusableImage`. The engine disposes the result. */
   loadFrame(frame: FrameHandle, reusableImage?: SkImage): SkImage;
   presentViews(layout: ViewLayout, draw: DrawCallback): void;
   /** Returns a `FrameHandle.payload` for `VideoWriter`. */
   createVideoPayload(size: Size, draw: DrawCallback): unknown;
-  /** `pixels` is opaque, tightly packed RGBA. */
-  encodePixels(
-    pixels: Uint8Array<ArrayBuffer>,
+  /** Calls `draw` once per block, all before it returns. */
+  encodeImage(
     size: Size,
+    draw: DrawCallback,
     format: ImageFormat,
   ): EncodedImage | Promise<EncodedImage>;
 }

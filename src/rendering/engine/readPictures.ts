@@ -10,9 +10,13 @@ import {
   type DrawCallback,
   type GraphicsContext,
 } from '../graphics/graphicsContext';
+import type { Rect } from '../graphics/pictureSpace';
 import { resampleSource } from '../source';
 import type { VisionPicture } from './engineTypes';
 import { getSource, type Stream } from './stream';
+
+/** A photo is drawn in blocks, because a 12 MP surface would take 49 MB. */
+export const MAX_BLOCK_LENGTH_PX = 2048;
 
 /** Returns the stream's visible picture at the size that inference takes. */
 export function readVisionPicture(stream: Stream): VisionPicture {
@@ -28,6 +32,17 @@ function computeBlockLength(lengthPx: number, maxBlockLengthPx: number): number 
   return Math.ceil(lengthPx / Math.ceil(lengthPx / maxBlockLengthPx));
 }
 
+/** Covers `size` with equal blocks, which can extend past its right and bottom edges. */
+export function listBlocks(size: Size, maxBlockLengthPx: number): Rect[] {
+  const width = computeBlockLength(size.width, maxBlockLengthPx);
+  const height = computeBlockLength(size.height, maxBlockLengthPx);
+  const blocks = [];
+  for (let y = 0; y < size.height; y += height) {
+    for (let x = 0; x < size.width; x += width) blocks.push({ x, y, width, height });
+  }
+  return blocks;
+}
+
 /** Returns the RGBA pixels of `draw`, using one surface of at most `maxBlockLengthPx` a side. */
 export function readPixelsInBlocks(
   graphics: GraphicsContext,
@@ -35,23 +50,18 @@ export function readPixelsInBlocks(
   { width, height }: Size,
   maxBlockLengthPx: number,
 ): Uint8Array<ArrayBuffer> {
-  const size = {
-    width: computeBlockLength(width, maxBlockLengthPx),
-    height: computeBlockLength(height, maxBlockLengthPx),
-  };
   const pixels = new Uint8Array(width * height * 4);
-  for (let top = 0; top < height; top += size.height) {
-    for (let left = 0; left < width; left += size.width) {
-      const image = renderPass(graphics, { name: 'block', size }, (canvas) => {
-        canvas.translate(-left, -top);
-        draw(canvas);
-      });
-      const block = readImagePixels(image);
-      const rowByteCount = 4 * Math.min(size.width, width - left);
-      for (let row = 0; row < Math.min(size.height, height - top); row++) {
-        const offset = 4 * row * size.width;
-        pixels.set(block.subarray(offset, offset + rowByteCount), 4 * ((top + row) * width + left));
-      }
+  for (const block of listBlocks({ width, height }, maxBlockLengthPx)) {
+    const { x, y } = block;
+    const image = renderPass(graphics, { name: 'block', size: block }, (canvas) => {
+      canvas.translate(-x, -y);
+      draw(canvas);
+    });
+    const blockPixels = readImagePixels(image);
+    const rowByteCount = 4 * Math.min(block.width, width - x);
+    for (let row = 0; row < Math.min(block.height, height - y); row++) {
+      const offset = 4 * row * block.width;
+      pixels.set(blockPixels.subarray(offset, offset + rowByteCount), 4 * ((y + row) * width + x));
     }
   }
   releaseTarget(graphics, 'block');

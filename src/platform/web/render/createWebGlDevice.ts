@@ -18,7 +18,7 @@ export interface WebGlDevice {
   /** Overwrites a result of `uploadFrame` that has the size of `source`. */
   updateFrame(image: Image, source: TexImageSource): void;
   /** Returns `canvas` as RGBA rows from the bottom up, valid until the next call. */
-  readOutputPixels(): Uint8Array;
+  readOutputPixels(): Uint8ClampedArray<ArrayBuffer>;
 }
 
 export interface DeviceListeners {
@@ -66,7 +66,7 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
   let connection: Connection | null = null;
   let outputSurface: Surface | null = null;
   let isLost = false;
-  let outputPixels = new Uint8Array();
+  let outputPixels = new Uint8ClampedArray();
 
   canvas.addEventListener('webglcontextlost', (event) => {
     // The browser restores the context only if the event is cancelled.
@@ -117,7 +117,7 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
       const { gl } = getConnection();
       const { width, height } = canvas;
       if (outputPixels.length !== width * height * 4)
-        outputPixels = new Uint8Array(width * height * 4);
+        outputPixels = new Uint8ClampedArray(width * height * 4);
       const skiaFramebuffer = gl.getParameter(gl.READ_FRAMEBUFFER_BINDING);
       gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null);
       gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, outputPixels);

@@ -7,6 +7,8 @@ import type { CanvasKit } from 'canvaskit-wasm';
 
 import type { Size } from '@/domain/geometry';
 import type { DrawCallback, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
+import { listBlocks, MAX_BLOCK_LENGTH_PX } from '@/rendering/engine/readPictures';
+import { createFullRect, type Rect } from '@/rendering/graphics/pictureSpace';
 
 import { createVerticesFactory } from './createVerticesFactory';
 import type { WebGlDevice } from './createWebGlDevice';
@@ -29,6 +31,22 @@ export function createWebRenderHost(
     draw(surface.getCanvas());
     surface.flush();
     return device.canvas.transferToImageBitmap();
+  }
+
+  /** Draws upside down for WebGL's readback, because Skia's own makes three more copies. */
+  function renderPixels(region: Rect, draw: DrawCallback): Uint8ClampedArray<ArrayBuffer> {
+    const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(region));
+    const canvas = surface.getCanvas();
+    canvas.save();
+    try {
+      canvas.translate(-region.x, region.y + region.height);
+      canvas.scale(1, -1);
+      draw(canvas);
+    } finally {
+      canvas.restore();
+    }
+    surface.flush();
+    return device.readOutputPixels();
   }
 
   function presentView({ size, regions: [{ viewId }] }: ViewLayout, draw: DrawCallback): void {
@@ -73,26 +91,18 @@ export function createWebRenderHost(
     },
     presentViews: (layout, draw) =>
       (layout.type === 'view' ? presentView : presentTiles)(layout, draw),
-    createVideoPayload(size, draw) {
-      const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(size));
-      const canvas = surface.getCanvas();
-      // Skia's own readback flips the rows and copies them twice more, so this draws upside down.
-      canvas.save();
-      try {
-        canvas.translate(0, size.height);
-        canvas.scale(1, -1);
-        draw(canvas);
-      } finally {
-        canvas.restore();
-      }
-      surface.flush();
-      return device.readOutputPixels();
-    },
-    async encodePixels(pixels, size, format) {
-      // A context that was lost during the readback has returned black pixels.
-      device.assertAvailable();
+    createVideoPayload: (size, draw) => renderPixels(createFullRect(size), draw),
+    async encodeImage(size, draw, format) {
       const context = createCanvasContext(size);
-      context.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer), size.width), 0, 0);
+      for (const block of listBlocks(size, MAX_BLOCK_LENGTH_PX)) {
+        context.putImageData(
+          new ImageData(renderPixels(block, draw), block.width),
+          block.x,
+          block.y,
+        );
+      }
+      // A context that was lost during the readback has returned no pixels.
+      device.assertAvailable();
       const blob = await context.canvas.convertToBlob({
         type: `image/${format}`,
         quality: JPEG_QUALITY,
