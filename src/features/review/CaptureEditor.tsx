@@ -119,6 +119,7 @@ export function CaptureEditor({ capture, sourceUri, header, onError }: CaptureEd
             {isClip && (
               <Timeline
                 capture={capture}
+                output={player?.output ?? null}
                 positionMs={positionMs}
                 isPaused={isPaused}
                 disabled={isExporting}

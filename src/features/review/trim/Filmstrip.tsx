@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { Capture } from '@/domain/capture';
+import { useRenderStatus } from '@/features/effects/useRenderStatus';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
+import type { RenderOutput } from '@/services/RenderService';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { colors } from '@/ui/tokens';
@@ -10,7 +12,8 @@ import { colors } from '@/ui/tokens';
 import { FILMSTRIP_FRAME_COUNT, renderFilmstrip } from './renderFilmstrip';
 
 /** Renders its frames once per mount. The effect panel replaces it, so an edit mounts it again. */
-export function Filmstrip({ capture }: { capture: Capture }) {
+export function Filmstrip({ capture, output }: { capture: Capture; output: RenderOutput }) {
+  const { hasFrame } = useRenderStatus(output);
   const services = useServices();
   const policy = useAppSelector(selectExportPolicy);
   const [frameUris, setFrameUris] = useState<string[]>([]);
@@ -23,11 +26,13 @@ export function Filmstrip({ capture }: { capture: Capture }) {
   );
 
   useEffect(() => {
+    // These frames would delay the first one of `output`.
+    if (!hasFrame) return undefined;
     const controller = new AbortController();
     // Trimming works without frames, and the player reports a damaged source.
     renderFrames(controller.signal).catch(console.warn);
     return () => controller.abort();
-  }, []);
+  }, [hasFrame]);
 
   return (
     <View aria-hidden testID="filmstrip" style={styles.filmstrip}>

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import type { Capture } from '@/domain/capture';
 import { clampValue } from '@/domain/math';
 import { getTrimDurationMs, moveTrimEnd, moveTrimStart, type TrimRange } from '@/domain/trim';
+import type { RenderOutput } from '@/services/RenderService';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
 import { colors, radii, spacing } from '@/ui/tokens';
@@ -24,13 +25,15 @@ const EDGES = [
 
 export interface TrimBarProps {
   capture: Capture;
+  /** The picture of Review. Null until the source is open. */
+  output: RenderOutput | null;
   positionMs: SharedValue<number>;
   disabled: boolean;
   /** Called with the source time to show, and with null when playback can resume. */
   onScrub: (positionMs: number | null) => void;
 }
 
-export function TrimBar({ capture, positionMs, disabled, onScrub }: TrimBarProps) {
+export function TrimBar({ capture, output, positionMs, disabled, onScrub }: TrimBarProps) {
   const editCapture = useEditCapture(capture.id);
   const [width, setWidth] = useState(0);
   const [draggedRange, setDraggedRange] = useState<TrimRange | null>(null);
@@ -97,7 +100,7 @@ export function TrimBar({ capture, positionMs, disabled, onScrub }: TrimBarProps
       <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.track}>
         <GestureDetector gesture={scrubGesture}>
           <View collapsable={false} style={styles.track}>
-            <Filmstrip capture={capture} />
+            {output && <Filmstrip capture={capture} output={output} />}
           </View>
         </GestureDetector>
         <View style={[styles.layer, styles.excluded, { left: 0, width: startOffset }]} />
