@@ -5,7 +5,7 @@ import { probeClip } from './support/clips';
 import { FRESH_INSTALL_PRESET, updateFakeState, updateFakeStore } from './support/fakes';
 import { waitForOutputFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { pressByKeyboard } from './support/keyboard';
+import { focusByKeyboard, pressByKeyboard } from './support/keyboard';
 import { waitForReviewPicture } from './support/reviewSteps';
 import { getButton } from './support/steps';
 
@@ -89,9 +89,12 @@ test('a locked clip is recorded, unlocked and saved by keyboard, with no axe vio
   await pressRadio(page, 'Video');
   await checkScreen(page, 'Mic off: clips are silent');
 
-  await pressButton(page, 'Start recording');
+  await focusByKeyboard(getButton(page, 'Start recording'));
+  await page.keyboard.down('Enter');
+  // The second event is the auto-repeat of a held key.
+  await page.keyboard.down('Enter');
   await expect(page.getByRole('timer')).toHaveText(/^0:0[1-7]/);
-  await page.keyboard.press('Enter');
+  await page.keyboard.up('Enter');
   await pressButton(page, 'Pause');
   await pressByKeyboard(page.getByRole('slider', { name: 'Trim end' }), 'Home');
   await pressRadio(page, '2x');
@@ -120,7 +123,7 @@ test('Settings and every paywall state work by keyboard, with no axe violation',
   await expect(page).toHaveURL('/settings/about');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Get Pro');
+  await pressByKeyboard(page.getByRole('button', { name: /^Get Pro/ }));
   await checkScreen(page, 'Store unavailable, try again');
   await updateFakeState(page, { isOnline: true });
   await pressButton(page, 'Retry');
@@ -136,6 +139,6 @@ test('Settings and every paywall state work by keyboard, with no axe violation',
   await checkScreen(page, 'Waiting for approval');
 
   await page.evaluate(() => devFakes.purchases.resolvePendingPurchase(true));
-  await pressButton(page, 'You have Pro');
+  await pressByKeyboard(page.getByRole('button', { name: /^You have Pro/ }));
   await checkScreen(page, 'Yearly plan');
 });

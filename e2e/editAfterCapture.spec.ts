@@ -56,7 +56,11 @@ test('a photo shows the original while held, and exports the dragged light', asy
   await page.mouse.up();
 
   const captured = await saveCapture(page);
-  await picture.dragTo(picture, { targetPosition: { x: 340, y: 150 }, steps: 8 });
+  await picture.dragTo(picture, {
+    sourcePosition: { x: 40, y: 250 },
+    targetPosition: { x: 190, y: 150 },
+    steps: 8,
+  });
   const relit = await saveCapture(page);
   expect(await comparePhotos(relit, captured)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
   await expectPicture(relit);

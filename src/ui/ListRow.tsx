@@ -15,6 +15,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function ListRow({
+  label,
   description,
   icon,
   accessory,
@@ -24,10 +25,14 @@ export function ListRow({
 }: ListRowProps) {
   const color = isDestructive ? 'danger' : 'text';
   return (
-    <Touchable accessibilityHint={description} style={[styles.row, style]} {...props}>
+    <Touchable
+      label={description === undefined ? label : `${label}. ${description}`}
+      style={[styles.row, style]}
+      {...props}
+    >
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
-        <Text color={color}>{props.label}</Text>
+        <Text color={color}>{label}</Text>
         {description !== undefined && (
           <Text variant="footnote" color="textSecondary">
             {description}

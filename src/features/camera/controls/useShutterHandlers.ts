@@ -14,19 +14,24 @@ export function useShutterHandlers(
   const dispatch = useAppDispatch();
   // Event times keep a tap short although a busy thread delivers its release late.
   const pressInTimeMs = useRef(0);
+  const isPressed = useRef(false);
   const hasHandledPress = useRef(false);
 
   if (mode === 'photo') return { onPress: () => dispatch(pressShutter()) };
   return {
     onPressIn({ timeStamp }: GestureResponderEvent) {
       pressInTimeMs.current = timeStamp;
+      isPressed.current = true;
       hasHandledPress.current = true;
       dispatch(pressShutter());
     },
-    onPressOut: ({ timeStamp }) => dispatch(releaseShutter(timeStamp - pressInTimeMs.current)),
+    onPressOut({ timeStamp }) {
+      isPressed.current = false;
+      dispatch(releaseShutter(timeStamp - pressInTimeMs.current));
+    },
     onPress() {
-      // A screen reader sends neither `onPressIn` nor `onPressOut`.
-      if (!hasHandledPress.current) {
+      // A screen reader sends neither `onPressIn` nor `onPressOut`. A held Enter key repeats `onPress`.
+      if (!hasHandledPress.current && !isPressed.current) {
         dispatch(pressShutter());
         dispatch(releaseShutter(0));
       }
