@@ -2,6 +2,7 @@ import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { FrameParameters, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
+import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
   createImageFromPixels,
   readImagePixels,
@@ -55,7 +56,7 @@ export function createCpuHost(skia: SkiaApi): CpuHost {
       host.presentations.push({ layout, picture });
     },
     createVideoPayload: readPixels,
-    encodeImage: readPixels,
+    encodeImage: (size, draw) => readPixelsInBlocks(host, draw, size, MAX_BLOCK_LENGTH_PX),
   };
   return host;
 }
