@@ -3,11 +3,11 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, it } from 'vitest';
 
+import { migrateDatabase, runWithConnection } from './connection';
 import { createTemporaryDatabase } from '../../../scripts/server/databases';
 import { createTestEvent } from '../../../tests/support/backend/createTestEvent';
 import { createTestServer } from '../../../tests/support/backend/setUpTestServer';
 import { createUsageReport } from '../admin/usageReport';
-import { migrateDatabase, runWithConnection } from './connection';
 
 const FIXTURE_URL = new URL('../../../tests/fixtures/server/1.0.0.sql', import.meta.url);
 const VARIANTS_BY_INSTALL_ID = { 'fixture-install-00000': 'b', 'fixture-install-00002': 'a' };

@@ -123,6 +123,20 @@ describe('analytics', () => {
     expect(listEventNames()).toEqual(['paywall_view']);
   });
 
+  it('posts nothing when turned off while a batch is being read', async () => {
+    const { store, eventQueue } = await launchApp();
+    const { listOldestEvents } = eventQueue;
+    const readBatch = vi
+      .spyOn(eventQueue, 'listOldestEvents')
+      .mockImplementation((limit) =>
+        listOldestEvents(limit).finally(() =>
+          store.dispatch(prefsChanged({ analyticsEnabled: false })),
+        ),
+      );
+    await waitUntil(() => expect(readBatch).toHaveResolved());
+    expect(fetchSpy).not.toHaveBeenCalledWith(`${BACKEND_URL}/events`, expect.anything());
+  });
+
   it('fetches gates at launch and on foreground, and resets them on failure or opt-out', async () => {
     const app = await launchApp();
     const waitForGates = (expectedGates) =>

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { selectToast, toastExpired } from '@/features/toast/toastSlice';
 import { strings } from '@/ui/strings';
@@ -64,6 +64,18 @@ describe('purchase', () => {
     expect(await selectAfterForeground(app, selectTier)).toBe('pro');
     expect(app.services.purchases.getState().unfinishedTransactionIds).toEqual([]);
     expect(selectToast(app.store.getState())).toBeNull();
+  });
+
+  it('leaves a transaction unfinished until its entitlement is stored', async () => {
+    using logError = vi.spyOn(console, 'error').mockReturnValue();
+    const { services, store, prefsRepository } = await launchTestStore();
+    await flushPromises();
+    vi.spyOn(prefsRepository, 'updatePrefs').mockRejectedValue(new Error('disk full'));
+    await store.dispatch(purchaseProduct('lifetime'));
+    await flushPromises();
+    expect(selectTier(store.getState())).toBe('pro');
+    expect(services.purchases.getState().unfinishedTransactionIds).toHaveLength(1);
+    expect(logError).toHaveBeenCalledOnce();
   });
 
   it('is not undone by a store query that started before it', async () => {
