@@ -50,9 +50,9 @@ test('all views share one WebGL context, and rendering resumes after it is lost'
   openApp,
 }) => {
   await page.addInitScript(recordWebGlContexts);
-  await openApp();
+  await openApp({ framesPerSecond: 2 });
   await enterCamera(page);
-  for (let openCount = 0; openCount < 2; openCount++) {
+  for (let openCount = 0; openCount < 20; openCount++) {
     await getButton(page, 'All looks').click();
     await getButton(page, 'Close').click();
     await expect(getButton(page, 'Close')).toBeHidden();
