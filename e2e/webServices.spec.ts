@@ -9,7 +9,7 @@ import { getButton } from './support/steps';
 
 test.beforeEach(async ({ page, openApp }) => {
   // This screen leaves the camera to the test.
-  await openApp({}, '/settings');
+  await openApp({ streamHeightPx: 640, stillHeightPx: 1280 }, '/settings');
   // The gesture also starts the fake microphone.
   await getButton(page, 'Dev panel').click();
 });
@@ -31,7 +31,7 @@ test('zoom crops a photo, and leaves the frames of a clip for the renderer to cr
   });
   const fullPhoto = await readStoredFile(page, 'full.jpg');
   const center = await sharp(fullPhoto)
-    .extract({ left: 180, top: 240, width: 360, height: 480 })
+    .extract({ left: 240, top: 320, width: 480, height: 640 })
     .png()
     .toBuffer();
   const clip = await readStoredFile(page, 'clip.mp4');
