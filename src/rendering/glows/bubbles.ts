@@ -13,10 +13,10 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   'worklet';
   const { age, randomSeed } = particle;
   const inflation = Math.min(1, age / INFLATED_AGE);
-  const radius = (0.03 + 0.085 * getRandomValue(randomSeed, 0) ** 2.4) * Math.sqrt(inflation);
+  const radius = (0.032 + 0.075 * getRandomValue(randomSeed, 0) ** 2) * Math.sqrt(inflation);
   const phase = getRandomValue(randomSeed, 1);
   const wobble = 0.045 * computeSine(4 * age + phase);
-  const sway = 0.14 * getSignedRandomValue(randomSeed, 2) + 0.02 * computeSine(1.5 * age + phase);
+  const sway = 0.08 * getSignedRandomValue(randomSeed, 2) + 0.02 * computeSine(1.5 * age + phase);
   const bubble = createSprite(radius * (1 + wobble), {
     offsetX: age * sway,
     offsetY: -age * (0.07 + 0.09 * getRandomValue(randomSeed, 3)),
@@ -38,8 +38,8 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const bubbles: GlowDefinition = {
   id: 'bubbles',
   name: 'Bubbles',
-  particleCount: 32,
-  minSpacing: 0.08,
+  particleCount: 20,
+  minSpacing: 0.12,
   minLifetimeMs: 2400,
   maxLifetimeMs: 4200,
   blendMode: 'tint',

@@ -14,7 +14,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   'worklet';
   const { age, randomSeed } = particle;
   const phase = getRandomValue(randomSeed, 0);
-  const spread = 0.025 + 0.04 * age;
+  const spread = 0.045 + 0.04 * age;
   const color = mixColors(particle.color, SUNLIGHT_COLOR, 0.85);
   const opacity = computeEnvelope(age, 1.8);
   // The finest motes are baked as a cloud, because a sprite for each would take too many vertices.
@@ -28,8 +28,8 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   });
   const nearness = getRandomValue(randomSeed, 6) ** 2;
   const mote = createSprite(0.014 + 0.016 * nearness, {
-    offsetX: 2.6 * spread * getSignedRandomValue(randomSeed, 7) + 0.03 * lighting.tilt[0],
-    offsetY: 2.6 * spread * getSignedRandomValue(randomSeed, 8) + 0.03 * lighting.tilt[1],
+    offsetX: 1.9 * spread * getSignedRandomValue(randomSeed, 7) + 0.03 * lighting.tilt[0],
+    offsetY: 1.9 * spread * getSignedRandomValue(randomSeed, 8) + 0.03 * lighting.tilt[1],
     variantIndex: MOTE_VARIANT,
     color,
     opacity: opacity * (1 - 0.5 * nearness) * (0.85 + 0.15 * computeSine(3 * age + phase)),
@@ -42,7 +42,7 @@ export const dust: GlowDefinition = {
   id: 'dust',
   name: 'Dust',
   particleCount: 36,
-  minSpacing: 0.06,
+  minSpacing: 0.045,
   minLifetimeMs: 3000,
   maxLifetimeMs: 5000,
   blendMode: 'tint',

@@ -10,11 +10,11 @@ const FLASH_VARIANT = SHAPE_COUNT;
 function createFlake(particle: ParticleSample, lighting: Lighting, seed: number): Sprite[] {
   'worklet';
   const { age } = particle;
-  const radius = 0.018 + 0.034 * getRandomValue(seed, 0) ** 2;
+  const radius = 0.016 + 0.026 * getRandomValue(seed, 0) ** 2;
   const tumbleTurns = getRandomValue(seed, 1) + age * (0.8 + getRandomValue(seed, 2));
   const facing = Math.abs(computeSine(tumbleTurns));
   const flash = Math.max(0, computeSine(tumbleTurns + 0.05 + 0.1 * lighting.tilt[0])) ** 14;
-  const spread = 0.045 + 0.04 * age;
+  const spread = 0.07 + 0.04 * age;
   const envelope = computeEnvelope(age, 4);
   const foil = createSprite(radius, {
     offsetX: spread * getSignedRandomValue(seed, 4) + 0.008 * computeSine(tumbleTurns),
@@ -27,7 +27,7 @@ function createFlake(particle: ParticleSample, lighting: Lighting, seed: number)
     opacity: envelope,
   });
   if (flash < 0.02) return [foil];
-  const bloom = { halfWidth: 2.4 * radius, halfHeight: 2.4 * radius, variantIndex: FLASH_VARIANT };
+  const bloom = { halfWidth: 2.8 * radius, halfHeight: 2.8 * radius, variantIndex: FLASH_VARIANT };
   return [foil, { ...foil, ...bloom, opacity: envelope * flash }];
 }
 
@@ -58,11 +58,12 @@ export const flakes: GlowDefinition = {
         float2 direction = computeDirection((side + 0.3 * random.x) / sideCount);
         outside = max(outside, dot(point, direction) - (0.03 + 0.11 * sideCount + 0.12 * random.y));
       }
-      // Two creases divide the piece into facets, each of which catches its own share of light.
-      float2 facet = smoothstep(-0.02, 0.02, float2(point.x + 0.5 * point.y - 0.1, point.y - 0.7 * point.x - 0.25));
-      float sheen = computeWave(0.55 * point.x - 0.3 * point.y + 0.35 * facet.x + 0.2 * facet.y);
-      float3 metal = mix(float3(1.0, 0.7, 0.26), sampleRainbow(0.72 + 0.3 * point.y + 0.14 * facet.x), mod(variantIndex, 2.0));
-      float3 color = mix(0.82 * metal, float3(1.05), sheen * sheen) + 0.3 * smoothstep(-0.1, -0.03, outside);
+      outside += 0.09 * (computeNoise(6.0 * point + 5.0 * variantIndex) - 0.5);
+      // Crinkles break up the band of light that crosses the piece.
+      float sheen = computeWave(0.45 * point.x - 0.25 * point.y + 0.3 * computeNoise(4.0 * point - variantIndex));
+      float3 holographic = 0.35 + 0.65 * sampleRainbow(0.75 + 0.3 * point.y);
+      float3 metal = mod(variantIndex, 3.0) == 1.0 ? holographic : float3(1.0, 0.7, 0.24);
+      float3 color = mix(0.85 * metal, 0.72 + 0.4 * metal, sheen * sheen);
       return saturate(color) * (1.0 - smoothstep(-0.02, 0.02, outside));
     }
 

@@ -17,18 +17,18 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   const size = (0.6 + 0.4 * getRandomValue(randomSeed, 0)) * (0.4 + 0.6 * computeEnvelope(age, 1));
   const headingRadians = edgeAngleRadians + (getRandomValue(randomSeed, 1) < 0.5 ? 0 : Math.PI);
   const travel = TRAVEL_DISTANCE * (age - 0.5);
-  const blade = createSprite(0.29 * size, {
+  const blade = createSprite(0.2 * size, {
     offsetX: travel * Math.cos(headingRadians),
     offsetY: travel * Math.sin(headingRadians),
-    halfHeight: 0.042 * size,
+    halfHeight: 0.05 * size,
     rotationRadians: headingRadians,
     variantIndex: BLADE_VARIANT,
     opacity: computeEnvelope(age, 2.5),
   });
   const flash = {
     ...blade,
-    halfWidth: 0.1 * size,
-    halfHeight: 0.1 * size,
+    halfWidth: 0.12 * size,
+    halfHeight: 0.12 * size,
     variantIndex: FLASH_VARIANT,
     color: intensifyColor(mixColors(particle.color, FLARE_COLOR, 0.6), 1),
   };

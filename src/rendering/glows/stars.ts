@@ -10,7 +10,7 @@ const CORE_VARIANT = 1;
 function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   'worklet';
   const { age, randomSeed } = particle;
-  const fullRadius = 0.085 + 0.2 * getRandomValue(randomSeed, 0) ** 2.5;
+  const fullRadius = 0.085 + 0.12 * getRandomValue(randomSeed, 0) ** 2;
   const radius = fullRadius * (0.55 + 0.45 * computeEnvelope(age, 1));
   const opacity = computeEnvelope(age, 2.2);
   const rotationRadians = 0.26 + 0.9 * lighting.tilt[0] + 0.5 * lighting.tilt[1];
@@ -25,7 +25,7 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
     }),
   );
   const color = mixColors(particle.color, WHITE, 0.65);
-  const core = createSprite(0.42 * radius, {
+  const core = createSprite(0.55 * radius, {
     rotationRadians,
     variantIndex: CORE_VARIANT,
     color,
@@ -38,8 +38,8 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const stars: GlowDefinition = {
   id: 'stars',
   name: 'Stars',
-  particleCount: 15,
-  minSpacing: 0.11,
+  particleCount: 12,
+  minSpacing: 0.17,
   minLifetimeMs: 1500,
   maxLifetimeMs: 2800,
   blendMode: 'tint',

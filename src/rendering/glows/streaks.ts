@@ -17,8 +17,8 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
   const power = 0.35 + 0.65 * getRandomValue(randomSeed, 0) ** 2;
   const sourceShare = 0.45 * getRandomValue(randomSeed, 1) ** 2;
   const color = intensifyColor(mixColors(COATING_COLOR, particle.color, sourceShare), 1.15);
-  const veil = createSprite(0.72 * power * (0.6 + 0.4 * computeEnvelope(age, 1)), {
-    halfHeight: 0.04 * power,
+  const veil = createSprite(0.62 * power * (0.6 + 0.4 * computeEnvelope(age, 1)), {
+    halfHeight: 0.055 * power,
     rotationRadians: 0.1 * lighting.tilt[0],
     variantIndex: VEIL_VARIANT,
     color,
@@ -36,8 +36,8 @@ function createSprites(particle: ParticleSample, lighting: Lighting): Sprite[] {
 export const streaks: GlowDefinition = {
   id: 'streaks',
   name: 'Streaks',
-  particleCount: 14,
-  minSpacing: 0.1,
+  particleCount: 9,
+  minSpacing: 0.16,
   minLifetimeMs: 1500,
   maxLifetimeMs: 3000,
   blendMode: 'screen',
