@@ -8,12 +8,16 @@ const PATCH_COLORS = [
   [255, 0, 0],
   [128, 128, 128],
   [0xb5, 0x46, 0x3d],
+  [40, 180, 60],
+  [20, 40, 210],
+  [230, 220, 40],
 ];
 const PATCHES =
   PATCH_COLORS.map(
     (color, index) =>
-      `color=0x${Buffer.from(color).toString('hex')}:64x64:d=0.2,format=gbrp[${'abc'[index]}];`,
-  ).join('') + '[a][b][c]hstack=3';
+      `color=0x${Buffer.from(color).toString('hex')}:64x64:d=0.2,format=gbrp[p${index}];`,
+  ).join('') +
+  `${PATCH_COLORS.map((_, index) => `[p${index}]`).join('')}hstack=${PATCH_COLORS.length}`;
 
 const formatTags = (matrix: string, primaries: string, transfer: string) =>
   `-colorspace ${matrix} -color_primaries ${primaries} -color_trc ${transfer}`;

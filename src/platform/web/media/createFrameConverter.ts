@@ -2,6 +2,7 @@ import { computeCroppedSize, roundDownToEven, type CropRect, type Size } from '@
 import type { Rect } from '@/rendering/graphics/pictureSpace';
 import type { FrameHandle } from '@/services/RenderService';
 
+import { copyRgbaPixels } from './copyRgbaPixels';
 import { createCanvasContext } from '../camera/createCanvasContext';
 
 /** `width` and `height` are upright. */
@@ -50,7 +51,7 @@ export function createFrameConverter(): ConvertFrame {
     try {
       if (canCopyPixels(frame)) {
         if (!imageData || !hasSize(imageData)) imageData = new ImageData(width, height);
-        await frame.videoFrame.copyTo(imageData.data, { format: 'RGBA', rect });
+        await copyRgbaPixels(frame.videoFrame, rect, imageData.data);
         return { width, height, payload: imageData };
       }
       // About three times slower than the copy.
