@@ -1,5 +1,6 @@
 import { createEmitter } from '@/domain/emitter';
 import { AppError, type ErrorCode } from '@/domain/errors';
+import { waitForDelay } from '@/domain/timeout';
 import type { CameraConfiguration, CameraService, Recording } from '@/services/CameraService';
 
 import type { FakeFileService } from './createFakeFileService';
@@ -36,10 +37,6 @@ interface FakeCameraDependencies {
   render: FakeRenderService;
 }
 
-async function waitForDelay(delayMs: number): Promise<void> {
-  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-}
-
 /** An in-memory camera. Clips are as long as the `performance.now()` time that they ran for. */
 export function createFakeCameraService(dependencies: FakeCameraDependencies): FakeCameraService {
   const { files, media, render } = dependencies;
@@ -59,7 +56,7 @@ export function createFakeCameraService(dependencies: FakeCameraDependencies): F
     const capTimer = setTimeout(stop, maxDurationMs);
     const finished = stopped.then(async (durationMs) => {
       clearTimeout(capTimer);
-      await waitForDelay(service.recorderFinishDelayMs);
+      if (service.recorderFinishDelayMs > 0) await waitForDelay(service.recorderFinishDelayMs);
       service.isRecorderBusy = false;
       media.videoInfo = { ...media.videoInfo, durationMs, hasAudio };
       const byteCount = service.writesEmptyClips ? 0 : Math.round(durationMs);
@@ -115,7 +112,7 @@ export function createFakeCameraService(dependencies: FakeCameraDependencies): F
         throw new AppError('camera-failed', 'A recording is already in progress');
       }
       service.isRecorderBusy = true;
-      await waitForDelay(service.recorderStartDelayMs);
+      if (service.recorderStartDelayMs > 0) await waitForDelay(service.recorderStartDelayMs);
       service.isRecorderBusy = service.configuration !== null;
       activeRecording = runRecorder(outputPath, maxDurationMs);
       return activeRecording;

@@ -7,7 +7,7 @@ import { FAKE_URI_PREFIX, type FakeFileService } from './createFakeFileService';
 
 const SAMPLE_RATE = 8000;
 
-export interface FakeVideo extends VideoWriterOptions {
+interface FakeVideo extends VideoWriterOptions {
   frames: { frame: FrameHandle; timeMs: number }[];
 }
 

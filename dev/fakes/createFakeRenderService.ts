@@ -15,13 +15,13 @@ export interface FakeRendering extends RenderRequest {
   outputSize: Size;
 }
 
-export interface FakeRenderSession {
+interface FakeRenderSession {
   options: RenderSessionOptions;
   requests: RenderRequest[];
   isClosed: boolean;
 }
 
-export interface FakeLivePreview extends LivePreview {
+interface FakeLivePreview extends LivePreview {
   setStatus(changes: Partial<RenderStatus>): void;
 }
 

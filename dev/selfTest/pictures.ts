@@ -2,13 +2,15 @@ import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import { MAX_PHOTO_DIMENSION_PX } from '@/domain/photoLimits';
 import { withRenderSession } from '@/export/captureSource';
-import type {
-  FrameHandle,
-  RenderRequest,
-  RenderSession,
-  RenderSessionOptions,
+import {
+  DEFAULT_SESSION_OPTIONS,
+  type FrameHandle,
+  type RenderRequest,
+  type RenderSession,
+  type RenderSessionOptions,
 } from '@/services/RenderService';
 import type { Services } from '@/services/Services';
+
 import { Asset } from 'expo-asset';
 
 import { getFramePixels } from './getFramePixels';
@@ -23,10 +25,8 @@ const FIXTURES = {
 export const NO_EFFECT: EffectSettings = { ...DEFAULT_EFFECT_SETTINGS, intensity: 0 };
 
 export const SESSION_OPTIONS: RenderSessionOptions = {
-  randomSeed: 0,
-  trackingSnapshot: null,
+  ...DEFAULT_SESSION_OPTIONS,
   startTimeMs: 1500,
-  loopDurationMs: null,
 };
 
 export async function loadFixtureUri(name: keyof typeof FIXTURES): Promise<string> {

@@ -39,7 +39,7 @@ async function queryRows(connectionString: string, sql: string, parameters?: unk
 }
 
 /** Runs `sql` in the `postgres` database of the same server. */
-export async function runMaintenanceStatement(sql: string): Promise<void> {
+async function runMaintenanceStatement(sql: string): Promise<void> {
   await queryRows(replaceDatabaseName(getDevDatabaseUrl(), 'postgres'), sql);
 }
 

@@ -1,6 +1,6 @@
 import type { CaptureSettings, CaptureType } from './captureSettings';
 import { pickEffectSettings, type EffectSettings } from './effects';
-import type { Framing, Size } from './geometry';
+import { computeCroppedSize, limitSize, type Framing, type Size } from './geometry';
 import { interpolateTilt, type Tilt, type TiltSample } from './tilt';
 import type { TrackingSnapshot } from './trackingSnapshot';
 import type { ZoomSample } from './zoom';
@@ -57,4 +57,9 @@ export function getCaptureEffect(
 
 export function getCaptureTilt(capture: Capture, sourceTimeMs: number): Tilt {
   return capture.editedTilt ?? interpolateTilt(capture.tiltSamples, sourceTimeMs);
+}
+
+/** Returns the size of the visible picture, scaled down to fit `bounds`. */
+export function computePictureSize({ sourceSize, cropRect }: Capture, bounds: Size): Size {
+  return limitSize(computeCroppedSize(sourceSize, cropRect), bounds);
 }

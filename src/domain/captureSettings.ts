@@ -8,7 +8,7 @@ export const ASPECT_RATIOS = ['full', '9:16', '3:4', '1:1'] as const;
 export type AspectRatio = (typeof ASPECT_RATIOS)[number];
 
 export const TIMER_DURATIONS_SECONDS = [0, 3, 10] as const;
-export type TimerSeconds = (typeof TIMER_DURATIONS_SECONDS)[number];
+type TimerSeconds = (typeof TIMER_DURATIONS_SECONDS)[number];
 
 export interface CaptureSettings extends EffectSettings {
   camera: CameraFacing;

@@ -26,7 +26,7 @@ export interface Entitlement {
 /** `unconfirmed`: Pro was last verified more than `OFFLINE_GRACE_MS` ago. */
 export type EntitlementStatus = Tier | 'unconfirmed';
 
-export const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
 function hasExpired({ expiresAt, willRenew }: Omit<OwnedPurchase, 'productId'>, nowMs: number) {
   return expiresAt !== null && !willRenew && Date.parse(expiresAt) <= nowMs;

@@ -10,7 +10,8 @@ export type ErrorCode =
   | 'database-locked'
   | 'database-unavailable'
   | 'store-unavailable'
-  | 'timeout';
+  | 'timeout'
+  | 'unknown';
 
 /** A failure with a known cause. `message` is technical; the UI chooses its text by `code`. */
 export class AppError extends Error {
@@ -24,7 +25,7 @@ export class AppError extends Error {
 }
 
 /** Follows `cause`, because libraries wrap the errors of their callbacks. */
-export function getErrorCode(error: unknown): ErrorCode | 'unknown' {
+export function getErrorCode(error: unknown): ErrorCode {
   if (error instanceof AppError) return error.code;
   return error instanceof Error ? getErrorCode(error.cause) : 'unknown';
 }

@@ -2,9 +2,9 @@ import type { CaptureType } from './captureSettings';
 import { MIN_TRIM_DURATION_MS } from './trim';
 
 /** A press of at most this length is a tap, whose release leaves the recording running. */
-export const MAX_TAP_DURATION_MS = 300;
+const MAX_TAP_DURATION_MS = 300;
 /** A recording that the user stops before this recorded time gives a still. */
-export const STILL_THRESHOLD_MS = 500;
+const STILL_THRESHOLD_MS = 500;
 
 /** All times are readings of one monotonic clock. */
 export interface ActiveRecording {

@@ -1,5 +1,5 @@
 export const STUDIO_LIGHT_COLOURS = ['white', 'warm', 'pink', 'violet', 'cyan', 'lime'] as const;
-export type StudioLightColour = (typeof STUDIO_LIGHT_COLOURS)[number];
+type StudioLightColour = (typeof STUDIO_LIGHT_COLOURS)[number];
 
 export const STUDIO_LIGHT_POWERS = ['low', 'medium', 'high'] as const;
 export type StudioLightPower = (typeof STUDIO_LIGHT_POWERS)[number];

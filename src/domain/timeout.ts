@@ -13,3 +13,7 @@ export function awaitWithTimeout<T>(
     promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }
+
+export function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}

@@ -9,7 +9,7 @@ export interface TrimRange {
 
 export const MIN_TRIM_DURATION_MS = 1000;
 export const FREE_TRIM_DURATION_MS = 8000;
-export const STORIES_MAX_DURATION_MS = 20_000;
+const STORIES_MAX_DURATION_MS = 20_000;
 
 export function getTrimDurationMs({ trimStartMs, trimEndMs }: TrimRange): number {
   return trimEndMs - trimStartMs;

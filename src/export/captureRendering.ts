@@ -1,20 +1,11 @@
-import { getCaptureEffect, getCaptureTilt, type Capture } from '@/domain/capture';
-import type { EffectSettings } from '@/domain/effects';
-import { applyBackgroundOnlyGate, type ExportPolicy } from '@/domain/exportLock';
+import { getCaptureTilt, type Capture } from '@/domain/capture';
+import { needsWatermark, resolveEffect, type ExportPolicy } from '@/domain/exportPolicy';
 import type { Tilt } from '@/domain/tilt';
 import { getZoomFactor, zoomCropRect } from '@/domain/zoom';
 import type { PlaybackFrame } from '@/services/MediaService';
 import type { RenderRequest, RenderSessionOptions } from '@/services/RenderService';
 
 import { ANIMATED_PHOTO_DURATION_MS, computeSweepTilt, isAnimatedPhoto } from './animatedPhoto';
-
-export function resolveEffect(capture: Capture, policy: ExportPolicy): EffectSettings {
-  return applyBackgroundOnlyGate(getCaptureEffect(capture), policy);
-}
-
-export function needsWatermark(policy: ExportPolicy): boolean {
-  return policy.tier === 'free';
-}
 
 function resolveTilt(capture: Capture, sourceTimeMs: number): Tilt {
   if (!isAnimatedPhoto(capture)) return getCaptureTilt(capture, sourceTimeMs);

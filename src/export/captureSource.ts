@@ -1,9 +1,9 @@
 import type { Capture } from '@/domain/capture';
 import { computeCroppedSize, type Size } from '@/domain/geometry';
 import type { VideoReader } from '@/services/MediaService';
-import type { RenderSession, RenderSessionOptions } from '@/services/RenderService';
+import type { RenderRequest, RenderSession, RenderSessionOptions } from '@/services/RenderService';
 
-import { createSessionOptions } from './captureRendering';
+import { createRenderRequest, createSessionOptions } from './captureRendering';
 import type { RenderPlan } from './createExportPlan';
 import type { ExportServices } from './exportServices';
 
@@ -60,4 +60,16 @@ export function withReaderAndSession<T>(
       runTask(reader, session),
     ),
   );
+}
+
+/** Reads the source frame at `readTimeMs`, and describes how `plan` renders it at `sourceTimeMs`. */
+export async function readRenderRequest(
+  reader: VideoReader,
+  { capture, policy, hasWatermark }: RenderPlan,
+  sourceTimeMs: number,
+  readTimeMs = sourceTimeMs,
+): Promise<RenderRequest> {
+  const frame = await reader.readFrame(readTimeMs);
+  const sourceFrame = { frame, cropRect: reader.cropRect, sourceTimeMs };
+  return { ...createRenderRequest(capture, policy, sourceFrame), hasWatermark };
 }

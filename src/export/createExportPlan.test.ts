@@ -2,7 +2,7 @@ import { assert, expect, test } from 'vitest';
 
 import { SPEEDS, type Capture } from '@/domain/capture';
 import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
-import type { ExportPolicy } from '@/domain/exportLock';
+import type { ExportPolicy } from '@/domain/exportPolicy';
 import { computeCropRect } from '@/domain/geometry';
 
 import { createExportPlan } from './createExportPlan';

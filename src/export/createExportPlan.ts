@@ -1,12 +1,14 @@
 import type { Capture } from '@/domain/capture';
-import { getExportLockReasons, type ExportPolicy, type LockReason } from '@/domain/exportLock';
+import {
+  getExportLockReasons,
+  needsWatermark,
+  resolveEffect,
+  type ExportPolicy,
+  type LockReason,
+} from '@/domain/exportPolicy';
 import { computeCroppedSize, limitSize, roundDownToEven, type Size } from '@/domain/geometry';
 import { MAX_PHOTO_DIMENSION_PX } from '@/domain/photoLimits';
 import { assertValidTrim, computeOutputDurationMs } from '@/domain/trim';
-import type { PlaybackFrame } from '@/services/MediaService';
-import type { RenderRequest } from '@/services/RenderService';
-
-import { createRenderRequest, needsWatermark, resolveEffect } from './captureRendering';
 
 export const OUTPUT_FRAMES_PER_SECOND = 30;
 
@@ -39,7 +41,7 @@ interface ReusablePlan {
   key: string;
 }
 
-export interface PhotoExportPlan extends ImagePlan, ReusablePlan {
+interface PhotoExportPlan extends ImagePlan, ReusablePlan {
   type: 'photo';
 }
 
@@ -116,9 +118,4 @@ export function createExportPlan(
     outputSize: computeVideoSize(capture),
     frameTimings: computeFrameTimings(capture),
   };
-}
-
-export function createPlannedRequest(plan: RenderPlan, sourceFrame: PlaybackFrame): RenderRequest {
-  const { capture, policy, hasWatermark } = plan;
-  return { ...createRenderRequest(capture, policy, sourceFrame), hasWatermark };
 }

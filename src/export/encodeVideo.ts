@@ -2,9 +2,8 @@ import type { Capture } from '@/domain/capture';
 import type { PcmAudio, VideoReader, VideoWriter } from '@/services/MediaService';
 import type { RenderSession } from '@/services/RenderService';
 
-import { withReaderAndSession } from './captureSource';
+import { readRenderRequest, withReaderAndSession } from './captureSource';
 import {
-  createPlannedRequest,
   OUTPUT_FRAMES_PER_SECOND,
   type FrameTiming,
   type VideoExportPlan,
@@ -44,8 +43,7 @@ async function transferFrames(
   { signal, onProgress }: ExportOptions,
 ): Promise<void> {
   async function prefetchRequest({ readTimeMs, sourceTimeMs }: FrameTiming) {
-    const frame = await reader.readFrame(readTimeMs);
-    const request = createPlannedRequest(plan, { frame, cropRect: reader.cropRect, sourceTimeMs });
+    const request = await readRenderRequest(reader, plan, sourceTimeMs, readTimeMs);
     await session.prefetchFrame(request);
     return request;
   }

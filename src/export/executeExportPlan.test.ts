@@ -3,14 +3,15 @@ import { afterEach, assert, beforeEach, expect, test, vi } from 'vitest';
 import type { Capture } from '@/domain/capture';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/domain/captureSettings';
 import { AppError } from '@/domain/errors';
-import type { ExportPolicy } from '@/domain/exportLock';
+import type { ExportPolicy } from '@/domain/exportPolicy';
 
 import { createAnimatedPhoto } from './animatedPhoto';
 import { createExportPlan } from './createExportPlan';
 import type { ExportOptions } from './encodeVideo';
 import { executeExportPlan } from './executeExportPlan';
 import { importPhoto } from './importPhoto';
-import { writeOriginalPhoto, writeThumbnail } from './stillImages';
+import { writeThumbnail } from './stillImages';
+import { writeOriginalPhoto } from './transcodePhoto';
 import { createFakeFileService } from '../../dev/fakes/createFakeFileService';
 import { createFakeMediaService } from '../../dev/fakes/createFakeMediaService';
 import { createFakeRenderService } from '../../dev/fakes/createFakeRenderService';

@@ -3,12 +3,12 @@ import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import type { NewCapture } from '@/storage/initializeCapture';
 
 import type { ExportServices } from './exportServices';
-import { transcodePhoto } from './stillImages';
+import { transcodePhoto } from './transcodePhoto';
 
 export type ImportedPhoto = Omit<NewCapture, 'id' | 'createdAt'>;
 
 /** Returns the capture fields of a photo that never had a preview. */
-export function describeImportedPhoto(sourceSize: Size, settings: CaptureSettings): ImportedPhoto {
+export function createImportedPhoto(sourceSize: Size, settings: CaptureSettings): ImportedPhoto {
   return {
     ...FULL_FRAMING,
     type: 'photo',
@@ -32,5 +32,5 @@ export async function importPhoto(
   settings: CaptureSettings,
 ): Promise<ImportedPhoto> {
   const sourceSize = await transcodePhoto(services, pickedUri, FULL_FRAMING, outputPath);
-  return describeImportedPhoto(sourceSize, settings);
+  return createImportedPhoto(sourceSize, settings);
 }

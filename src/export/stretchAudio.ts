@@ -1,6 +1,7 @@
 import { FifoSampleBuffer, Stretch } from '@soundtouchjs/core';
 
 import type { Speed } from '@/domain/capture';
+import { waitForDelay } from '@/domain/timeout';
 import type { PcmAudio } from '@/services/MediaService';
 
 // `Stretch` splices overlapping sequences of the input. Its default sequences are so long that
@@ -66,7 +67,7 @@ export async function stretchAudio(
     outputFrameIndex += frameCount;
 
     if (performance.now() - lastYieldTimeMs > MAX_BLOCKING_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await waitForDelay(0);
       lastYieldTimeMs = performance.now();
     }
   }

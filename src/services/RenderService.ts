@@ -67,6 +67,13 @@ export interface RenderSessionOptions {
   loopDurationMs: number | null;
 }
 
+export const DEFAULT_SESSION_OPTIONS: RenderSessionOptions = {
+  randomSeed: 0,
+  trackingSnapshot: null,
+  startTimeMs: 0,
+  loopDurationMs: null,
+};
+
 /** Renders stored media with its own tracking state. Calls run in call order. */
 export interface RenderSession extends RenderOutput {
   /** Draws to the session's views with the newest finished inference result. */
@@ -99,7 +106,7 @@ export interface PreviewViewProps {
   testID?: string;
 }
 
-export interface EffectTileViewProps extends PreviewViewProps {
+interface EffectTileViewProps extends PreviewViewProps {
   effect: EffectSettings;
   /** A paused tile keeps its last picture and costs no rendering time. */
   isPaused?: boolean;

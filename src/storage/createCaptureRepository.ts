@@ -12,8 +12,6 @@ import { initializeCapture, type NewCapture } from './initializeCapture';
 import type { Database } from './openDatabase';
 import { captures } from './schema';
 
-export type { NewCapture };
-
 export type CaptureSummary = Pick<Capture, keyof typeof summaryColumns>;
 
 export type CaptureCursor = Pick<Capture, 'id' | 'createdAt'>;

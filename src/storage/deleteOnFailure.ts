@@ -13,3 +13,12 @@ export async function deleteOnFailure(
     throw error;
   }
 }
+
+/** A failed write leaves no partial file. */
+export function writeCompleteFile(
+  files: FileService,
+  outputPath: string,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  return deleteOnFailure(files, outputPath, () => files.writeFile(outputPath, bytes));
+}

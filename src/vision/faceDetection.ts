@@ -9,7 +9,7 @@ export interface FaceBox {
   angleRadians: number;
 }
 
-export interface Detection extends FaceBox {
+interface Detection extends FaceBox {
   score: number;
 }
 
@@ -33,7 +33,7 @@ export function isSameFace(first: FaceBox, second: FaceBox): boolean {
 }
 
 /** Weighted non-maximum suppression. Returns one mean box for each face, best score first. */
-export function mergeDetections(detections: Detection[]): FaceBox[] {
+function mergeDetections(detections: Detection[]): FaceBox[] {
   'worklet';
   const clusters: Detection[][] = [];
   for (const detection of detections.slice().sort((first, second) => second.score - first.score)) {

@@ -6,7 +6,7 @@ import type { TensorSource } from './inputTensor';
 import { filterJitter } from './jitterFilter';
 import type { ModelTask } from './models';
 
-export interface FaceTrack extends FaceLandmarks {
+interface FaceTrack extends FaceLandmarks {
   opacity: number;
   /** Time since the face was last found. */
   missingMs: number;

@@ -1,7 +1,7 @@
 import { clampValue } from '@/domain/math';
 
-export const NO_PERSON_DELAY_MS = 500;
-export const CROSS_FADE_DURATION_MS = 300;
+const NO_PERSON_DELAY_MS = 500;
+const CROSS_FADE_DURATION_MS = 300;
 
 export interface PersonPresence {
   /** How much of the mask applies: 1 with a person, 0 when the effect covers the whole frame. */

@@ -3,7 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
 import type { InferenceService } from '@/services/InferenceService';
-import type { RenderRequest, RenderService, RenderSessionOptions } from '@/services/RenderService';
+import {
+  DEFAULT_SESSION_OPTIONS,
+  type RenderRequest,
+  type RenderService,
+} from '@/services/RenderService';
 
 import { createFakeRenderService } from '../../dev/fakes/createFakeRenderService';
 import { loadCpuSkia } from '../support/loadCpuSkia';
@@ -11,12 +15,6 @@ import { createPartialFake } from '../support/native/createPartialFake';
 import { createRenderFixture } from '../support/worklets/createRenderFixture';
 
 const OUTPUT_SIZE = { width: 4, height: 6 };
-const OPTIONS: RenderSessionOptions = {
-  randomSeed: 0,
-  trackingSnapshot: null,
-  startTimeMs: 0,
-  loopDurationMs: null,
-};
 const REQUEST: RenderRequest = {
   frame: { width: 2, height: 3, payload: { kind: 'pixels', pixels: new Uint8Array(24).fill(255) } },
   framing: FULL_FRAMING,
@@ -35,7 +33,7 @@ describe.each([
   { name: 'native', createService: createNativeService },
 ])('RenderService: $name', ({ createService }) => {
   test('session calls run in call order, and fail after close', async () => {
-    const session = (await createService()).openSession(OPTIONS);
+    const session = (await createService()).openSession(DEFAULT_SESSION_OPTIONS);
     const [frame, image] = await Promise.all([
       session.renderVideoFrame(REQUEST, OUTPUT_SIZE),
       session.encodeImage(REQUEST, OUTPUT_SIZE, 'jpeg'),
@@ -47,7 +45,7 @@ describe.each([
   });
 
   test('getStatus returns the same object while no field changes', async () => {
-    const session = (await createService()).openSession(OPTIONS);
+    const session = (await createService()).openSession(DEFAULT_SESSION_OPTIONS);
     await session.presentFrame(REQUEST);
     const status = session.getStatus();
     await session.presentFrame({ ...REQUEST, timeMs: 100 });

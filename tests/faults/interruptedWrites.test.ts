@@ -10,11 +10,11 @@ import { captureEdited } from '@/features/captures/captureEditsSlice';
 import {
   addAnimatedPhoto,
   addImportedPhoto,
+  clearGallery,
   deleteCapture,
 } from '@/features/captures/captureThunks';
 import { exportRequested, selectExportJob } from '@/features/exportQueue/exportQueueSlice';
 import { prefsChanged } from '@/features/prefs/prefsSlice';
-import { clearGallery } from '@/features/settings/clearGallery';
 import { selectToast } from '@/features/toast/toastSlice';
 import { strings } from '@/ui/strings';
 

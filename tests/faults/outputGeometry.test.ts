@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import type { Capture } from '@/domain/capture';
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
 import { computeCropRect } from '@/domain/geometry';
-import { createSessionOptions } from '@/export/captureRendering';
-import { createExportPlan, createPlannedRequest, type ExportPlan } from '@/export/createExportPlan';
+import { createRenderRequest, createSessionOptions } from '@/export/captureRendering';
+import { createExportPlan, type ExportPlan } from '@/export/createExportPlan';
 import { createRenderEngine } from '@/rendering/engine/createRenderEngine';
 
 import { createTestClip, createTestPhoto } from '../support/createTestCapture';
@@ -44,7 +44,11 @@ async function renderExportFrame(capture: Capture, frame: TestPicture): Promise<
   const editedCapture = { ...capture, editedEffect: NO_EFFECT };
   const plan = createExportPlan(editedCapture, PRO_POLICY) as ExportPlan;
   const { cropRect } = capture;
-  const request = createPlannedRequest(plan, { frame, cropRect, sourceTimeMs: 0 });
+  const request = createRenderRequest(plan.capture, plan.policy, {
+    frame,
+    cropRect,
+    sourceTimeMs: 0,
+  });
   const { commands } = createRenderEngine(createCpuHost(skia), 0);
   commands.openStream(1, createSessionOptions(capture));
   commands.setFrame(1, frame, request.framing);

@@ -1,10 +1,10 @@
 import type { Capture } from '@/domain/capture';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/domain/captureSettings';
-import { describeImportedPhoto } from '@/export/importPhoto';
+import { createImportedPhoto } from '@/export/importPhoto';
 import { initializeCapture } from '@/storage/initializeCapture';
 
 export function createTestPhoto(overrides: Partial<Capture> = {}): Capture {
-  const photo = describeImportedPhoto({ width: 3024, height: 4032 }, DEFAULT_CAPTURE_SETTINGS);
+  const photo = createImportedPhoto({ width: 3024, height: 4032 }, DEFAULT_CAPTURE_SETTINGS);
   const identity = { id: 'test-capture', createdAt: '2026-01-01T00:00:00.000Z' };
   return { ...initializeCapture({ ...photo, ...identity, ...overrides }), ...overrides };
 }

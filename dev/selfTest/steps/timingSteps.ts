@@ -4,7 +4,7 @@ import type { Size } from '@/domain/geometry';
 import { withRenderSession } from '@/export/captureSource';
 import { createExportPlan } from '@/export/createExportPlan';
 import { executeExportPlan } from '@/export/executeExportPlan';
-import { describeImportedPhoto } from '@/export/importPhoto';
+import { createImportedPhoto } from '@/export/importPhoto';
 import type { LivePreview } from '@/services/RenderService';
 import type { Services } from '@/services/Services';
 import { initializeCapture, type NewCapture } from '@/storage/initializeCapture';
@@ -36,7 +36,7 @@ async function measurePreviewRate(preview: LivePreview): Promise<string> {
 }
 
 function createCapture(sourceUri: string, size: Size, changes?: Partial<NewCapture>): Capture {
-  const photo = describeImportedPhoto(size, { ...DEFAULT_CAPTURE_SETTINGS, glowId: 'sparkles' });
+  const photo = createImportedPhoto(size, { ...DEFAULT_CAPTURE_SETTINGS, glowId: 'sparkles' });
   const createdAt = new Date().toISOString();
   return { ...initializeCapture({ ...photo, id: 'self-test', createdAt, ...changes }), sourceUri };
 }

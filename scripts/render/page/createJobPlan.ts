@@ -1,11 +1,11 @@
 import type { Capture } from '@/domain/capture';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/domain/captureSettings';
 import { pickEffectSettings } from '@/domain/effects';
-import type { ExportPolicy } from '@/domain/exportLock';
+import type { ExportPolicy } from '@/domain/exportPolicy';
 import type { Size } from '@/domain/geometry';
 import { createAnimatedPhoto } from '@/export/animatedPhoto';
 import { createExportPlan, type ExportPlan } from '@/export/createExportPlan';
-import { describeImportedPhoto } from '@/export/importPhoto';
+import { createImportedPhoto } from '@/export/importPhoto';
 import { openPhotoFile, readImageHeader } from '@/platform/web/media/decodePhoto';
 import type { MediaService } from '@/services/MediaService';
 import { initializeCapture } from '@/storage/initializeCapture';
@@ -29,7 +29,7 @@ async function isClip(blob: Blob): Promise<boolean> {
 function createPhotoCapture(job: RenderJob, { width, height }: Size): Capture {
   const settings = { ...DEFAULT_CAPTURE_SETTINGS, ...pickEffectSettings(job) };
   return initializeCapture({
-    ...describeImportedPhoto({ width, height }, settings),
+    ...createImportedPhoto({ width, height }, settings),
     id: 'input',
     createdAt: new Date().toISOString(),
     tiltSamples: [{ timeMs: 0, pitchDegrees: job.pitchDegrees, rollDegrees: job.rollDegrees }],

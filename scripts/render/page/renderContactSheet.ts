@@ -1,10 +1,9 @@
 import type { EffectSettings } from '@/domain/effects';
 import { limitSize, type Size } from '@/domain/geometry';
 import { createSessionOptions } from '@/export/captureRendering';
-import { withRenderSession, withSourceReader } from '@/export/captureSource';
+import { readRenderRequest, withRenderSession, withSourceReader } from '@/export/captureSource';
 import type { ImagePlan } from '@/export/createExportPlan';
 import type { ExportServices } from '@/export/exportServices';
-import { readStillRequest } from '@/export/stillImages';
 import { createCanvasContext } from '@/platform/web/camera/createCanvasContext';
 import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
@@ -53,7 +52,7 @@ export async function renderContactSheet(
   Object.assign(context, { fillStyle: 'white', font: '16px sans-serif', textBaseline: 'middle' });
 
   await withSourceReader(services, plan.capture, tileSize, async (reader) => {
-    const request = await readStillRequest(reader, plan);
+    const request = await readRenderRequest(reader, plan, plan.capture.trimStartMs);
     for (const [tileIndex, { label, effect }] of tiles.entries()) {
       const tileRequest = { ...request, effect: { ...request.effect, ...effect } };
       const bytes = await withRenderSession(

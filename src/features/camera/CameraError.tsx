@@ -9,7 +9,7 @@ import { strings } from '@/ui/strings';
 
 import { cameraRestartRequested } from './session/cameraSlice';
 
-export function CameraError({ errorCode }: { errorCode: ErrorCode | 'unknown' }) {
+export function CameraError({ errorCode }: { errorCode: ErrorCode }) {
   const dispatch = useAppDispatch();
   return (
     <StatusMessage icon={CameraOff} {...strings.errors[errorCode]}>

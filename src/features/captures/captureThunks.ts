@@ -32,6 +32,17 @@ export function deleteCapture(captureId: string): AppThunk<Promise<boolean>> {
   };
 }
 
+export function clearGallery(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { captureRepository }) => {
+    try {
+      await captureRepository.deleteAllCaptures();
+      dispatch(toastShown(strings.settings.galleryCleared));
+    } catch {
+      dispatch(toastShown(strings.settings.clearGalleryFailed));
+    }
+  };
+}
+
 async function addCaptureFromPhoto(
   { services: { clock, files, ids }, captureRepository }: Dependencies,
   writeSource: (outputPath: string) => Promise<ImportedPhoto>,

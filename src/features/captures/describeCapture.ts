@@ -1,23 +1,15 @@
 import { getCaptureEffect } from '@/domain/capture';
-import type { GlowId } from '@/domain/effects';
 import { computeOutputDurationMs } from '@/domain/trim';
-import { findGlow } from '@/rendering/glows';
-import { findLook } from '@/rendering/looks';
+import { getGlowName, getLookName } from '@/features/effects/effectNames';
 import type { CaptureSummary } from '@/storage/createCaptureRepository';
 import { strings } from '@/ui/strings';
-
-export function getLookName(lookId: string): string {
-  return findLook(lookId)?.name ?? strings.captures.unknownLook;
-}
-
-export function getGlowName(glowId: GlowId): string {
-  return findGlow(glowId)?.name ?? strings.captures.unknownGlow;
-}
 
 export function describeEffect(capture: CaptureSummary): string {
   const { lookId, glowId } = getCaptureEffect(capture);
   const lookName = getLookName(lookId);
-  return glowId === null ? lookName : strings.paywall.effectName(lookName, getGlowName(glowId));
+  return glowId === null
+    ? lookName
+    : strings.effects.formatEffectName(lookName, getGlowName(glowId));
 }
 
 /** Gives the type and, for a clip, the duration that it exports with. */

@@ -1,14 +1,14 @@
-import type { LockReason } from '@/domain/exportLock';
-import { findGlow } from '@/rendering/glows';
-import { findLook } from '@/rendering/looks';
+import type { LockReason } from '@/domain/exportPolicy';
 import { strings } from '@/ui/strings';
+
+import { getGlowName, getLookName } from './effectNames';
 
 function getLockReasonName(reason: LockReason): string {
   switch (reason.kind) {
     case 'look':
-      return findLook(reason.lookId)?.name ?? reason.lookId;
+      return getLookName(reason.lookId);
     case 'glow':
-      return findGlow(reason.glowId)?.name ?? reason.glowId;
+      return getGlowName(reason.glowId);
     case 'background-only':
       return strings.effects.backgroundOnly;
     case 'duration':

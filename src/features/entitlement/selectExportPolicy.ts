@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { ExportPolicy } from '@/domain/exportLock';
+import type { ExportPolicy } from '@/domain/exportPolicy';
 import { selectIsBackgroundOnlyEnabled } from '@/features/gates/gatesSlice';
 
 import { selectTier } from './entitlementSlice';

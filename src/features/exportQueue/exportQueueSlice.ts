@@ -12,9 +12,9 @@ export interface ExportRequest {
 }
 
 /** An outcome that waits for the user: a new request, an edit or a cancellation ends it. */
-export type UnresolvedOutcome =
+type UnresolvedOutcome =
   | { status: 'locked' | 'too-long' | 'denied' | 'gesture-required' }
-  | { status: 'failed'; errorCode: ErrorCode | 'unknown' };
+  | { status: 'failed'; errorCode: ErrorCode };
 
 export type JobOutcome = { status: 'completed' } | { status: 'cancelled' } | UnresolvedOutcome;
 

@@ -1,7 +1,7 @@
 import type { Capture } from '@/domain/capture';
 import type { ExportPlan } from '@/export/createExportPlan';
 import { executeExportPlan } from '@/export/executeExportPlan';
-import { writeOriginalPhoto } from '@/export/stillImages';
+import { writeOriginalPhoto } from '@/export/transcodePhoto';
 import { selectPrefs } from '@/features/prefs/prefsSlice';
 import type { MediaFile } from '@/services/SharingServices';
 import { getTemporaryPath } from '@/storage/capturePaths';
@@ -21,7 +21,7 @@ export interface ExportFiles {
 }
 
 /** Names the file after the capture time, as in `holographic-20270107-221530.jpg`. */
-function describeFile({ createdAt, type }: Capture, path: string, nameSuffix = ''): MediaFile {
+function createMediaFile({ createdAt, type }: Capture, path: string, nameSuffix = ''): MediaFile {
   const timestamp = createdAt.replace(/[-:]|\..*/g, '').replace('T', '-');
   const extension = path.slice(path.lastIndexOf('.'));
   return {
@@ -74,7 +74,7 @@ export function withExportFiles<T>(
 ): AppThunk<Promise<T>> {
   return async (dispatch, getState, { services }) => {
     const { capture } = plan;
-    const rendered = describeFile(capture, await dispatch(reuseOrRenderExport(plan, signal)));
+    const rendered = createMediaFile(capture, await dispatch(reuseOrRenderExport(plan, signal)));
     signal.throwIfAborted();
     if (target !== 'library' || plan.type !== 'photo' || !selectPrefs(getState()).saveOriginal) {
       return runTask({ rendered });
@@ -87,7 +87,7 @@ export function withExportFiles<T>(
       signal.throwIfAborted();
       return await runTask({
         rendered,
-        original: describeFile(capture, originalPath, '-original'),
+        original: createMediaFile(capture, originalPath, '-original'),
       });
     } finally {
       await services.files.deletePath(originalPath);

@@ -8,17 +8,15 @@ import { strings } from '@/ui/strings';
 export function ActivePlanNotice() {
   const { source, expiresAt, willRenew } = useAppSelector(selectEntitlement);
   if (source === 'none') return null;
-  const { activePlan, products, renewsOn, endsOn } = strings.paywall;
-  const describeExpiry = willRenew ? renewsOn : endsOn;
+  const { formatActivePlan, products, formatRenewalDate, formatEndDate } = strings.paywall;
+  const formatExpiry = willRenew ? formatRenewalDate : formatEndDate;
   return (
     <Notice
       icon={BadgeCheck}
-      title={activePlan(products[source].name)}
+      title={formatActivePlan(products[source].name)}
       message={
         expiresAt
-          ? describeExpiry(
-              new Date(expiresAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
-            )
+          ? formatExpiry(new Date(expiresAt).toLocaleDateString(undefined, { dateStyle: 'medium' }))
           : undefined
       }
     />

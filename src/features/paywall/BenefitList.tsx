@@ -16,8 +16,8 @@ import { spacing } from '@/ui/tokens';
 
 const { benefits } = strings.paywall;
 const BENEFITS = [
-  { icon: Layers, text: benefits.looks(LOOKS.length) },
-  { icon: Sparkles, text: benefits.glows(GLOWS.filter((glow) => !glow.isFree).length) },
+  { icon: Layers, text: benefits.formatLooks(LOOKS.length) },
+  { icon: Sparkles, text: benefits.formatGlows(GLOWS.filter((glow) => !glow.isFree).length) },
   { icon: SquareUserRound, text: benefits.backgroundOnly, needsBackgroundOnly: true },
   { icon: Timer, text: benefits.duration },
   { icon: BadgeCheck, text: benefits.watermark },

@@ -21,7 +21,7 @@ const PRO_GLOWS = GLOWS.filter((glow) => !glow.isFree);
 const SLIDES = LOOKS.filter((look) => !look.isFree).map((look, index) => {
   const glow = PRO_GLOWS[index % PRO_GLOWS.length];
   return {
-    name: strings.paywall.effectName(look.name, glow.name),
+    name: strings.effects.formatEffectName(look.name, glow.name),
     effect: { ...DEFAULT_EFFECT_SETTINGS, intensity: 90, lookId: look.id, glowId: glow.id },
   };
 });

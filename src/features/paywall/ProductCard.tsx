@@ -37,7 +37,7 @@ export function ProductCard({ product, savingPercent, isSelected, onSelect }: Pr
       {savingPercent !== null && (
         <View style={styles.badge}>
           <Text variant="caption" color="textOnAccent">
-            {strings.paywall.saving(savingPercent)}
+            {strings.paywall.formatSaving(savingPercent)}
           </Text>
         </View>
       )}

@@ -73,7 +73,7 @@ export function PurchaseForm() {
         onPress={() => dispatch(purchaseProduct(selectedProduct.id))}
       />
       <Text variant="caption" color="textSecondary" style={styles.terms}>
-        {productStrings.terms(selectedProduct.displayPrice)}
+        {productStrings.formatTerms(selectedProduct.displayPrice)}
       </Text>
     </>
   );

@@ -5,7 +5,12 @@ import type { EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import { computeSweepTilt } from '@/export/animatedPhoto';
-import type { FrameHandle, RenderRequest, RenderSession } from '@/services/RenderService';
+import {
+  DEFAULT_SESSION_OPTIONS,
+  type FrameHandle,
+  type RenderRequest,
+  type RenderSession,
+} from '@/services/RenderService';
 import { useServices } from '@/services/ServicesContext';
 
 export const SHOWCASE_SCENE: number = require('../../../assets/showcase-scene.jpg');
@@ -36,12 +41,7 @@ export function useShowcaseSession(
     async function presentFrames() {
       const asset = await Asset.fromModule(SHOWCASE_SCENE).downloadAsync();
       const photo = await media.decodePhoto(asset.localUri ?? asset.uri, SCENE_DIMENSION_PX);
-      const session = render.openSession({
-        randomSeed: 0,
-        trackingSnapshot: null,
-        startTimeMs: 0,
-        loopDurationMs: null,
-      });
+      const session = render.openSession(DEFAULT_SESSION_OPTIONS);
       try {
         if (isMounted) setActiveSession(session);
         const startTimeMs = performance.now();

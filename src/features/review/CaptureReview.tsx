@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { getCaptureEffect, type Capture } from '@/domain/capture';
 import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
-import { getLookName } from '@/features/captures/describeCapture';
 import { useFileUri } from '@/features/captures/useFileUri';
+import { getLookName } from '@/features/effects/effectNames';
 import { findGlow } from '@/rendering/glows';
 import { findLook } from '@/rendering/looks';
 import { Button } from '@/ui/Button';
@@ -24,7 +24,7 @@ function isEffectKnown({ lookId, glowId }: EffectSettings): boolean {
 /** Shows the editor, or the reason why this capture cannot be rendered. */
 export function CaptureReview({ capture, onDiscard }: { capture: Capture; onDiscard: () => void }) {
   const editCapture = useEditCapture(capture.id);
-  const [errorCode, setErrorCode] = useState<ErrorCode | 'unknown' | null>(null);
+  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   const sourceUri = useFileUri(errorCode ? null : capture.sourceUri, () =>
     setErrorCode('media-undecodable'),
   );

@@ -5,7 +5,7 @@ import Move from 'lucide-react-native/icons/move';
 import { StyleSheet, View } from 'react-native';
 
 import { getCaptureEffect, type Capture } from '@/domain/capture';
-import { getExportLockReasons } from '@/domain/exportLock';
+import { getExportLockReasons } from '@/domain/exportPolicy';
 import { BackgroundOnlyHint } from '@/features/effects/BackgroundOnlyHint';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import { selectExportJob } from '@/features/exportQueue/exportQueueSlice';

@@ -2,7 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { getCaptureEffect, type Capture } from '@/domain/capture';
-import { describeMedia, getGlowName, getLookName } from '@/features/captures/describeCapture';
+import { describeMedia } from '@/features/captures/describeCapture';
+import { getGlowName, getLookName } from '@/features/effects/effectNames';
 import { navigateBack } from '@/features/shell/navigation';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';

@@ -25,7 +25,7 @@ export function AboutScreen() {
             {strings.common.appName}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {settings.version(appVersion)}
+            {settings.formatVersion(appVersion)}
           </Text>
         </View>
         <ListSection title={settings.privacySection}>

@@ -15,7 +15,7 @@ import { spacing } from '@/ui/tokens';
 import licences from '../../../assets/licences.json';
 
 function LicenceRow({ packageName, licenceId, text }: (typeof licences)[number]) {
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
       <ListRow
@@ -25,7 +25,7 @@ function LicenceRow({ packageName, licenceId, text }: (typeof licences)[number])
         accessory={
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />
         }
-        onPress={() => setExpanded(!isExpanded)}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <Text selectable variant="footnote" color="textSecondary" style={styles.text}>

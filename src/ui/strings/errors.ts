@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@/domain/errors';
+import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@/domain/photoLimits';
 
-export const errors: Record<ErrorCode | 'unknown', { title: string; message: string }> = {
+export const errors: Record<ErrorCode, { title: string; message: string }> = {
   'camera-denied': {
     title: 'Camera access is off',
     message: 'Allow camera access in your settings to see your looks live.',
@@ -27,7 +28,7 @@ export const errors: Record<ErrorCode | 'unknown', { title: string; message: str
   },
   'media-too-large': {
     title: 'This photo is too large',
-    message: 'Photos can be up to 250 MP and 200 MB.',
+    message: `Photos can be up to ${MAX_PHOTO_MEGAPIXELS} MP and ${MAX_PHOTO_MEGABYTES} MB.`,
   },
   'storage-full': {
     title: 'Storage is full',

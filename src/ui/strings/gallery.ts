@@ -2,7 +2,7 @@ import type { ErrorCode } from '@/domain/errors';
 
 import { errors } from './errors';
 
-const IMPORT_ERROR_CAUSES: Partial<Record<ErrorCode | 'unknown', string>> = {
+const IMPORT_ERROR_CAUSES: Partial<Record<ErrorCode, string>> = {
   'media-undecodable': 'is damaged or in a format that this device cannot open.',
   'media-too-large': `is too large. ${errors['media-too-large'].message}`,
 };
@@ -20,7 +20,7 @@ export const gallery = {
   importPhoto: 'Import photo',
   drop: { title: 'Drop to import', message: 'Your photos stay on this device.' },
   importFailed: 'Not imported',
-  formatImportError(fileName: string, code: ErrorCode | 'unknown') {
+  formatImportError(fileName: string, code: ErrorCode) {
     const cause = IMPORT_ERROR_CAUSES[code] ?? `could not be added. ${errors[code].message}`;
     return `“${fileName}” ${cause}`;
   },

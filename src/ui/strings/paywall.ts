@@ -2,14 +2,13 @@ export const paywall = {
   title: 'Every look, in motion',
   proTitle: 'You have Pro',
   benefits: {
-    looks: (lookCount: number) => `Export clips with all ${lookCount} looks`,
-    glows: (glowCount: number) => `${glowCount} more glows for your clips`,
+    formatLooks: (lookCount: number) => `Export clips with all ${lookCount} looks`,
+    formatGlows: (glowCount: number) => `${glowCount} more glows for your clips`,
     backgroundOnly: 'Background-only clips',
     duration: 'Record up to 15 seconds',
     watermark: 'No watermark on photos or clips',
   },
   showcase: 'Pro effects',
-  effectName: (lookName: string, glowName: string) => `${lookName} + ${glowName}`,
   plans: 'Plans',
   loadingPrices: 'Loading prices',
   products: {
@@ -17,28 +16,28 @@ export const paywall = {
       name: 'Monthly',
       period: 'per month',
       action: 'Subscribe',
-      terms: (price: string) =>
+      formatTerms: (price: string) =>
         `Renews automatically at ${price} per month. Cancel in your store account at least 24 hours before it renews.`,
     },
     yearly: {
       name: 'Yearly',
       period: 'per year',
       action: 'Subscribe',
-      terms: (price: string) =>
+      formatTerms: (price: string) =>
         `Renews automatically at ${price} per year. Cancel in your store account at least 24 hours before it renews.`,
     },
     lifetime: {
       name: 'Lifetime',
       period: 'pay once',
       action: 'Buy Pro',
-      terms: (price: string) =>
+      formatTerms: (price: string) =>
         `One payment of ${price}. Nothing renews, and Pro is yours to keep.`,
     },
   },
-  saving: (percent: number) => `Save ${percent}%`,
-  activePlan: (planName: string) => `${planName} plan`,
-  renewsOn: (date: string) => `Renews on ${date}`,
-  endsOn: (date: string) => `Ends on ${date}`,
+  formatSaving: (percent: number) => `Save ${percent}%`,
+  formatActivePlan: (planName: string) => `${planName} plan`,
+  formatRenewalDate: (date: string) => `Renews on ${date}`,
+  formatEndDate: (date: string) => `Ends on ${date}`,
   restore: 'Restore',
   restoreResults: { pro: 'Pro is restored.', free: 'No purchases to restore.' },
   manageSubscription: 'Manage subscription',

@@ -23,7 +23,7 @@ export const settings = {
   analyticsDescription:
     'Share anonymous counts of the features you use. Never your photos or clips.',
   about: 'About',
-  version: (version: string) => `Version ${version}`,
+  formatVersion: (version: string) => `Version ${version}`,
   privacyStatement:
     'Your photos and clips are processed and kept on this device. They leave it only when you save or share them. There is no account.\n\nWith usage analytics on, the app sends the names of a few events, such as choosing a look, with a random install ID that is not linked to you. With it off, the app sends nothing.',
   termsSection: 'Purchases',

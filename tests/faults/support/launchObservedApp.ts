@@ -2,6 +2,7 @@ import { vi } from 'vitest';
 
 import type { Tier } from '@/domain/entitlement';
 import { AppError, type ErrorCode } from '@/domain/errors';
+import { waitForDelay } from '@/domain/timeout';
 import { selectTier } from '@/features/entitlement/entitlementSlice';
 import { selectExportJobs } from '@/features/exportQueue/exportQueueSlice';
 import { getRandomValue } from '@/rendering/random';
@@ -39,7 +40,7 @@ function createUnreliableServices(seed: number) {
       service[name] = async (...parameters: unknown[]) => {
         if (!isFaulty) return callOriginal(...parameters);
         const delayMs = drawDelayMs(maxDelayMs);
-        if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+        if (delayMs > 0) await waitForDelay(delayMs);
         if (errorCode && drawFraction() < FAILURE_PROBABILITY) {
           throw new AppError(errorCode, `Injected failure of ${name}`);
         }

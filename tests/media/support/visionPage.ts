@@ -4,7 +4,12 @@ import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import type { VisionResult } from '@/domain/vision';
 import { createWebRenderService } from '@/platform/web/render/createWebRenderService';
 import type { InferenceService } from '@/services/InferenceService';
-import type { FrameHandle, RenderService, RenderSession } from '@/services/RenderService';
+import {
+  DEFAULT_SESSION_OPTIONS,
+  type FrameHandle,
+  type RenderService,
+  type RenderSession,
+} from '@/services/RenderService';
 
 import {
   createInferenceService,
@@ -50,8 +55,10 @@ async function restartSessions(): Promise<void> {
     inference: observedInference,
   });
   await Promise.all(sessions.map((session) => session.close()));
-  const options = { randomSeed: 0, trackingSnapshot: null, startTimeMs: 0, loopDurationMs: null };
-  sessions = [render.openSession(options), render.openSession(options)];
+  sessions = [
+    render.openSession(DEFAULT_SESSION_OPTIONS),
+    render.openSession(DEFAULT_SESSION_OPTIONS),
+  ];
 }
 
 async function renderPixels(

@@ -3,7 +3,7 @@ import { UPRIGHT_TILT, type TiltSample } from '@/domain/tilt';
 import { awaitWithTimeout } from '@/domain/timeout';
 import type { LivePreview, PreviewSnapshot } from '@/services/RenderService';
 import type { Services } from '@/services/Services';
-import type { NewCapture } from '@/storage/createCaptureRepository';
+import type { NewCapture } from '@/storage/initializeCapture';
 
 /** A complete source file at its temporary path. */
 export interface CapturedSource extends Pick<

@@ -5,7 +5,7 @@ import { hasSpaceToRecord } from '@/domain/recordingLimits';
 import type { Tilt } from '@/domain/tilt';
 import { toastShown } from '@/features/toast/toastSlice';
 import { getTemporaryPath } from '@/storage/capturePaths';
-import type { NewCapture } from '@/storage/createCaptureRepository';
+import type { NewCapture } from '@/storage/initializeCapture';
 import type { ListenerApi, RootState } from '@/store/types';
 import { strings } from '@/ui/strings';
 
@@ -68,7 +68,7 @@ async function captureSource(
   return takeStill(api.extra.services, getTemporaryPath(id, 'photo'));
 }
 
-function describeCapture(
+function createCaptureFields(
   { snapshot, tiltSamples, ...source }: CapturedSource,
   shutterState: RootState,
 ): Omit<NewCapture, 'id' | 'createdAt'> {
@@ -102,7 +102,11 @@ export async function runCapture(api: ListenerApi, tiltEmitter: Emitter<Tilt>): 
   try {
     const source = await captureSource(api, id, tiltEmitter);
     if (!source) return;
-    await captureRepository.addCapture({ id, createdAt, ...describeCapture(source, shutterState) });
+    await captureRepository.addCapture({
+      id,
+      createdAt,
+      ...createCaptureFields(source, shutterState),
+    });
     api.dispatch(captureStored({ id, type: source.type, durationMs: source.durationMs }));
   } catch (error) {
     console.warn(error);

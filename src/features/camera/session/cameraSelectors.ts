@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { AspectRatio } from '@/domain/captureSettings';
 import { pickEffectSettings } from '@/domain/effects';
-import { applyBackgroundOnlyGate, getEffectLockReasons } from '@/domain/exportLock';
+import { applyBackgroundOnlyGate, getEffectLockReasons } from '@/domain/exportPolicy';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import {
   selectIsGatePassed,

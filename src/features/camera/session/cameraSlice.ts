@@ -7,8 +7,6 @@ import type { CameraInfo } from '@/services/CameraService';
 
 import { captureStored } from '../cameraActions';
 
-type CameraErrorCode = ErrorCode | 'unknown';
-
 interface CameraState {
   /** True while the camera screen is uncovered, or covered only by one of its sheets. */
   isScreenVisible: boolean;
@@ -21,7 +19,7 @@ interface CameraState {
   /** Whether the camera was restarted after an error or a black preview, and has shown no frame since. */
   hasRestartedAutomatically: boolean;
   /** Set in status `failed`, and in status `running` while the preview stays black. */
-  errorCode: CameraErrorCode | null;
+  errorCode: ErrorCode | null;
   zoomFactor: number;
   /** The capture that the camera screen is to open in Review. */
   pendingReviewId: string | null;
@@ -70,7 +68,7 @@ export const cameraSlice = createSlice({
       state.errorCode = null;
       state.hasRestartedAutomatically = false;
     },
-    cameraFailed(state, action: PayloadAction<CameraErrorCode>) {
+    cameraFailed(state, action: PayloadAction<ErrorCode>) {
       state.status = 'failed';
       state.errorCode = action.payload;
     },

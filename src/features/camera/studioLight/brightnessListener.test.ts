@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import type { StudioLightState } from '@/domain/studioLight';
+import { waitForDelay } from '@/domain/timeout';
 
 import { launchTestCamera } from '../../../../tests/support/launchTestCamera';
 import { changeStudioLight } from '../cameraThunks';
@@ -58,7 +59,7 @@ test('a level that the user sets in the background is the one restored', async (
 test('fast toggles with a slow setter restore the original brightness', async () => {
   const { brightness } = app.services;
   brightness.setBrightness = brightness.restoreBrightness = async (level) => {
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await waitForDelay(100);
     brightness.level = level;
   };
   for (let index = 0; index < 10; index++) {

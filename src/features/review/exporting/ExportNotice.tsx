@@ -7,7 +7,7 @@ import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Capture } from '@/domain/capture';
-import { getExportLockReasons } from '@/domain/exportLock';
+import { getExportLockReasons } from '@/domain/exportPolicy';
 import { fitTrimToFreeTier, fitTrimToStories } from '@/domain/trim';
 import { describeLockReasons } from '@/features/effects/describeLockReasons';
 import { selectEntitlementStatus } from '@/features/entitlement/entitlementSlice';

@@ -1,5 +1,5 @@
 import type { Capture } from '@/domain/capture';
-import type { ExportPolicy } from '@/domain/exportLock';
+import type { ExportPolicy } from '@/domain/exportPolicy';
 import type { Tilt } from '@/domain/tilt';
 import { createRenderRequest } from '@/export/captureRendering';
 import type { PlaybackFrame } from '@/services/MediaService';

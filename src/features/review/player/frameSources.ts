@@ -1,7 +1,7 @@
 import type { VideoRef } from 'react-native-video';
 
-import type { Capture } from '@/domain/capture';
-import { computeCroppedSize, limitSize, type Size } from '@/domain/geometry';
+import { computePictureSize, type Capture } from '@/domain/capture';
+import type { Size } from '@/domain/geometry';
 import { openSourceReader } from '@/export/captureSource';
 import type { ExportServices } from '@/export/exportServices';
 import type { PlaybackReader } from '@/services/MediaService';
@@ -17,7 +17,7 @@ export async function openPhotoSource(
   capture: Capture,
   boundsPx: Size,
 ): Promise<FrameSource> {
-  const size = limitSize(computeCroppedSize(capture.sourceSize, capture.cropRect), boundsPx);
+  const size = computePictureSize(capture, boundsPx);
   const reader = await openSourceReader(services, capture, size);
   let clock = { positionMs: 0, rate: 0, updatedAtMs: 0 };
   return {

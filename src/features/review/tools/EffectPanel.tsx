@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCaptureEffect, type Capture } from '@/domain/capture';
 import type { EffectSettings } from '@/domain/effects';
-import { resolveEffect } from '@/export/captureRendering';
+import { resolveEffect } from '@/domain/exportPolicy';
 import { BackgroundOnlyButton } from '@/features/effects/BackgroundOnlyButton';
 import { GlowButton } from '@/features/effects/GlowButton';
 import { GlowPicker } from '@/features/effects/GlowPicker';

@@ -1,8 +1,7 @@
-import type { Capture } from '@/domain/capture';
-import type { ExportPolicy } from '@/domain/exportLock';
-import { computeCroppedSize, limitSize, type Size } from '@/domain/geometry';
-import { withReaderAndSession } from '@/export/captureSource';
-import { createPlannedRequest } from '@/export/createExportPlan';
+import { computePictureSize, type Capture } from '@/domain/capture';
+import type { ExportPolicy } from '@/domain/exportPolicy';
+import type { Size } from '@/domain/geometry';
+import { readRenderRequest, withReaderAndSession } from '@/export/captureSource';
 import type { ExportServices } from '@/export/exportServices';
 
 export const FILMSTRIP_FRAME_COUNT = 7;
@@ -26,17 +25,12 @@ export function renderFilmstrip(
   policy: ExportPolicy,
   { signal, onFrame }: FilmstripOptions,
 ): Promise<void> {
-  const outputSize = limitSize(
-    computeCroppedSize(capture.sourceSize, capture.cropRect),
-    FRAME_BOUNDS,
-  );
+  const outputSize = computePictureSize(capture, FRAME_BOUNDS);
   const plan = { capture, policy, outputSize, hasWatermark: false };
   return withReaderAndSession(services, plan, async (reader, session) => {
     for (let frameIndex = 0; frameIndex < FILMSTRIP_FRAME_COUNT; frameIndex++) {
       const sourceTimeMs = ((frameIndex + 0.5) * (capture.durationMs ?? 0)) / FILMSTRIP_FRAME_COUNT;
-      const frame = await reader.readFrame(sourceTimeMs);
-      const sourceFrame = { frame, cropRect: reader.cropRect, sourceTimeMs };
-      const request = createPlannedRequest(plan, sourceFrame);
+      const request = await readRenderRequest(reader, plan, sourceTimeMs);
       const bytes = await session.encodeImage(request, outputSize, 'jpeg');
       if (signal.aborted) return;
       onFrame(frameIndex, createJpegDataUri(bytes));

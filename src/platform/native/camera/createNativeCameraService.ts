@@ -9,7 +9,7 @@ import { createEmitter, type Unsubscribe } from '@/domain/emitter';
 import { AppError } from '@/domain/errors';
 import { clampValue } from '@/domain/math';
 import { createTaskQueue } from '@/domain/taskQueue';
-import { awaitWithTimeout } from '@/domain/timeout';
+import { awaitWithTimeout, waitForDelay } from '@/domain/timeout';
 import type {
   CameraConfiguration,
   CameraInfo,
@@ -196,7 +196,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     }
     try {
       await switchMode('photo');
-      await new Promise((resolve) => setTimeout(resolve, EXPOSURE_CONVERGENCE_MS));
+      await waitForDelay(EXPOSURE_CONVERGENCE_MS);
       return await writePhoto(photoOutput, files, outputPath);
     } finally {
       await switchMode('video').catch(errors.emit);

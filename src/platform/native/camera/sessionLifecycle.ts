@@ -9,7 +9,7 @@ import { AppError, getErrorMessage } from '@/domain/errors';
 
 const START_TIMEOUT_MS = 5000;
 
-export class CameraInterruptionError extends AppError {
+class CameraInterruptionError extends AppError {
   readonly reason: InterruptionReason;
 
   constructor(reason: InterruptionReason) {

@@ -11,7 +11,7 @@ import {
 } from '@/vision/createFrameAnalyzer';
 import type { ModelName } from '@/vision/models';
 
-export type NativeModel = Pick<TfliteModel, 'runSync'>;
+type NativeModel = Pick<TfliteModel, 'runSync'>;
 
 export interface NativeInferenceOptions {
   worklets: Pick<typeof Worklets, 'createWorkletRuntime' | 'runOnRuntimeAsync'>;

@@ -11,7 +11,12 @@ import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
 import { createRenderCore } from '@/rendering/service/createRenderCore';
 import type { InferenceService } from '@/services/InferenceService';
-import type { FrameHandle, RenderRequest, RenderService } from '@/services/RenderService';
+import {
+  DEFAULT_SESSION_OPTIONS,
+  type FrameHandle,
+  type RenderRequest,
+  type RenderService,
+} from '@/services/RenderService';
 import { VERTEX_REGIONS } from '@/vision/faceTopology';
 
 import { createNativeRenderHost } from './createNativeRenderHost';
@@ -30,12 +35,7 @@ const FULL_EFFECT: EffectSettings = {
   glowId: 'sparkles',
   backgroundOnly: true,
 };
-const SESSION_OPTIONS = {
-  randomSeed: 7,
-  trackingSnapshot: null,
-  startTimeMs: 0,
-  loopDurationMs: null,
-};
+const SESSION_OPTIONS = { ...DEFAULT_SESSION_OPTIONS, randomSeed: 7 };
 
 /** One face whose vertices lie on a spiral, and a person in the right half. */
 const VISION_RESULT: VisionResult = {

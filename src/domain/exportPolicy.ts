@@ -27,6 +27,14 @@ export function applyBackgroundOnlyGate(
   return policy.isBackgroundOnlyEnabled ? effect : { ...effect, backgroundOnly: false };
 }
 
+export function resolveEffect(capture: Capture, policy: ExportPolicy): EffectSettings {
+  return applyBackgroundOnlyGate(getCaptureEffect(capture), policy);
+}
+
+export function needsWatermark(policy: ExportPolicy): boolean {
+  return policy.tier === 'free';
+}
+
 /** Lists the parts of `effect` that need Pro in a video. */
 export function getEffectLockReasons(effect: EffectSettings, policy: ExportPolicy): LockReason[] {
   if (policy.tier === 'pro') return [];

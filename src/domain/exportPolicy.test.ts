@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { SPEEDS } from './capture';
 import { GLOW_IDS, type EffectSettings } from './effects';
-import { getExportLockReasons, type ExportPolicy } from './exportLock';
+import { getExportLockReasons, type ExportPolicy } from './exportPolicy';
 import { createTestClip, createTestPhoto } from '../../tests/support/createTestCapture';
 
 const FREE: ExportPolicy = { tier: 'free', isBackgroundOnlyEnabled: true };
