@@ -1,14 +1,13 @@
 'worklet';
 
 import type { Size } from '@/domain/geometry';
-import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
-import { LANDMARKS } from '@/vision/faceTopology';
+import type { FaceMesh } from '@/domain/vision';
+import { LANDMARKS, VERTEX_REGIONS } from '@/vision/faceTopology';
 
 import { rasterizeFaces, REGION_LEVELS } from './faceRaster';
 import type { FrameAnalysis } from './frameAnalysis';
 import { unrollDiscSamples } from './graphics/discSamples';
 import {
-  clipToRect,
   createPictureTexture,
   drawProgram,
   type Program,
@@ -16,11 +15,24 @@ import {
 } from './graphics/drawProgram';
 import { renderPass, type GraphicsContext } from './graphics/graphicsContext';
 import type { Rect } from './graphics/pictureSpace';
-import { locateLandmark } from './skinRegions';
+import { declareFaceSlots, listFaceSlots, locateLandmark } from './skinRegions';
 
 /** In face heights. */
 const SMOOTHING_RADIUS = 0.04;
 const SMOOTHING_SAMPLE_COUNT = 8;
+/** Rasterisation and bilinear filtering spread a vertex by up to this many texels. */
+const FILTER_MARGIN_TEXELS = 1.5;
+
+const ALL_VERTICES = Array.from(VERTEX_REGIONS.keys());
+const FEATURE_VERTICES = ALL_VERTICES.filter((vertex) =>
+  ['eye', 'mouth'].includes(VERTEX_REGIONS[vertex]),
+);
+
+/** The texture that `decodeFace` reads. Outside its bounds, in picture space, a weight is 0. */
+export interface FaceMap extends Texture {
+  faceBounds: Rect;
+  featureBounds: Rect;
+}
 
 const FACE_MAP_PROGRAM: Program = {
   key: 'face/map',
@@ -28,7 +40,7 @@ const FACE_MAP_PROGRAM: Program = {
     uniform shader raster;
     uniform shader colorMap;
     // Two entries for each face: both cheeks, then the forehead, the height and the opacity.
-    uniform float4 faces[${MAXIMUM_FACE_COUNT * 2}];
+    uniform float4 faces[2 * FACE_SLOT_COUNT];
     const float SKIN_LEVEL = ${REGION_LEVELS.skin};
     // Soft limits on the length of the normal's xy.
     const float INTERIOR_NORMAL_LIMIT = 0.8;
@@ -44,7 +56,7 @@ const FACE_MAP_PROGRAM: Program = {
     float4 main(float2 position) {
       float4 cheeks = faces[0];
       float4 forehead = faces[1];
-      for (int index = 2; index < ${MAXIMUM_FACE_COUNT * 2}; index += 2) {
+      for (int index = 2; index < 2 * FACE_SLOT_COUNT; index += 2) {
         float nearestDistance = distance(cheeks, position.xyxy) * faces[index + 1].z;
         if (distance(faces[index], position.xyxy) * forehead.z < nearestDistance) {
           cheeks = faces[index];
@@ -89,46 +101,51 @@ function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
     .concat(measureFaceHeight(face, extent), face.opacity);
 }
 
-/** Returns the pixels of a map of `size` that the smoothed faces reach. */
-function computeFaceBounds(faces: FaceMesh[], size: Size): Rect {
-  const minimum = [Infinity, Infinity];
-  const maximum = [-Infinity, -Infinity];
-  for (const { positions } of faces) {
-    for (let index = 0; index < positions.length; index++) {
-      const axis = index % 2;
-      const coordinate = positions[index] * (axis === 0 ? size.width : size.height);
-      if (coordinate < minimum[axis]) minimum[axis] = coordinate;
-      if (coordinate > maximum[axis]) maximum[axis] = coordinate;
+/** Returns the part of picture space that `vertices` reach after smoothing. */
+function computeBounds(
+  faces: FaceMesh[],
+  vertices: number[],
+  extent: Size,
+  texelSize: number,
+): Rect {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const face of faces) {
+    const margin =
+      SMOOTHING_RADIUS * measureFaceHeight(face, extent) + FILTER_MARGIN_TEXELS * texelSize;
+    for (const vertex of vertices) {
+      const x = (face.positions[vertex * 2] - 0.5) * extent.width;
+      const y = (face.positions[vertex * 2 + 1] - 0.5) * extent.height;
+      left = Math.min(left, x - margin);
+      top = Math.min(top, y - margin);
+      right = Math.max(right, x + margin);
+      bottom = Math.max(bottom, y + margin);
     }
   }
-  const width = maximum[0] - minimum[0];
-  const height = maximum[1] - minimum[1];
-  const margin = 1 + SMOOTHING_RADIUS * Math.min(width, height);
-  return {
-    x: minimum[0] - margin,
-    y: minimum[1] - margin,
-    width: width + 2 * margin,
-    height: height + 2 * margin,
-  };
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** Returns the texture that `decodeFace` reads. The meshes are drawn once for each `resultKey`. */
+/** The meshes are drawn once for each `resultKey`. */
 export function renderFaceMap(
   graphics: GraphicsContext,
   { size, colorMap }: FrameAnalysis,
   extent: Size,
   faces: FaceMesh[],
   resultKey: string,
-): Texture {
+): FaceMap {
+  const texelSize = extent.width / size.width;
+  const faceBounds = computeBounds(faces, ALL_VERTICES, extent, texelSize);
+  const featureBounds = computeBounds(faces, FEATURE_VERTICES, extent, texelSize);
   const rasterTarget = { name: 'face/raster', size, contentKey: resultKey };
-  const textures = [rasterizeFaces(graphics, rasterTarget, extent, faces), colorMap];
-  const uniforms = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) =>
-    listFaceUniforms(faces[index] ?? faces[0], extent),
-  ).flat();
+  const call = {
+    program: declareFaceSlots(FACE_MAP_PROGRAM, faces),
+    extent,
+    uniforms: listFaceSlots(faces).flatMap((face) => listFaceUniforms(face ?? faces[0], extent)),
+    textures: [rasterizeFaces(graphics, rasterTarget, extent, faces), colorMap],
+    area: [faceBounds],
+  };
   const image = renderPass(graphics, { name: 'face/map', size }, (canvas) => {
     canvas.clear(new Float32Array(4));
-    clipToRect(graphics.Skia, canvas, computeFaceBounds(faces, size));
-    drawProgram(graphics, canvas, size, { program: FACE_MAP_PROGRAM, extent, uniforms, textures });
+    drawProgram(graphics, canvas, size, call);
   });
-  return createPictureTexture(image, extent);
+  return { ...createPictureTexture(image, extent), faceBounds, featureBounds };
 }

@@ -2,7 +2,12 @@
 
 import type { Size } from '@/domain/geometry';
 
-import { renderProgram, type Program, type Texture } from './graphics/drawProgram';
+import {
+  disableFiltering,
+  renderProgram,
+  type Program,
+  type Texture,
+} from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
 import { scaleSize } from './graphics/pictureSpace';
 import { MATH_SKSL } from './shaders/math';
@@ -137,7 +142,7 @@ export function analyzeFrame(graphics: GraphicsContext, source: Source): FrameAn
           program: SMOOTHING_PROGRAM,
           extent,
           uniforms: computeTexelSize(extent, surfaceMapSize).map((length) => length * step),
-          textures: [{ ...input, filter: 'nearest' }],
+          textures: [disableFiltering(input)],
         },
       ),
     slopeMap,

@@ -1,23 +1,28 @@
 'worklet';
 
-import type { SkColor, SkPoint } from '@shopify/react-native-skia';
-
 import type { Size } from '@/domain/geometry';
 import { clampValue, interpolateLinear } from '@/domain/math';
 import type { Particle, ParticleField } from '@/domain/trackingSnapshot';
 
 import { getGlowDefinition } from './glows';
-import { computeFeatureClearance, type FeatureZone } from './glows/featureClearance';
-import type { GlowDefinition, Sprite } from './glows/glowDefinition';
+import type { FaceZone } from './glows/faceClearance';
+import type { GlowDefinition } from './glows/glowDefinition';
+import { appendSprite, type SpriteMesh } from './glows/spriteMesh';
 import {
-  createTextureShader,
+  drawWithShader,
+  getTextureShader,
   renderProgram,
   runWithDisposal,
   type Texture,
 } from './graphics/drawProgram';
 import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
 import { getPixelsPerUnit } from './graphics/pictureSpace';
-import { BLEND_MODULATE, BLEND_SCREEN, VERTEX_TRIANGLES } from './graphics/skiaConstants';
+import {
+  BLEND_MODULATE,
+  BLEND_SCREEN,
+  BLEND_SOURCE_OVER,
+  VERTEX_TRIANGLES,
+} from './graphics/skiaConstants';
 import { wrapPhase, type AnimationLoop, type Lighting } from './lighting';
 import { MATH_SKSL } from './shaders/math';
 import { NOISE_SKSL } from './shaders/noise';
@@ -26,27 +31,13 @@ import { getSpectralMap } from './spectralMap';
 import { PARTICLE_INTERVAL_MS } from './tracking/particleField';
 
 const SPRITE_SIZE_PX = 256;
-const QUAD_CORNERS = [
-  { x: -1, y: -1 },
-  { x: 1, y: -1 },
-  { x: 1, y: 1 },
-  { x: -1, y: 1 },
-];
-const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 
 export interface GlowFrame {
   particleField: ParticleField;
   timeMs: number;
   loop: AnimationLoop | null;
   lighting: Lighting;
-  featureZones: FeatureZone[];
-}
-
-interface SpriteMesh {
-  positions: SkPoint[];
-  textureCoordinates: SkPoint[];
-  colors: SkColor[];
-  indices: number[];
+  faceZones: FaceZone[];
 }
 
 /** Variant `n` occupies the unit square from (n, 0). */
@@ -94,49 +85,23 @@ function computeAge(particle: Particle, { particleField, timeMs, loop }: GlowFra
   return wrapPhase(startAge + (cycleCount * (timeMs - loop.startTimeMs)) / loop.durationMs);
 }
 
-function appendSprite(mesh: SpriteMesh, sprite: Sprite, anchor: SkPoint, scale: number): void {
-  const { color, opacity } = sprite;
-  const cosine = Math.cos(sprite.rotationRadians);
-  const sine = Math.sin(sprite.rotationRadians);
-  // On phones, Skia replaces a colour with opaque black if any component exceeds 1.
-  const vertexColor = new Float32Array(
-    color.concat(opacity).map((value) => clampValue(value, 0, 1)),
-  );
-  for (const index of QUAD_INDICES) mesh.indices.push(mesh.positions.length + index);
-  for (const corner of QUAD_CORNERS) {
-    const x = corner.x * sprite.halfWidth;
-    const y = corner.y * sprite.halfHeight;
-    mesh.positions.push({
-      x: anchor.x + scale * (sprite.offsetX + x * cosine - y * sine),
-      y: anchor.y + scale * (sprite.offsetY + x * sine + y * cosine),
-    });
-    mesh.textureCoordinates.push({
-      x: sprite.variantIndex + (corner.x + 1) / 2,
-      y: (corner.y + 1) / 2,
-    });
-    mesh.colors.push(vertexColor);
-  }
-}
-
 function createSpriteMesh(glow: GlowDefinition, frame: GlowFrame, size: Size): SpriteMesh {
-  const { particleField } = frame;
+  const { particleField, faceZones } = frame;
   const mesh: SpriteMesh = { positions: [], textureCoordinates: [], colors: [], indices: [] };
   const fraction = clampValue((frame.timeMs - particleField.timeMs) / PARTICLE_INTERVAL_MS, 0, 1);
   const scale = getPixelsPerUnit(size);
   for (const particle of particleField.particles) {
     const age = computeAge(particle, frame);
     if (age <= 0 || age >= 1) continue;
-    const anchor = {
-      x: size.width * interpolateLinear(particle.previousX, particle.x, fraction),
-      y: size.height * interpolateLinear(particle.previousY, particle.y, fraction),
-    };
+    const x =
+      ((interpolateLinear(particle.previousX, particle.x, fraction) - 0.5) * size.width) / scale;
+    const y =
+      ((interpolateLinear(particle.previousY, particle.y, fraction) - 0.5) * size.height) / scale;
     const fade = interpolateLinear(particle.previousOpacity, particle.opacity, fraction);
     for (const sprite of glow.createSprites({ ...particle, age }, frame.lighting)) {
-      const x = (anchor.x - size.width / 2) / scale + sprite.offsetX;
-      const y = (anchor.y - size.height / 2) / scale + sprite.offsetY;
-      const opacity =
-        sprite.opacity * fade * computeFeatureClearance(sprite, x, y, frame.featureZones);
-      if (opacity > 0) appendSprite(mesh, { ...sprite, opacity }, anchor, scale);
+      const center = { x: x + sprite.offsetX, y: y + sprite.offsetY };
+      const opacity = sprite.opacity * fade;
+      if (opacity > 0) appendSprite(mesh, { ...sprite, opacity }, center, { size, faceZones });
     }
   }
   return mesh;
@@ -148,16 +113,16 @@ export function prepareGlow(graphics: GraphicsContext, frame: GlowFrame, size: S
   const glow = getGlowDefinition(frame.particleField.glowId);
   const atlas = renderSpriteAtlas(graphics, glow);
   const { positions, textureCoordinates, colors, indices } = createSpriteMesh(glow, frame, size);
+  const blendMode = glow.blendMode === 'screen' ? BLEND_SCREEN : BLEND_SOURCE_OVER;
   return (canvas) => {
     if (positions.length === 0) return;
     runWithDisposal((track) => {
-      const paint = track(Skia.Paint());
-      paint.setShader(createTextureShader(Skia, atlas, track));
-      if (glow.blendMode === 'screen') paint.setBlendMode(BLEND_SCREEN);
       const vertices = track(
         Skia.MakeVertices(VERTEX_TRIANGLES, positions, textureCoordinates, colors, indices),
       );
-      canvas.drawVertices(vertices, BLEND_MODULATE, paint);
+      drawWithShader(graphics, getTextureShader(graphics, atlas, track), blendMode, (paint) => {
+        canvas.drawVertices(vertices, BLEND_MODULATE, paint);
+      });
     });
   };
 }

@@ -1,115 +1,119 @@
 'worklet';
 
-import type { Size } from '@/domain/geometry';
-
 import { computeTexelSize } from './frameAnalysis';
-import { renderProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
+import { disableFiltering, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
-import { getPixelsPerUnit, scaleSize } from './graphics/pictureSpace';
+import { getPixelsPerUnit } from './graphics/pictureSpace';
 import type { Lighting } from './lighting';
-import type { LookDefinition, LookPattern } from './looks/lookDefinition';
+import type { LookOutput } from './lookOutput';
+import { prefilterPattern, renderPattern } from './lookPattern';
+import type { LookDefinition } from './looks/lookDefinition';
 import type { Scene } from './scene';
 import {
-  createControlsProgram,
-  createMaterialProgram,
-  createPatternProgram,
+  createDetailProgram,
+  createFaceLayerProgram,
+  createPlainProgram,
+  listShadingPrograms,
 } from './shaders/lookPrograms';
-import { listSkinRegionUniforms } from './skinRegions';
+import { declareFaceSlots, listSkinRegionUniforms } from './skinRegions';
 import { getSpectralMap } from './spectralMap';
 
-const TILE_SHADING_SCALE = 1 / 3;
-const TILE_PATTERN_PIXELS_PER_UNIT = 256;
-const MAX_PATTERN_DIMENSION_PX = 2560;
-/** Above this many texels per output pixel, a pattern needs mipmaps. */
-const MAX_UNFILTERED_REDUCTION = 1.3;
-
-export interface LookOutput {
-  size: Size;
-  /** A tile is shaded more coarsely, into targets of its own. */
-  isTile: boolean;
+export interface LookParameters extends Lighting {
+  exposureGain: number;
+  opacity: number;
 }
 
-export interface LookMaps {
-  /** The values that every program of the look declares first. */
-  inputs: Pick<ProgramCall, 'uniforms' | 'textures'>;
-  materialMap: Texture;
-  controlsMap: Texture | null;
+/** The full-resolution draw calls of a look. */
+export interface LookCalls {
+  composite: ProgramCall;
+  /** Removes the detail from faces. As a layer, it spares every other pixel a read of the face map. */
+  faceLayer: ProgramCall | null;
 }
 
-function getTargetName(passName: string, lookId: string, output: LookOutput): string {
-  return output.isTile ? `tile/${passName}/${lookId}` : passName;
+export interface LookPlan {
+  /** The low-resolution calls: the material, then the controls if the look has them. */
+  shadingCalls: ProgramCall[];
+  /** `shadingMaps` are the results of `shadingCalls`. */
+  createFinalCalls(shadingMaps: Texture[]): LookCalls;
 }
 
-function renderPattern(
-  graphics: GraphicsContext,
-  lookId: string,
-  { sksl, period, pixelsPerUnit: maxPixelsPerUnit, filter }: LookPattern,
-  pictureExtent: Size,
-  output: LookOutput,
-): Texture {
-  const isRepeated = period !== undefined;
-  const extent = isRepeated ? { width: period, height: period } : pictureExtent;
-  const pixelsPerUnit = Math.min(
-    maxPixelsPerUnit,
-    output.isTile && !isRepeated ? TILE_PATTERN_PIXELS_PER_UNIT : Infinity,
-    MAX_PATTERN_DIMENSION_PX / Math.max(extent.width, extent.height),
+/** Returns the values of the uniforms that every per-frame stage declares first. */
+function listLookUniforms(
+  { source: { extent }, analysis }: Scene,
+  parameters: LookParameters,
+): number[] {
+  return [extent.width / 2, extent.height / 2].concat(
+    computeTexelSize(extent, analysis.size),
+    parameters.tilt,
+    parameters.drift,
+    parameters.lightDirection,
+    [parameters.huePhase, parameters.driftPhase, parameters.exposureGain],
   );
-  const texture = renderProgram(
-    graphics,
-    {
-      name: getTargetName('pattern', lookId, output),
-      size: scaleSize(extent, pixelsPerUnit),
-      contentKey: lookId,
-    },
-    {
-      program: createPatternProgram(lookId, sksl),
-      extent,
-      uniforms: [extent.width / 2, extent.height / 2],
-      textures: [],
-    },
-  );
-  const isReduced = pixelsPerUnit / getPixelsPerUnit(output.size) > MAX_UNFILTERED_REDUCTION;
-  return { ...texture, isRepeated, filter: isReduced ? 'mipmap' : filter };
 }
 
-/** Runs the offscreen passes of a look. */
-export function renderLookMaps(
-  graphics: GraphicsContext,
-  { source: { extent }, analysis, faceMap, faces }: Scene,
+function createFaceLayer(
+  { faceMap }: Scene,
   look: LookDefinition,
-  lighting: Lighting & { exposureGain: number },
+  plainCall: ProgramCall,
+): ProgramCall | null {
+  return (
+    faceMap && {
+      program: createFaceLayerProgram(look),
+      extent: plainCall.extent,
+      uniforms: plainCall.uniforms.concat(look.faceDetailFade ?? 0),
+      textures: plainCall.textures.concat(faceMap),
+      area: [look.faceDetailFade ? faceMap.faceBounds : faceMap.featureBounds],
+      isBlended: true,
+    }
+  );
+}
+
+export function planLook(
+  graphics: GraphicsContext,
+  scene: Scene,
+  look: LookDefinition,
+  parameters: LookParameters,
   output: LookOutput,
-): LookMaps {
-  const size = output.isTile ? scaleSize(analysis.size, TILE_SHADING_SCALE) : analysis.size;
+): LookPlan {
+  const {
+    source: { extent },
+    analysis: { colorMap, surfaceMap },
+    faceMap,
+    faces,
+  } = scene;
+  const uniforms = listLookUniforms(scene, parameters);
   const spectralMap = getSpectralMap(graphics);
   const patternMap = look.pattern && renderPattern(graphics, look.id, look.pattern, extent, output);
-  const inputs = {
-    uniforms: [extent.width / 2, extent.height / 2].concat(
-      computeTexelSize(extent, analysis.size),
-      lighting.tilt,
-      lighting.drift,
-      lighting.lightDirection,
-      [lighting.huePhase, lighting.driftPhase, lighting.exposureGain, faceMap ? 1 : 0],
-    ),
-    // Skia requires a child even where the program does not read it.
-    textures: [spectralMap, patternMap ?? spectralMap, faceMap ?? analysis.surfaceMap],
+  const shadingInputs = {
+    extent,
+    uniforms: uniforms.concat(faceMap ? 1 : 0, listSkinRegionUniforms(faces, extent)),
+    // Skia requires a child for the face map even where the program does not read it.
+    textures: [spectralMap].concat(patternMap ?? [], faceMap ?? surfaceMap, colorMap, surfaceMap),
   };
-  const renderSurfacePass = (passName: string, program: ProgramCall['program']) =>
-    renderProgram(
-      graphics,
-      { name: getTargetName(passName, look.id, output), size },
-      {
-        program,
-        extent,
-        uniforms: inputs.uniforms.concat(listSkinRegionUniforms(faces, extent)),
-        textures: inputs.textures.concat(analysis.colorMap, analysis.surfaceMap),
-      },
-    );
   return {
-    inputs,
-    materialMap: renderSurfacePass('material', createMaterialProgram(look)),
-    controlsMap: look.controls
-      ? renderSurfacePass('controls', createControlsProgram(look.id, look.controls))
-      : null,
+    shadingCalls: listShadingPrograms(look).map((program) => ({
+      ...shadingInputs,
+      program: declareFaceSlots(program, faces),
+    })),
+    createFinalCalls([materialMap, controlsMap]) {
+      const plainCall = {
+        program: createPlainProgram(look),
+        extent,
+        uniforms: [parameters.opacity],
+        textures: [output.sourceMap, materialMap],
+      };
+      if (!look.detail) return { composite: plainCall, faceLayer: null };
+      const composite = {
+        program: createDetailProgram(look, look.detail),
+        extent,
+        uniforms: uniforms.concat(plainCall.uniforms, 1 / getPixelsPerUnit(output.size)),
+        textures: [disableFiltering(spectralMap)].concat(
+          plainCall.textures,
+          patternMap ? prefilterPattern(graphics, look.id, patternMap, extent, output) : [],
+          controlsMap ?? [],
+        ),
+      };
+      return { composite, faceLayer: createFaceLayer(scene, look, plainCall) };
+    },
   };
 }

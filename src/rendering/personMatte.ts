@@ -10,6 +10,7 @@ import { measureFaceHeight } from './faceMap';
 import type { FrameAnalysis } from './frameAnalysis';
 import {
   createPictureTexture,
+  disableFiltering,
   drawProgram,
   renderProgram,
   runWithDisposal,
@@ -21,11 +22,12 @@ import {
   type PassTarget,
   type SkiaApi,
 } from './graphics/graphicsContext';
-import { scaleSize } from './graphics/pictureSpace';
+import { createFullRect, scaleSize } from './graphics/pictureSpace';
+import { renderAtlas } from './graphics/renderAtlas';
 import { ALPHA_PREMULTIPLIED, COLOR_ALPHA_8 } from './graphics/skiaConstants';
 import { computePersonZones, type PersonZones } from './personZones';
 import { LOCAL_COLOR_PROGRAM, MATTE_PROGRAM, TRIMAP_PROGRAM } from './shaders/personMatte';
-import { listSkinRegionUniforms } from './skinRegions';
+import { declareFaceSlots, listSkinRegionUniforms } from './skinRegions';
 
 /** Sizes relative to the frame analysis. */
 const MATTE_SCALE = 1 / 2;
@@ -70,11 +72,6 @@ function computeBandRadius(faces: FaceMesh[], extent: Size): number {
   );
 }
 
-/** For sums of many samples, where filtering costs time and adds nothing. */
-function disableFiltering(texture: Texture): Texture {
-  return { ...texture, filter: 'nearest' };
-}
-
 function renderTrimap(
   graphics: GraphicsContext,
   target: PassTarget,
@@ -105,22 +102,27 @@ export function renderPersonMatte(
   const trimapTarget = { name: 'person/trimap', size, contentKey: resultKey };
   const bandRadius = computeBandRadius(faces, extent);
   const trimap = renderTrimap(graphics, trimapTarget, extent, mask, bandRadius);
-  const renderLocalColor = (side: number) =>
-    renderProgram(
-      graphics,
-      { name: `person/local-color/${side}`, size: scaleSize(analysis.size, LOCAL_COLOR_SCALE) },
-      {
-        program: LOCAL_COLOR_PROGRAM,
-        extent,
-        uniforms: [side, bandRadius * SEARCH_RADIUS_PER_BAND_RADIUS],
-        textures: [trimap, analysis.colorMap].map(disableFiltering),
-      },
-    );
-  const textures = [trimap, renderLocalColor(1), renderLocalColor(0)];
+  const localColorSize = scaleSize(analysis.size, LOCAL_COLOR_SCALE);
+  const localColorEntries = [1, 0].map((side) => ({
+    size: localColorSize,
+    rect: createFullRect(localColorSize),
+    call: {
+      program: LOCAL_COLOR_PROGRAM,
+      extent,
+      uniforms: [side, bandRadius * SEARCH_RADIUS_PER_BAND_RADIUS],
+      textures: [trimap, analysis.colorMap].map(disableFiltering),
+    },
+  }));
+  const textures = [trimap].concat(renderAtlas(graphics, 'person/local-colors', localColorEntries));
   const texture = renderProgram(
     graphics,
     { name: 'person/matte', size },
-    { program: MATTE_PROGRAM, extent, uniforms: listSkinRegionUniforms(faces, extent), textures },
+    {
+      program: declareFaceSlots(MATTE_PROGRAM, faces),
+      extent,
+      uniforms: listSkinRegionUniforms(faces, extent),
+      textures,
+    },
   );
   return { ...texture, zones: computePersonZones(mask, extent, bandRadius) };
 }

@@ -5,16 +5,15 @@ import type { Size } from '@/domain/geometry';
 import type { Tilt } from '@/domain/tilt';
 
 import { prepareGlow } from './glowPass';
-import { listFeatureZones } from './glows/featureClearance';
-import { drawProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
+import { listFaceZones } from './glows/faceClearance';
+import { drawProgram, renderProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
-import { getPixelsPerUnit } from './graphics/pictureSpace';
 import { computeLighting, type AnimationLoop } from './lighting';
-import { renderLookMaps, type LookOutput } from './lookPasses';
+import type { LookOutput } from './lookOutput';
+import { planLook } from './lookPasses';
 import { getLookDefinition } from './looks';
 import { createPersonLayer } from './personLayer';
 import type { Scene } from './scene';
-import { createCompositeProgram } from './shaders/lookPrograms';
 import type { TrackingState } from './tracking/trackingState';
 
 const COPY_PROGRAM = {
@@ -32,9 +31,10 @@ export interface RenderParameters {
   tracking: TrackingState;
 }
 
-export interface FrameOutput extends LookOutput {
-  /** The source, filtered for `size`. */
-  sourceMap: Texture;
+export interface FramePlan {
+  shadingCalls: ProgramCall[];
+  /** `shadingMaps` are the results of `shadingCalls`, at any resolution. */
+  createFinalPass(shadingMaps: Texture[]): DrawCallback;
 }
 
 /** Without a visible effect, a frame needs neither analysis nor inference. */
@@ -48,7 +48,7 @@ function computeLookOpacity(intensity: number): number {
   return fraction * (1.7 - 0.7 * fraction);
 }
 
-function createSourceCall(extent: Size, { sourceMap }: FrameOutput): ProgramCall {
+function createSourceCall(extent: Size, { sourceMap }: LookOutput): ProgramCall {
   return { program: COPY_PROGRAM, extent, uniforms: [], textures: [sourceMap] };
 }
 
@@ -56,9 +56,57 @@ function createSourceCall(extent: Size, { sourceMap }: FrameOutput): ProgramCall
 export function renderSource(
   graphics: GraphicsContext,
   extent: Size,
-  output: FrameOutput,
+  output: LookOutput,
 ): DrawCallback {
   return (canvas) => drawProgram(graphics, canvas, output.size, createSourceCall(extent, output));
+}
+
+export function planFrame(
+  graphics: GraphicsContext,
+  scene: Scene,
+  { effect, timeMs, tilt, loop, tracking }: RenderParameters,
+  output: LookOutput,
+): FramePlan {
+  const { exposureGain, particleField } = tracking;
+  const { extent } = scene.source;
+  const look = getLookDefinition(effect.lookId);
+  const lighting = computeLighting(tilt, timeMs, loop);
+  const lookParameters = {
+    ...lighting,
+    exposureGain,
+    opacity: computeLookOpacity(effect.intensity),
+  };
+  const { shadingCalls, createFinalCalls } = planLook(
+    graphics,
+    scene,
+    look,
+    lookParameters,
+    output,
+  );
+
+  const presence = effect.backgroundOnly ? (tracking.personPresence?.weight ?? 0) : 0;
+  const personLayer =
+    scene.personMatte && presence > 0
+      ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
+      : null;
+  const faceZones = listFaceZones(scene.faces, extent);
+  const drawGlow =
+    particleField &&
+    prepareGlow(graphics, { particleField, timeMs, loop, lighting, faceZones }, output.size);
+
+  return {
+    shadingCalls,
+    createFinalPass(shadingMaps) {
+      const { composite, faceLayer } = createFinalCalls(shadingMaps);
+      return (canvas) => {
+        const drawCall = (call: ProgramCall) => drawProgram(graphics, canvas, output.size, call);
+        drawCall({ ...composite, area: personLayer?.effectArea });
+        if (faceLayer) drawCall(faceLayer);
+        drawGlow?.(canvas);
+        personLayer?.calls.forEach(drawCall);
+      };
+    },
+  };
 }
 
 /**
@@ -68,44 +116,14 @@ export function renderSource(
 export function renderFrame(
   graphics: GraphicsContext,
   scene: Scene,
-  { effect, timeMs, tilt, loop, tracking }: RenderParameters,
-  output: FrameOutput,
+  parameters: RenderParameters,
+  output: LookOutput,
 ): DrawCallback {
-  const { exposureGain, particleField } = tracking;
-  const { extent } = scene.source;
-  const look = getLookDefinition(effect.lookId);
-  const lighting = { ...computeLighting(tilt, timeMs, loop), exposureGain };
-  const { inputs, materialMap, controlsMap } = renderLookMaps(
-    graphics,
-    scene,
-    look,
-    lighting,
-    output,
-  );
-
-  const presence = effect.backgroundOnly ? (tracking.personPresence?.weight ?? 0) : 0;
-  const personLayer =
-    scene.personMatte && presence > 0
-      ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
-      : null;
-  const featureZones = listFeatureZones(scene.faces, extent);
-  const drawGlow =
-    particleField &&
-    prepareGlow(graphics, { particleField, timeMs, loop, lighting, featureZones }, output.size);
-
-  const composite = {
-    program: createCompositeProgram(look),
-    extent,
-    uniforms: inputs.uniforms.concat(
-      computeLookOpacity(effect.intensity),
-      1 / getPixelsPerUnit(output.size),
+  const { shadingCalls, createFinalPass } = planFrame(graphics, scene, parameters, output);
+  const { size } = scene.analysis;
+  return createFinalPass(
+    shadingCalls.map((call, index) =>
+      renderProgram(graphics, { name: `shading/${index}`, size }, call),
     ),
-    textures: inputs.textures.concat(output.sourceMap, materialMap, controlsMap ?? materialMap),
-    area: personLayer?.effectArea,
-  };
-  return (canvas) => {
-    drawProgram(graphics, canvas, output.size, composite);
-    drawGlow?.(canvas);
-    personLayer?.calls.forEach((call) => drawProgram(graphics, canvas, output.size, call));
-  };
+  );
 }

@@ -4,17 +4,19 @@ import type { Size } from '@/domain/geometry';
 import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
 import { LANDMARKS } from '@/vision/faceTopology';
 
+import type { Program } from './graphics/drawProgram';
+
 /** Colour alone takes wood and warm walls for skin, so it counts fully only on a head and neck. */
 export const SKIN_REGION_SKSL = `
   // For each face: the forehead, then the vector from there to the chin.
-  uniform float4 faceAxes[${MAXIMUM_FACE_COUNT}];
-  uniform float faceOpacities[${MAXIMUM_FACE_COUNT}];
+  uniform float4 faceAxes[FACE_SLOT_COUNT];
+  uniform float faceOpacities[FACE_SLOT_COUNT];
   // The point between the ears, which stays above the neck when the head turns.
-  uniform float2 headCenters[${MAXIMUM_FACE_COUNT}];
+  uniform float2 headCenters[FACE_SLOT_COUNT];
 
   float computeSkinRegion(float2 position) {
     float weight = 0.0;
-    for (int index = 0; index < ${MAXIMUM_FACE_COUNT}; index++) {
+    for (int index = 0; index < FACE_SLOT_COUNT; index++) {
       if (faceOpacities[index] > 0.0) {
         float2 axis = faceAxes[index].zw;
         // In face heights: x runs down the face, and y across it.
@@ -36,8 +38,23 @@ export function locateLandmark({ positions }: FaceMesh, landmark: number, extent
   ];
 }
 
+/** A picture without a face has one slot too, so that a face can appear without a compilation. */
+export function listFaceSlots(faces: FaceMesh[]): (FaceMesh | undefined)[] {
+  const length = faces.length > 1 ? MAXIMUM_FACE_COUNT : 1;
+  return Array.from({ length }, (_, index) => faces.at(index));
+}
+
+/** Defines `FACE_SLOT_COUNT`, so that only a group picture pays for loops over faces. */
+export function declareFaceSlots({ key, sksl }: Program, faces: FaceMesh[]): Program {
+  const slotCount = listFaceSlots(faces).length;
+  return {
+    key: `${key}/${slotCount}`,
+    sksl: [`const int FACE_SLOT_COUNT = ${slotCount};`].concat(sksl),
+  };
+}
+
 export function listSkinRegionUniforms(faces: FaceMesh[], extent: Size): number[] {
-  const slots = Array.from({ length: MAXIMUM_FACE_COUNT }, (_, index) => faces.at(index));
+  const slots = listFaceSlots(faces);
   const axes = slots.flatMap((face) => {
     if (!face) return [0, 0, 0, 0];
     const forehead = locateLandmark(face, LANDMARKS.forehead, extent);

@@ -2,13 +2,14 @@ import { describe, expect, it, vi } from 'vitest';
 
 import type { EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING } from '@/domain/geometry';
-import type { VisionResult } from '@/domain/vision';
+import type { FaceMesh, VisionResult } from '@/domain/vision';
 import { createFaceMesh } from '@/vision/faceMesh';
 import { LANDMARKS } from '@/vision/faceTopology';
 
 import { createRenderEngine } from './engine/createRenderEngine';
 import { analyzeFrame } from './frameAnalysis';
 import { readImagePixels } from './graphics/graphicsContext';
+import * as looks from './looks';
 import { createSource } from './source';
 import { renderSubjectMaps } from './subjectMaps';
 import { loadCpuSkia } from '../../tests/support/loadCpuSkia';
@@ -17,7 +18,11 @@ import {
   createFrameParameters,
   SESSION_OPTIONS,
 } from '../../tests/support/rendering/createCpuHost';
-import { createPicture, readColor } from '../../tests/support/rendering/testPictures';
+import {
+  createPicture,
+  readColor,
+  type TestPicture,
+} from '../../tests/support/rendering/testPictures';
 import { createNeutralLandmarks } from '../../tests/support/vision/createFakeModels';
 
 vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
@@ -86,6 +91,16 @@ describe('face map', () => {
   const UPPER_EYELID = 159;
   const LOWER_EYELID = 145;
 
+  function computeMidpoint(
+    { positions }: FaceMesh,
+    first: number,
+    second = first,
+  ): [number, number] {
+    const computeMean = (axis: number) =>
+      (positions[first * 2 + axis] + positions[second * 2 + axis]) / 2;
+    return [computeMean(0), computeMean(1)];
+  }
+
   /** Returns a function that reads the map between two landmarks, or above them. */
   function renderFace(color: number[], opacity: number) {
     const host = createCpuHost(skia);
@@ -109,9 +124,7 @@ describe('face map', () => {
     ).faceMap!;
     const pixels = readImagePixels(image);
     return (first: number, second = first, offsetY = 0) => {
-      const [x, y] = [0, 1].map(
-        (axis) => (face.positions[first * 2 + axis] + face.positions[second * 2 + axis]) / 2,
-      );
+      const [x, y] = computeMidpoint(face, first, second);
       const index =
         Math.floor((y + offsetY) * image.height()) * image.width() + Math.floor(x * image.width());
       const [normalX, , faceWeight, featureWeight] = Array.from(
@@ -133,6 +146,33 @@ describe('face map', () => {
     expect(readTexel(LANDMARKS.forehead, LANDMARKS.forehead, -0.25).faceWeight).toBe(0);
     expect(readTexel(UPPER_EYELID, LOWER_EYELID).featureWeight).toBe(1);
     expect(readTexel(LANDMARKS.upperLip, LANDMARKS.lowerLip).featureWeight).toBe(0);
+  });
+
+  it('removes the detail of a look from the eyes, and faceDetailFade of it from the skin', () => {
+    const face = createFaceMesh(createNeutralLandmarks([64, 64], 100), SIZE, 1);
+    const { commands } = createRenderEngine(createCpuHost(skia), 0);
+    commands.openStream(1, SESSION_OPTIONS);
+    commands.setFrame(
+      1,
+      createPicture(SIZE, () => SKIN_COLOR),
+      FULL_FRAMING,
+    );
+    commands.setVisionResult(1, { faces: [face], personMask: null, isPersonDetected: true });
+    using _ = vi.spyOn(looks, 'getLookDefinition').mockReturnValue({
+      id: 'black',
+      name: 'Black',
+      baseSaturation: 1,
+      shading: 'Material shadeSurface(Surface surface) { return createMaterial(float3(1)); }',
+      detail: 'float3 shadeDetail(Detail detail) { return float3(0); }',
+      faceDetailFade: 0.5,
+    });
+    const output = commands.renderVideoFrame(1, createFrameParameters({ intensity: 100 }), SIZE);
+    const readRed = (x: number, y: number) =>
+      readColor(output as TestPicture, Math.floor(x * SIZE.width), Math.floor(y * SIZE.height))[0] /
+      SKIN_COLOR[0];
+    expect(readRed(...computeMidpoint(face, UPPER_EYELID, LOWER_EYELID))).toBeCloseTo(1, 1);
+    expect(readRed(...computeMidpoint(face, LANDMARKS.leftCheek))).toBeCloseTo(0.5, 1);
+    expect(readRed(0, 0.99)).toBe(0);
   });
 
   it('stops at the hairline and scales with opacity', () => {

@@ -2,16 +2,15 @@
 
 import type { VisionResult } from '@/domain/vision';
 
-import { renderFaceMap } from './faceMap';
+import { renderFaceMap, type FaceMap } from './faceMap';
 import type { FrameAnalysis } from './frameAnalysis';
-import type { Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
 import { renderPersonMatte, type PersonMatte } from './personMatte';
 import type { Source } from './source';
 
 /** The inference result as textures, which `SUBJECT_SKSL` decodes. */
 export interface SubjectMaps {
-  faceMap: Texture | null;
+  faceMap: FaceMap | null;
   personMatte: PersonMatte | null;
 }
 

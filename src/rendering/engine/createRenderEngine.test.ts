@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { FULL_FRAMING } from '@/domain/geometry';
+import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import type { RenderSessionOptions } from '@/services/RenderService';
 
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
@@ -113,19 +113,48 @@ describe('preview', () => {
     expect(difference).toBeLessThan(0.6 * measureDifference(withoutGlow, picture));
   });
 
-  test('tiles share one atlas and compile at most two looks per frame', () => {
+  test('tiles share one atlas and compile one look per frame, after the first frame', () => {
     const preview = openPreview(NO_EFFECT);
-    const tiles = LOOKS.slice(0, 3).map(({ id, index }) => ({
+    const tiles = LOOKS.slice(0, 2).map(({ id, index }) => ({
       viewId: index,
       width: 12,
       height: 16,
       tileEffect: createFrameParameters({ lookId: id }).effect,
     }));
     preview.commands.setViews(PREVIEW_STREAM_ID, tiles);
-    const frames = [0, 100].map((timeMs) => preview.submitFrame(BALL, { timeMs }));
-    expect(frames.map(({ layout }) => layout.regions.length)).toEqual([2, 3]);
-    expect(frames.map(({ report }) => report.hasPendingTiles)).toEqual([true, false]);
+    const frames = [0, 100, 200, 300].map((timeMs) => preview.submitFrame(BALL, { timeMs }));
+    expect(frames.map(({ layout }) => layout?.regions.length)).toEqual([undefined, 1, 1, 2]);
+    expect(frames.map(({ report }) => report.hasPendingTiles)).toEqual([true, true, false, false]);
   });
+
+  test.each([6, 13, 24])(
+    'each of %i tiles shows every second frame, from an atlas of one size',
+    (length) => {
+      const host = createCpuHost(skia);
+      const { commands, renderPreviewFrame } = createRenderEngine(host, 0);
+      const tileEffect = createFrameParameters().effect;
+      const viewIds = Array.from({ length }, (_, viewId) => viewId);
+      commands.setViews(
+        PREVIEW_STREAM_ID,
+        viewIds.map((viewId) => ({ viewId, width: 96 + viewId, height: 1, tileEffect })),
+      );
+      const frame = {
+        image: host.loadFrame(BALL),
+        clockwiseDegrees: 0,
+        isMirrored: false,
+        zoomFactor: 1,
+      };
+      for (const timeMs of [0, 33, 67, 100]) renderPreviewFrame({ ...frame, timeMs });
+
+      const layouts = host.presentations.map(({ layout }) => layout);
+      const presentedIds = layouts.flatMap(({ regions }) => regions.map(({ viewId }) => viewId));
+      expect(presentedIds.sort()).toEqual(viewIds.concat(viewIds).sort());
+      for (const { size, regions } of layouts) {
+        expect(size).toEqual(layouts[0].size);
+        expect(regions.length).toBeLessThanOrEqual(12);
+      }
+    },
+  );
 });
 
 describe('session', () => {
@@ -145,6 +174,25 @@ describe('session', () => {
     expect(measureDifference(renderAtTime(2000), start)).toBeGreaterThan(2);
     expect(measureDifference(renderAtTime(5233.9), start)).toBeLessThan(0.1);
     expect(compile).not.toHaveBeenCalled();
+  });
+
+  test('streams share the three most recent patterns, although their sizes round differently', () => {
+    const host = createCpuHost(skia);
+    const { commands } = createRenderEngine(host, 0);
+    using createSurface = vi.spyOn(host, 'createSurface');
+    const countSurfaces = (size: Size) => {
+      createSurface.mockClear();
+      commands.openStream(1, SESSION_OPTIONS);
+      commands.setFrame(1, createPicture(size, paintBall), FULL_FRAMING);
+      commands.renderVideoFrame(1, createFrameParameters(), { width: 1, height: 1 });
+      commands.closeStream(1);
+      return createSurface.mock.calls.length;
+    };
+    const counts = [100, 150, 200, 101, 250, 150].map((width) =>
+      countSurfaces({ width, height: 100 }),
+    );
+    const isBaked = counts.map((count) => count > Math.min(...counts));
+    expect(isBaked).toEqual([true, true, true, false, true, true]);
   });
 
   // On black, the dark outline in the first row is invisible.

@@ -1,10 +1,11 @@
 'worklet';
 
 import {
+  createGraphicsContext,
   MAX_SURFACE_DIMENSION_PX,
+  releaseSharedObjects,
   releaseTargets,
   validateSize,
-  type GraphicsContext,
 } from '../graphics/graphicsContext';
 import { createSource } from '../source';
 import {
@@ -40,13 +41,7 @@ function releaseStream(stream: Stream): void {
 
 /** Creates the synchronous half of `RenderService`. It must stay on the thread that created it. */
 export function createRenderEngine(host: RenderHost, previewRandomSeed: number): RenderEngine {
-  const shared: GraphicsContext = {
-    Skia: host.Skia,
-    createSurface: (width, height) => host.createSurface(width, height),
-    programs: new Map(),
-    images: new Map(),
-    targets: new Map(),
-  };
+  const shared = createGraphicsContext(host);
   const previewStream = createStream(shared, {
     randomSeed: previewRandomSeed,
     trackingSnapshot: null,
@@ -95,7 +90,7 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
     readVisionPicture: (streamId) => readVisionPicture(getStream(streamId)),
     setVisionResult: (streamId, result) => setVisionResult(getStream(streamId), result),
     presentFrame: (streamId, parameters) =>
-      presentViews(host, getStream(streamId), parameters, true),
+      presentViews(host, getStream(streamId), parameters, { index: 0, count: 1 }),
     renderVideoFrame(streamId, parameters, outputSize) {
       validateSize('outputSize', outputSize, MAX_SURFACE_DIMENSION_PX);
       const draw = renderStream(getStream(streamId), parameters, outputSize);
@@ -113,10 +108,7 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
     commands,
     releaseResources() {
       streams.forEach(releaseStream);
-      for (const cache of [shared.programs, shared.images]) {
-        cache.forEach((object) => object.dispose());
-        cache.clear();
-      }
+      releaseSharedObjects(shared);
     },
   };
 }

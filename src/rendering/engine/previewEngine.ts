@@ -13,10 +13,13 @@ import type { CameraFrame, RenderCommands, RenderEngine, RenderHost } from './en
 import { presentViews } from './presentViews';
 import { readVisionPicture } from './readPictures';
 import { setSource, setVisionResult, type Stream } from './stream';
+import type { TileBatch } from './viewLayout';
 import { createTrackingSnapshot } from '../tracking/trackingState';
 
-/** Tiles show every second frame of a 30 fps camera. */
-export const MIN_TILE_INTERVAL_MS = 55;
+/** Tiles take turns in batches, so that each shows every second frame of a 30 fps camera. */
+const MIN_BATCH_INTERVAL_MS = 25;
+const MIN_TURN_COUNT = 2;
+const MAX_TILES_PER_BATCH = 12;
 
 type PreviewCommandName = Extract<keyof RenderCommands, `${string}Preview${string}`>;
 
@@ -42,8 +45,19 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
   let tilt = UPRIGHT_TILT;
   let presented = { timeMs: 0, tilt };
   let firstFrameTimeMs: number | null = null;
-  let tileTimeMs = -Infinity;
+  let batchTimeMs = -Infinity;
+  let batchIndex = 0;
   let isVisionInputRequested = true;
+
+  // A single batch alternates with an empty turn, which the first frame gets.
+  const takeTileBatch = (timeMs: number): TileBatch | null => {
+    if (Math.abs(timeMs - batchTimeMs) < MIN_BATCH_INTERVAL_MS) return null;
+    const tileCount = stream.views.filter((view) => view.tileEffect).length;
+    const count = Math.max(1, Math.ceil(tileCount / MAX_TILES_PER_BATCH));
+    batchTimeMs = timeMs;
+    batchIndex = (batchIndex + 1) % Math.max(count, MIN_TURN_COUNT);
+    return { index: batchIndex, count };
+  };
 
   const takeVisionInput = (timeMs: number): VisionInput | null => {
     if (!isVisionInputRequested || !isEffectVisible(effect)) return null;
@@ -57,12 +71,10 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
     renderPreviewFrame(frame) {
       firstFrameTimeMs ??= frame.timeMs;
       const timeMs = frame.timeMs - firstFrameTimeMs;
-      const includesTiles = Math.abs(timeMs - tileTimeMs) >= MIN_TILE_INTERVAL_MS;
-      if (includesTiles) tileTimeMs = timeMs;
       try {
         setSource(stream, createCameraSource(frame, aspectRatio));
         const parameters = { effect, timeMs, tilt, hasWatermark: false };
-        const report = presentViews(host, stream, parameters, includesTiles);
+        const report = presentViews(host, stream, parameters, takeTileBatch(timeMs));
         presented = { timeMs, tilt };
         return { ...report, visionInput: takeVisionInput(timeMs) };
       } finally {

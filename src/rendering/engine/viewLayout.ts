@@ -4,12 +4,23 @@ import { limitSize, type Size } from '@/domain/geometry';
 
 import type { ViewDescription, ViewLayout } from './engineTypes';
 import { createFullRect, getPixelsPerUnit, scaleSize } from '../graphics/pictureSpace';
+import { layOutCells } from '../graphics/renderAtlas';
 
 const MAX_VIEW_SIZE = { width: 2048, height: 2048 };
 /** A smaller source is scaled up to this, so that sprites and patterns stay sharp. */
 const MIN_DETAIL_DIMENSION_PX = 1280;
 const MAX_TILE_SIZE = { width: 200, height: 200 };
-const ATLAS_COLUMN_COUNT = 4;
+
+/** One of `count` consecutive parts of a list of tiles. From `index` equal to `count`, it is empty. */
+export interface TileBatch {
+  index: number;
+  count: number;
+}
+
+export function selectBatch<T>(items: T[], { index, count }: TileBatch): T[] {
+  const length = Math.ceil(items.length / count);
+  return items.slice(index * length, (index + 1) * length);
+}
 
 /** Returns `pictureSize` scaled to just cover `bounds`. */
 export function computeCoverSize(pictureSize: Size, bounds: Size): Size {
@@ -30,24 +41,13 @@ export function createViewLayout(view: ViewDescription, sourceSize: Size): ViewL
   return { type: 'view', size, regions: [{ viewId: view.viewId, rect: createFullRect(size) }] };
 }
 
-/** Lays out one region per tile, in order, each with the aspect ratio of its view. */
-export function createTileLayout(tiles: ViewDescription[]): ViewLayout {
-  const sizes = tiles.map((tile) => limitSize(tile, MAX_TILE_SIZE));
-  const cellWidth = sizes.reduce((maximum, { width }) => Math.max(maximum, width), 1);
-  const cellHeight = sizes.reduce((maximum, { height }) => Math.max(maximum, height), 1);
-  return {
-    type: 'tiles',
-    size: {
-      width: cellWidth * Math.min(tiles.length, ATLAS_COLUMN_COUNT),
-      height: cellHeight * Math.ceil(tiles.length / ATLAS_COLUMN_COUNT),
-    },
-    regions: tiles.map(({ viewId }, index) => ({
-      viewId,
-      rect: {
-        x: cellWidth * (index % ATLAS_COLUMN_COUNT),
-        y: cellHeight * Math.floor(index / ATLAS_COLUMN_COUNT),
-        ...sizes[index],
-      },
-    })),
-  };
+/** Lays out one region per tile of a batch, each with the aspect ratio of its view. */
+export function createTileLayout(tiles: ViewDescription[], batch: TileBatch): ViewLayout {
+  // All batches get the same size, so that they can share one surface.
+  const { size, cells } = layOutCells(
+    tiles.map((tile) => limitSize(tile, MAX_TILE_SIZE)),
+    selectBatch(tiles, { ...batch, index: 0 }).length,
+  );
+  const regions = tiles.map(({ viewId }, index) => ({ viewId, rect: cells[index] }));
+  return { type: 'tiles', size, regions: selectBatch(regions, batch) };
 }

@@ -3,7 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { GLOW_IDS, type GlowId } from '@/domain/effects';
 
 import { getGlowDefinition, GLOWS } from '.';
-import { listFeatureZones, type FeatureZone } from './featureClearance';
+import { listFaceZones, type FaceZone } from './faceClearance';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import { createCpuHost } from '../../../tests/support/rendering/createCpuHost';
 import { createTestFace } from '../../../tests/support/rendering/createTestFace';
@@ -24,6 +24,12 @@ const SIZE = { width: 64, height: 64 };
 /** In squares of the shorter side. It is about half of a 9:16 picture. */
 const MAX_SPRITE_AREA = 0.95;
 const SEVEN_DAYS_MS = 7 * 24 * 3_600_000;
+const FACE_PIXELS = [
+  { x: 25, y: 25 },
+  { x: 38, y: 25 },
+  { x: 32, y: 48 },
+  { x: 32, y: 57 },
+];
 
 const host = createCpuHost(await loadCpuSkia());
 const lighting = computeLighting({ pitchDegrees: 10, rollDegrees: -30 }, 0, null);
@@ -32,6 +38,7 @@ const getEdgeMap = () => ({
   cells: new Uint8Array(4 * SIZE.width * SIZE.height).fill(200),
   noiseLevel: 50,
   peakLevel: 200,
+  faceZones: [] as FaceZone[],
 });
 
 function createField(glowId: GlowId, randomSeed: number) {
@@ -40,13 +47,13 @@ function createField(glowId: GlowId, randomSeed: number) {
 
 function renderGlow(
   glowId: GlowId,
-  { randomSeed = 1, startTimeMs = 0, elapsedMs = 0, featureZones = [] as FeatureZone[] },
+  { randomSeed = 1, startTimeMs = 0, elapsedMs = 0, faceZones = [] as FaceZone[] },
 ): TestPicture {
   const particleField = { ...createField(glowId, randomSeed), timeMs: startTimeMs };
   const timeMs = startTimeMs + elapsedMs;
   const drawGlow = prepareGlow(
     host,
-    { particleField, timeMs, loop: null, lighting, featureZones },
+    { particleField, timeMs, loop: null, lighting, faceZones },
     SIZE,
   );
   const payload = host.createVideoPayload(SIZE, (canvas) => {
@@ -80,12 +87,26 @@ describe.each(GLOWS)('$id', ({ id }) => {
     expect(measureStep(SEVEN_DAYS_MS)).toBe(measureStep(0));
   });
 
-  test('puts no light on the eyes', () => {
-    const featureZones = listFeatureZones([createTestFace()], { width: 1, height: 1 });
+  test('puts no light on the eyes, chin or throat', () => {
+    const faceZones = listFaceZones([createTestFace()], { width: 1, height: 1 });
     for (let randomSeed = 0; randomSeed < 8; randomSeed++) {
-      const picture = renderGlow(id, { randomSeed, featureZones });
-      expect(Math.max(...readColor(picture, 25, 25), ...readColor(picture, 38, 25))).toBe(0);
+      const picture = renderGlow(id, { randomSeed, faceZones });
+      expect(Math.max(...FACE_PIXELS.flatMap(({ x, y }) => readColor(picture, x, y)))).toBe(0);
     }
+  });
+
+  test('spawns most of its population beside a face', () => {
+    const map = {
+      ...getEdgeMap(),
+      faceZones: listFaceZones([createTestFace()], { width: 1, height: 1 }),
+    };
+    const { particles } = updateParticleField(
+      undefined,
+      { glowId: id, randomSeed: 1, getEdgeMap: () => map },
+      0,
+    );
+    expect(particles.filter(({ x, y }) => Math.hypot(x - 0.5, y - 0.5) < 0.1)).toEqual([]);
+    expect(particles.length).toBeGreaterThan(getGlowDefinition(id).particleCount / 2);
   });
 
   test.each([0, 1])('is invisible at age %i', (age) => {

@@ -1,6 +1,7 @@
 'worklet';
 
 import type {
+  BlendMode,
   SkCanvas,
   SkImage,
   SkPaint,
@@ -21,15 +22,24 @@ import {
 import { computeCoverTransform, type AffineTransform, type Rect } from './pictureSpace';
 import {
   BLEND_SOURCE,
-  CLIP_INTERSECT,
+  BLEND_SOURCE_OVER,
   FILTER_LINEAR,
   FILTER_NEAREST,
   MIPMAP_LINEAR,
+  MIPMAP_NEAREST,
   MIPMAP_NONE,
   TILE_CLAMP,
   TILE_REPEAT,
   VERTEX_TRIANGLES,
 } from './skiaConstants';
+
+/** By filter. `mipmap` reads one level, at half the cost of `trilinear`. */
+const MIPMAP_MODES = {
+  nearest: MIPMAP_NONE,
+  linear: MIPMAP_NONE,
+  mipmap: MIPMAP_NEAREST,
+  trilinear: MIPMAP_LINEAR,
+};
 
 export interface Program {
   /** Identifies `sksl`, which is compiled on first use. */
@@ -42,7 +52,7 @@ export interface Texture {
   image: SkImage;
   /** From pixels of `image` to the coordinates that the shader passes to `eval`. */
   transform: AffineTransform;
-  filter: 'nearest' | 'linear' | 'mipmap';
+  filter: keyof typeof MIPMAP_MODES;
   isRepeated?: boolean;
 }
 
@@ -80,24 +90,64 @@ export function createPictureTexture(image: SkImage, extent: Size): Texture {
   return { image, transform: computeCoverTransform(getImageSize(image), extent), filter: 'linear' };
 }
 
-export function createTextureShader(skia: SkiaApi, texture: Texture, track: TrackObject): SkShader {
-  const tileMode = texture.isRepeated ? TILE_REPEAT : TILE_CLAMP;
-  return track(
-    texture.image.makeShaderOptions(
-      tileMode,
-      tileMode,
-      texture.filter === 'nearest' ? FILTER_NEAREST : FILTER_LINEAR,
-      texture.filter === 'mipmap' ? MIPMAP_LINEAR : MIPMAP_NONE,
-      track(skia.Matrix(texture.transform.concat(0, 0, 1))),
-    ),
+export function disableFiltering(texture: Texture): Texture {
+  return { ...texture, filter: 'nearest' };
+}
+
+function createTextureShader(
+  skia: SkiaApi,
+  { image, transform, filter, isRepeated }: Texture,
+  track: TrackObject,
+): SkShader {
+  const tileMode = isRepeated ? TILE_REPEAT : TILE_CLAMP;
+  return image.makeShaderOptions(
+    tileMode,
+    tileMode,
+    filter === 'nearest' ? FILTER_NEAREST : FILTER_LINEAR,
+    MIPMAP_MODES[filter],
+    track(skia.Matrix(transform.concat(0, 0, 1))),
   );
 }
 
-export function clipToRect(skia: SkiaApi, canvas: SkCanvas, rect: Rect): void {
-  runWithDisposal((track) => {
-    const bounds = track(skia.XYWHRect(rect.x, rect.y, rect.width, rect.height));
-    canvas.clipRect(bounds, CLIP_INTERSECT, false);
-  });
+/** All passes share the shader of an image that `graphics` owns. Any other is passed to `track`. */
+export function getTextureShader(
+  graphics: GraphicsContext,
+  texture: Texture,
+  track: TrackObject,
+): SkShader {
+  const shaders = graphics.imageShaders.get(texture.image);
+  if (!shaders) return track(createTextureShader(graphics.Skia, texture, track));
+  const { transform, filter, isRepeated } = texture;
+  const samplingMode = isRepeated ? `${filter}/repeated` : filter;
+  const cached = shaders.get(samplingMode);
+  if (cached?.transform.every((value, index) => value === transform[index])) return cached.shader;
+  const shader = createTextureShader(graphics.Skia, texture, track);
+  if (cached) track(cached.shader);
+  shaders.set(samplingMode, { transform, shader });
+  return shader;
+}
+
+/** Calls `draw` with the context's paint for `blendMode`. */
+export function drawWithShader(
+  graphics: GraphicsContext,
+  shader: SkShader,
+  blendMode: BlendMode,
+  draw: (paint: SkPaint) => void,
+): void {
+  let paint = graphics.paints.get(blendMode);
+  if (!paint) {
+    paint = graphics.Skia.Paint();
+    paint.setBlendMode(blendMode);
+    paint.setAntiAlias(false);
+    graphics.paints.set(blendMode, paint);
+  }
+  paint.setShader(shader);
+  try {
+    draw(paint);
+  } finally {
+    // The shader would keep its images alive.
+    paint.setShader(null);
+  }
 }
 
 /** Uses one draw call, because Skia sets up a runtime shader again for each. */
@@ -137,16 +187,15 @@ export function drawProgram(
 ): void {
   const effect = compileProgram(graphics, program);
   runWithDisposal((track) => {
-    const children = textures.map((texture) => createTextureShader(graphics.Skia, texture, track));
-    const paint = track(graphics.Skia.Paint());
-    paint.setShader(track(effect.makeShaderWithChildren(uniforms, children)));
-    if (!isBlended) paint.setBlendMode(BLEND_SOURCE);
-    paint.setAntiAlias(false);
+    const children = textures.map((texture) => getTextureShader(graphics, texture, track));
+    const shader = track(effect.makeShaderWithChildren(uniforms, children));
     canvas.save();
     canvas.translate(size.width / 2, size.height / 2);
     canvas.scale(size.width / extent.width, size.height / extent.height);
-    if (area) drawRects(graphics.Skia, canvas, area, paint);
-    else canvas.drawPaint(paint);
+    drawWithShader(graphics, shader, isBlended ? BLEND_SOURCE_OVER : BLEND_SOURCE, (paint) => {
+      if (area) drawRects(graphics.Skia, canvas, area, paint);
+      else canvas.drawPaint(paint);
+    });
     canvas.restore();
   });
 }

@@ -1,20 +1,27 @@
 'worklet';
 
 import type {
+  BlendMode,
   ImageInfo,
   SkCanvas,
   Skia,
   SkImage,
+  SkPaint,
   SkRuntimeEffect,
+  SkShader,
   SkSurface,
 } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
 
+import type { AffineTransform } from './pictureSpace';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888 } from './skiaConstants';
 
 /** The texture size that every supported GPU offers. */
 export const MAX_SURFACE_DIMENSION_PX = 4096;
+
+/** A screen, an export and a thumbnail can render at the same time. */
+const MAX_SHARED_TARGET_COUNT = 3;
 
 export type SkiaApi = typeof Skia;
 export type DrawCallback = (canvas: SkCanvas) => void;
@@ -27,14 +34,26 @@ export interface GraphicsHost {
 
 interface RenderTarget {
   surface: SkSurface;
+  canvas: SkCanvas;
+  size: Size;
   image: SkImage | null;
   contentKey: string | undefined;
 }
 
-/** Owns Skia objects. All streams share `programs` and `images`; each has its own `targets`. */
+interface ImageShader {
+  transform: AffineTransform;
+  shader: SkShader;
+}
+
+/** Owns Skia objects. Each stream has its own `targets`, and shares the rest. */
 export interface GraphicsContext extends GraphicsHost {
   programs: Map<string, SkRuntimeEffect>;
+  paints: Map<BlendMode, SkPaint>;
   images: Map<string, SkImage>;
+  /** For each image that the context owns, its shaders by sampling mode. */
+  imageShaders: Map<SkImage, Map<string, ImageShader>>;
+  /** Least recently used first. */
+  sharedTargets: Map<string, RenderTarget>;
   targets: Map<string, RenderTarget>;
 }
 
@@ -57,9 +76,44 @@ export function validateSize(name: string, size: Size, maxDimensionPx: number): 
   }
 }
 
+export function createGraphicsContext(host: GraphicsHost): GraphicsContext {
+  return {
+    Skia: host.Skia,
+    createSurface: (width, height) => host.createSurface(width, height),
+    programs: new Map(),
+    paints: new Map(),
+    images: new Map(),
+    imageShaders: new Map(),
+    sharedTargets: new Map(),
+    targets: new Map(),
+  };
+}
+
+function adoptImage(graphics: GraphicsContext, image: SkImage): SkImage {
+  graphics.imageShaders.set(image, new Map());
+  return image;
+}
+
+function releaseImage(graphics: GraphicsContext, image: SkImage): void {
+  graphics.imageShaders.get(image)?.forEach(({ shader }) => shader.dispose());
+  graphics.imageShaders.delete(image);
+  image.dispose();
+}
+
+/** Returns an image that all streams share, and creates it on first use. */
+export function getSharedImage(
+  graphics: GraphicsContext,
+  name: string,
+  createImage: () => SkImage,
+): SkImage {
+  const image = graphics.images.get(name) ?? adoptImage(graphics, createImage());
+  graphics.images.set(name, image);
+  return image;
+}
+
 export function releaseTarget(graphics: GraphicsContext, name: string): void {
   const target = graphics.targets.get(name);
-  target?.image?.dispose();
+  if (target?.image) releaseImage(graphics, target.image);
   target?.surface.dispose();
   graphics.targets.delete(name);
 }
@@ -68,16 +122,38 @@ export function releaseTargets(graphics: GraphicsContext): void {
   for (const name of Array.from(graphics.targets.keys())) releaseTarget(graphics, name);
 }
 
+export function releaseSharedObjects(graphics: GraphicsContext): void {
+  releaseTargets({ ...graphics, targets: graphics.sharedTargets });
+  graphics.images.forEach((image) => releaseImage(graphics, image));
+  graphics.images.clear();
+  for (const cache of [graphics.programs, graphics.paints]) {
+    cache.forEach((object) => object.dispose());
+    cache.clear();
+  }
+}
+
+/** Returns a context whose target `name` all streams share. It may evict another shared target. */
+export function shareTarget(graphics: GraphicsContext, name: string): GraphicsContext {
+  const targets = graphics.sharedTargets;
+  const shared = { ...graphics, targets };
+  const target = targets.get(name);
+  if (target) {
+    targets.delete(name);
+    targets.set(name, target);
+  } else if (targets.size >= MAX_SHARED_TARGET_COUNT) {
+    releaseTarget(shared, Array.from(targets.keys())[0]);
+  }
+  return shared;
+}
+
 function acquireTarget(graphics: GraphicsContext, name: string, size: Size): RenderTarget {
   const existing = graphics.targets.get(name);
-  if (existing?.surface.width() === size.width && existing.surface.height() === size.height) {
-    return existing;
-  }
+  if (existing?.size.width === size.width && existing.size.height === size.height) return existing;
   validateSize(`Size of surface ${name}`, size, MAX_SURFACE_DIMENSION_PX);
   releaseTarget(graphics, name);
   const surface = graphics.createSurface(size.width, size.height);
   if (!surface) throw new Error(`Allocating surface ${name} (${size.width}x${size.height}) failed`);
-  const target = { surface, image: null, contentKey: undefined };
+  const target = { surface, canvas: surface.getCanvas(), size, image: null, contentKey: undefined };
   graphics.targets.set(name, target);
   return target;
 }
@@ -93,16 +169,16 @@ export function renderPass(
     return target.image;
   }
   // Skia copies a surface that is drawn to while its snapshot is alive.
-  target.image?.dispose();
+  if (target.image) releaseImage(graphics, target.image);
   target.image = null;
-  const canvas = target.surface.getCanvas();
+  const { canvas } = target;
   const saveCount = canvas.save();
   try {
     draw(canvas);
   } finally {
     canvas.restoreToCount(saveCount);
   }
-  target.image = target.surface.makeImageSnapshot();
+  target.image = adoptImage(graphics, target.surface.makeImageSnapshot());
   target.contentKey = contentKey;
   return target.image;
 }

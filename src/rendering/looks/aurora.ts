@@ -1,11 +1,12 @@
 import type { LookDefinition } from './lookDefinition';
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const SKY_SKSL = `
   // The upper part of the backdrop becomes the sky, and dark objects stand in front of it.
-  float computeSkyWeight(float2 position, MaterialRegion region) {
+  float computeSkyWeight(float2 position, Subject subject) {
     float altitude = 1.0 - smoothstep(0.2, 0.8, position.y / halfExtent.y);
-    return altitude * region.coverage * (1.0 - region.torsoWeight) * mix(0.3, 1.0, smoothstep(0.2, 0.7, region.brightness));
+    return altitude * subject.backdropWeight * mix(0.3, 1.0, smoothstep(0.15, 0.6, subject.filledTone));
   }
 `;
 
@@ -47,7 +48,7 @@ export const aurora: LookDefinition = {
     `,
   },
   shading: `
-    ${MATERIAL_REGION_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     ${SKY_SKSL}
     const float3 OXYGEN_COLOR = float3(0.15, 1.0, 0.42);
     const float3 NITROGEN_COLOR = float3(0.56, 0.06, 1.0);
@@ -67,37 +68,28 @@ export const aurora: LookDefinition = {
       return 1.0 - exp(-curtain.x * OXYGEN_COLOR - curtain.y * NITROGEN_COLOR);
     }
 
-    // High just inside an outline that has brighter sky above and beside it.
-    float computeRimWeight(Surface surface) {
-      float2 outward = normalizeSafely(surface.position - float2(0, 0.3));
-      float3 beyond = sampleColor(surface.position + 0.012 * outward) + sampleColor(surface.position + 0.03 * outward)
-        + sampleColor(surface.position + 0.055 * outward);
-      return smoothstep(0.04, 0.5, computeTone(computeLuminance(beyond) / 3.0) - surface.smoothTone) * surface.tone;
-    }
-
     Material shadeSurface(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
-      float skyWeight = computeSkyWeight(surface.position, region);
+      Subject subject = findSubject(surface);
+      float skyWeight = computeSkyWeight(surface.position, subject);
       float3 sky = mix(ZENITH_COLOR, HORIZON_COLOR, smoothstep(-0.6, 0.5, surface.position.y / halfExtent.y));
       float3 moonlit = MOONLIGHT_COLOR * surface.tone * mix(float3(surface.tone), exposureGain * surface.color, 0.4);
       moonlit *= 1.0 - 0.45 * saturate(surface.position.y / halfExtent.y);
-      float3 rimColor = mix(float3(0.1, 0.85, 0.7), NITROGEN_COLOR, smoothstep(-0.2, 0.3, surface.position.x));
       // Without a face the scene is the subject, so more of it shows through the sky.
-      float3 night = mix(moonlit, sky, skyWeight * (0.95 - 0.15 * region.sceneWeight));
-      night += skyWeight * computeEmission(surface.position) * (1.0 - night);
+      float3 night = mix(moonlit, sky, skyWeight * (0.95 - 0.15 * subject.sceneWeight));
+      // Green over brown adds up to olive, so the curtains fade before they reach hair.
+      night += skyWeight * saturate(1.0 - 2.5 * subject.hairWeight) * computeEmission(surface.position) * (1.0 - night);
 
-      // Skin takes only the violet light, and other subjects the green too.
-      Material subject = glazeSubject(surface, float3(0.6, 0.62, 1.0), float3(0.6, 0.2, 0.95), 0.25);
-      subject.gain *= mix(float3(0.91, 0.9, 0.97), float3(0.65, 0.8, 1.0), region.sceneWeight);
-      subject = coatObject(subject, surface, mix(float3(0.45, 1.0, 0.88), float3(0.55, 0.5, 1.0), smoothstep(-0.5, 0.5, surface.normal.x)));
+      Material material = lightSubject(surface, subject, float3(0.5, 0.9, 1.0), float3(0.55, 0.78, 1.0));
+      material.gain *= mix(float3(0.97, 0.93, 0.96), float3(0.6, 0.78, 1.15), subject.sceneWeight + 0.8 * subject.hairWeight);
+      float across = surface.normal.x + subject.clothingWeight * surface.position.x;
+      float3 skylight = mix(float3(0.35, 1.0, 0.85), float3(0.55, 0.45, 1.0), smoothstep(-0.5, 0.5, across));
+      material = coatSubject(material, surface, subject, skylight - 0.28 * subject.clothingWeight);
       float objectWeight = max(smoothstep(0.55, 0.9, surface.tone), 0.8 * computeVividness(surface));
-      Material material = mixMaterials(subject, paintOpaque(surface, night, 0.85), max(region.coverage, region.sceneWeight * (1.0 - objectWeight)));
-      float rim = computeRimWeight(surface) * (1.0 - skyWeight) * (1.0 - smoothstep(0.15, 0.5, surface.skinWeight));
-      return addLight(material, 1.1 * rim * rimColor);
+      return mixMaterials(material, paintSurface(surface, night, 0.85), max(subject.backdropWeight, subject.sceneWeight * (1.0 - objectWeight)));
     }
   `,
   controls: `
-    ${MATERIAL_REGION_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     ${SKY_SKSL}
     const float STARS_PER_UNIT = 20.0;
 
@@ -107,7 +99,7 @@ export const aurora: LookDefinition = {
       float4 star = hashCell(floor(point));
       float2 offset = fract(point) - 0.25 - 0.5 * star.xy;
       float brightness = star.z * star.z * star.z * (0.6 + 0.4 * computeWave(4.0 * driftPhase + star.w));
-      float skyWeight = smoothstep(0.3, 0.9, computeSkyWeight(surface.position, computeMaterialRegion(surface)));
+      float skyWeight = smoothstep(0.3, 0.9, computeSkyWeight(surface.position, findSubject(surface)));
       return float4(0.5 + offset, brightness * skyWeight * step(length(offset), 0.2), 1);
     }
   `,

@@ -1,11 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SHADING_SKSL, BUST_SKSL } from '../shaders/bust';
-
-const WING_CASE_WEIGHT_SKSL = `
-  float computeWingCaseWeight(Surface surface) {
-    return smoothstep(0.15, 0.9, computeCoverage(surface) * (1.0 - 0.5 * computeTorsoWeight(surface.position)));
-  }
-`;
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Overlapping wing cases of jewel beetles: pitted emerald multilayers under hard lacquer. */
 export const beetleShell: LookDefinition = {
@@ -59,12 +54,13 @@ export const beetleShell: LookDefinition = {
     `,
   },
   shading: `
-    ${BUST_SHADING_SKSL}
-    ${WING_CASE_WEIGHT_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 LIME = float3(0.42, 0.92, 0.2);
     const float3 EMERALD = float3(0.0, 0.52, 0.27);
     const float3 TEAL = float3(0.0, 0.13, 0.16);
     const float3 COPPER = float3(1.0, 0.55, 0.18);
+    const float3 GOLD = float3(1.0, 0.74, 0.38);
+    const float3 JADE = float3(0.0, 0.52, 0.42);
     const float3 VIOLET = float3(0.5, 0.2, 1.0);
 
     float3 computeCuticleColor(float2 slope) {
@@ -76,28 +72,25 @@ export const beetleShell: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = refineSurface(surface);
-      // The wing cases fade into one large dome on the subject, so that its outline stays clear.
-      float2 dome = 1.5 * surface.normal.xy + float2(0.9, 0.5) * surface.position - 0.05;
-      float2 wingCases = 2.4 * samplePattern(surface.position).rg - float2(1.18, 1.66);
-      float3 domeColor = computeCuticleColor(dome);
-      float3 cuticle = mix(0.6 * domeColor, computeCuticleColor(wingCases), computeWingCaseWeight(surface));
-      // Skin takes only the copper and violet of the sequence.
-      Material subject = glazeSubject(surface, COPPER, mix(VIOLET, COPPER, 0.2), 0.11);
+      Subject subject = findSubject(surface);
+      surface.tone = subject.filledTone;
+      float3 cuticle = computeCuticleColor(2.4 * samplePattern(surface.position).rg - float2(1.18, 1.66));
+      // An object is one large dome, and clothes a jade satin.
+      float3 dome = computeCuticleColor(1.5 * surface.normal.xy + float2(0.9, 0.5) * surface.position - 0.05);
+      float3 satin = mix(JADE, LIME, 0.35 * computeBump(2.2 * surface.position.x + surface.normal.x - lightDirection.x));
+      // Skin takes only the copper and gold of the sequence.
+      Material material = lightSubject(surface, subject, COPPER, GOLD);
       return mixMaterials(
-        coatObject(subject, surface, sqrt(domeColor) * surface.tone),
+        coatSubject(material, surface, subject, mix(satin, sqrt(dome) * surface.tone, subject.sceneWeight)),
         paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),
-        computeCoverage(surface));
+        subject.coverage);
     }
   `,
   controls: `
-    ${BUST_SKSL}
-    ${WING_CASE_WEIGHT_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
-    // The opacity of the outlines and gloss, and of the pits.
     float4 computeControls(Surface surface) {
-      surface = refineSurface(surface);
-      return float4(computeWingCaseWeight(surface), computeCoverage(surface), 0, 1);
+      return float4(smoothstep(0.15, 0.9, findSubject(surface).coverage));
     }
   `,
   detail: `
@@ -106,8 +99,7 @@ export const beetleShell: LookDefinition = {
       float2 mirrorSlope = float2(0.5, 0.7) + float2(0.24, 0.14) * lightDirection.xy;
       float2 offset = detail.pattern.rg + 0.04 * detail.pattern.b - mirrorSlope;
       float gloss = 0.75 * saturate(1.7 - dot(offset * offset, float2(3000, 380)));
-      float relief = 1.0 + (detail.pattern.b - 0.5) * detail.controls.g;
-      return (detail.color * relief + gloss * detail.controls.r) * mix(1.0, detail.pattern.a, detail.controls.r);
+      return mix(detail.color, (detail.color * (0.5 + detail.pattern.b) + gloss) * detail.pattern.a, detail.controls.r);
     }
   `,
 };

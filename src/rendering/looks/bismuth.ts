@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/backdrop';
+import { METAL_BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/metalLayers';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Intergrown hopper crystals: square stairwells whose terraces each have their own oxide colour. */
 export const bismuth: LookDefinition = {
@@ -7,13 +8,13 @@ export const bismuth: LookDefinition = {
   name: 'Bismuth',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
-    const float3 BOUNCE_COLOR = float3(0.62, 0.52, 0.95);
+    ${METAL_BACKDROP_SKSL}
+    const float3 GOLD = float3(1.0, 0.72, 0.36);
+    const float3 BLUE = float3(0.36, 0.72, 1.0);
 
     Material shadeSurface(Surface surface) {
-      float3 keyColor = sampleMetalOxide(137.0 + 18.0 * (1.0 - computeWave(huePhase + 0.4 * surface.normal.y)), 1.0);
-      Material subject = applyCrossLight(surface, keyColor, sampleMetalOxide(160.0, 1.0));
-      return paintBackdrop(subject, surface, BOUNCE_COLOR);
+      Subject subject = findSubject(surface);
+      return paintBackdrop(lightSubject(surface, subject, GOLD, BLUE), surface, subject);
     }
   `,
   pattern: {
@@ -82,12 +83,13 @@ export const bismuth: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     // The side that mirrors the light in r.
     float4 computeControls(Surface surface) {
+      Subject subject = findSubject(surface);
       float mirrorSide = computeWave(dot(surface.position - lightDirection.xy, float2(1.7, 1.2)));
-      return float4(mirrorSide, 0, computeForegroundWeight(surface), computeMetalWeight(surface));
+      return float4(mirrorSide, 0, subject.foregroundWeight * (1.0 - subject.clothingWeight), subject.backdropWeight);
     }
   `,
   detail: `

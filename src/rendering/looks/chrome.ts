@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { PORTRAIT_SKSL } from '../shaders/portrait';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** A liquid mirror in a photo studio. */
 export const chrome: LookDefinition = {
@@ -7,7 +7,7 @@ export const chrome: LookDefinition = {
   name: 'Chrome',
   baseSaturation: 0,
   shading: `
-    ${PORTRAIT_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     const float3 SHADOW_COLOR = float3(0.7, 0.88, 1.12);
     const float3 METAL_COLOR = float3(0.96, 1.0, 1.05);
 
@@ -20,10 +20,10 @@ export const chrome: LookDefinition = {
     float reflectPortraitLights(float2 slope) {
       float2 offset = slope - 0.2 * lightDirection.xy;
       float radius = length(offset * float2(1.0, 0.68));
-      float dome = min(mix(0.44, 1.05, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
+      float dome = min(mix(0.5, 1.08, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
       float key = computeSoftbox(offset - 0.22 * lightDirection.xy, float2(0.06, 0.07), 0.13);
-      float rim = 0.07 + computeEdge(radius - 0.67, 0.17);
-      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.5, 0.07));
+      float rim = 0.15 + 0.9 * computeEdge(radius - 0.71, 0.15);
+      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.5, 0.075));
     }
 
     // Rounded folds that follow the contours of a slow swell. They mirror a softbox above a dark
@@ -43,7 +43,7 @@ export const chrome: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      Portrait portrait = estimatePortrait(surface);
+      Subject subject = findSubject(surface);
       // A flat mirror shows one colour, so the backdrop is poured into folds. Tone shifts them, so
       // that they break at outlines.
       float2 folds = reflectInFolds(surface.position + 0.04 * surface.smoothTone);
@@ -53,18 +53,22 @@ export const chrome: LookDefinition = {
       float sheen = 0.11 * folds.y + 0.16 * dot(surface.normal.xy, lightDirection.xy);
       float objectTone = mix(surface.tone, surface.smoothTone, 0.7 * computeBump((surface.tone - surface.smoothTone) / 0.25));
       float object = 0.2 * objectTone + 0.85 * smoothstep(0.45, 1.0, objectTone + sheen);
-      float light = mix(backdrop, object, 0.04 + 0.86 * portrait.subjectWeight + 0.1 * portrait.hairWeight);
+      float light = mix(backdrop, object, 0.04 + 0.86 * (1.0 - subject.backdropWeight) + 0.1 * subject.hairWeight);
 
       float cavity = smoothstep(0.4, 0.95, surface.tone / (surface.smoothTone + 0.01));
       float occlusion = smoothstep(0.0, 0.6, surface.tone) * (0.3 + 0.7 * cavity);
       // Normals turn quickly where the mesh fades out, and a reflection there would outline a mask.
       float dullness = 0.08 + 0.85 * computeBump(1.9 * surface.faceWeight - 1.0);
-      float skin = occlusion * mix(reflectPortraitLights(portrait.slope), surface.tone, dullness);
-      light = mix(light, skin, portrait.skinWeight);
+      float reflection = mix(reflectPortraitLights(subject.slope), surface.tone, dullness);
+      // Dark skin and eyebrows become black chrome, in which only the lights themselves are bright.
+      float albedo = min(1.7 * surface.luminance * sqrt(exposureGain), 1.0);
+      float glare = smoothstep(0.8, 1.1, reflection) * occlusion * (0.32 + 0.68 * surface.highlight);
+      float skin = reflection * mix(albedo, 1.0, glare);
+      light = mix(light, skin, subject.skinWeight);
 
       float3 fringe = sampleRainbow(0.52 + 0.2 * computeWave(huePhase + surface.position.y));
       float3 metal = light * mix(SHADOW_COLOR, METAL_COLOR, min(light, 1.0)) + 0.05 * computeBump((light - 0.35) / 0.3) * (fringe - 0.5);
-      float polish = occlusion * (1.0 - smoothstep(0.14, 0.4, length(surface.gradient))) * (1.0 - portrait.hairWeight);
+      float polish = occlusion * (1.0 - smoothstep(0.14, 0.4, length(surface.gradient))) * (1.0 - subject.hairWeight);
       Material material = paintSurface(surface, metal, 1.0 - 0.75 * polish);
       return addLight(material, 0.3 * surface.highlight * surface.tone * METAL_COLOR);
     }

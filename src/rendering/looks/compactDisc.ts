@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const DISC_SKSL = `
   const float HUB_RADIUS = 0.2;
@@ -17,11 +18,10 @@ export const compactDisc: LookDefinition = {
   name: 'Compact Disc',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
 
     Material shadeSurface(Surface surface) {
-      float hue = huePhase + 0.25 * surface.normal.y;
-      return applyCrossLight(surface, sampleRainbow(hue + 0.7), sampleRainbow(hue + 0.95));
+      return lightSubject(surface, findSubject(surface), float3(1.05, 0.88, 0.86), float3(0.62, 0.86, 1.0));
     }
   `,
   pattern: {
@@ -52,7 +52,7 @@ export const compactDisc: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     ${DISC_SKSL}
     const float TRACK_PITCH_NM = 1600.0;
     const float3 ALUMINUM_COLOR = float3(0.86, 0.91, 1.0);
@@ -69,6 +69,7 @@ export const compactDisc: LookDefinition = {
 
     // The light that the disc reflects in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
+      Subject subject = findSubject(surface);
       float2 point = computeDiscPoint(surface.position);
       float lightTurns = 0.14 + 0.11 * tilt.x + 0.07 * tilt.y + 0.02 * drift.y;
       float2 radial = rotatePoint(normalizeSafely(point + 0.03 * surface.normal.xy), computeDirection(lightTurns));
@@ -80,8 +81,8 @@ export const compactDisc: LookDefinition = {
       // The spectra are bright enough to show over shadows, and the plain mirror is not.
       mirror *= 0.3 + 0.7 * smoothstep(0.0, 0.7, surface.smoothTone);
       float3 metal = 1.0 - (1.0 - mirror * ALUMINUM_COLOR) * (1.0 - saturate(envelope * spectrum));
-      float rim = 0.9 * smoothstep(0.62, 0.97, length(point)) * (1.0 - computeHeadProximity(surface.position, 0.58, 0.82));
-      return float4(metal, max(computeMetalWeight(surface), rim * (1.0 - surface.skinWeight * surface.skinWeight)));
+      float rim = 0.9 * smoothstep(0.62, 0.97, length(point)) * (1.0 - computeHeadProximity(subject.head, 0.58, 0.82));
+      return float4(metal, max(subject.backdropWeight, rim * subject.foregroundWeight * (1.0 - 0.75 * subject.clothingWeight)));
     }
   `,
   detail: `

@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** The view through a brilliant-cut gem: a clear table, ringed by facets that refract and disperse. */
 export const crystal: LookDefinition = {
@@ -7,13 +8,13 @@ export const crystal: LookDefinition = {
   name: 'Crystal',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 TABLE_COLOR = float3(0.58, 0.7, 0.98);
 
     Material shadeSurface(Surface surface) {
-      float3 fire = sampleRainbow(huePhase + 0.62 + 0.25 * surface.normal.y);
-      Material material = applyCrossLight(surface, float3(0.9, 0.88, 1.0), fire);
-      float backdrop = computeBackdropWeight(surface);
+      Subject subject = findSubject(surface);
+      Material material = lightSubject(surface, subject, float3(0.95, 0.92, 1.0), float3(0.58, 0.8, 1.0));
+      float backdrop = subject.backdropWeight;
       material.gain *= mix(float3(1), TABLE_COLOR, backdrop);
       // The table mirrors a strip light, with spectral borders.
       float offset = dot(surface.position - 0.6 * lightDirection.xy, float2(3.6, 2.4));
@@ -73,20 +74,21 @@ export const crystal: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     // The slope that flashes in rg, and coverage in a.
     float4 computeControls(Surface surface) {
+      Subject subject = findSubject(surface);
       float2 flashSlope = computeDirection(huePhase + 0.12 * drift.y + 0.3 * surface.position.y);
-      return float4(0.5 + 0.5 * flashSlope, 0, computeForegroundWeight(surface));
+      return float4(0.5 + 0.5 * flashSlope, 0, subject.foregroundWeight);
     }
   `,
   detail: `
     const float REFRACTION = 0.09;
     const float3 SHADOW_COLOR = float3(0.2, 0.28, 0.56);
     const float3 FLASH_COLOR = float3(1.0, 1.06, 1.25);
-    const float3 FIRE_BIAS = float3(0.4, 0.38, 0.3);
-    const float3 FIRE_GAIN = float3(0.95, 0.65, 0.85);
+    const float3 FIRE_BIAS = float3(0.2, 0.19, 0.15);
+    const float3 FIRE_GAIN = float3(1.9, 1.3, 1.7);
     const float3 CHANNEL_PHASES = float3(0, 0.33, 0.67);
 
     float3 shadeDetail(Detail detail) {
@@ -94,11 +96,11 @@ export const crystal: LookDefinition = {
       float alignment = 0.5 + 2.0 * dot(slope, detail.controls.rg - 0.5);
       float flash = alignment * alignment;
       float3 refracted = sampleSource(detail.position - REFRACTION * slope);
-      float3 facet = mix(refracted * (SHADOW_COLOR + 0.6 * alignment), FLASH_COLOR, 0.7 * flash + 0.7 * detail.pattern.a - 0.3);
+      float3 facet = mix(refracted * (SHADOW_COLOR + 0.6 * alignment), FLASH_COLOR, 0.7 * (flash + detail.pattern.a) - 0.3);
       // Each wavelength leaves the stone at its own angle.
-      float3 fire = abs(2.0 * fract(detail.pattern.b + alignment - CHANNEL_PHASES) - 1.0) - FIRE_BIAS;
+      float3 fire = abs(fract(detail.pattern.b + alignment - CHANNEL_PHASES) - 0.5) - FIRE_BIAS;
       facet += FIRE_GAIN * fire * (detail.pattern.b * (0.4 + 0.7 * alignment));
-      return mix(detail.color, facet, detail.controls.a * saturate(2.0 * detail.pattern.a));
+      return mix(detail.color, facet, detail.controls.a * min(2.0 * detail.pattern.a, 1.0));
     }
   `,
 };

@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Overlapping coated panes. Each transmits one colour and reflects its complement. */
 export const dichroicGlass: LookDefinition = {
@@ -7,16 +8,17 @@ export const dichroicGlass: LookDefinition = {
   name: 'Dichroic Glass',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     // The light that the panes cast on the room.
     const float3 COOL_CAST_COLOR = float3(0.05, 0.26, 0.6);
     const float3 WARM_CAST_COLOR = float3(0.4, 0.1, 0.52);
 
     Material shadeSurface(Surface surface) {
-      Material subject = applyCrossLight(surface, sampleRainbow(huePhase + 0.55), sampleRainbow(huePhase + 0.88));
+      Subject subject = findSubject(surface);
+      Material material = lightSubject(surface, subject, float3(1.0, 0.7, 0.45), float3(0.35, 0.82, 1.0));
       float3 castColor = mix(COOL_CAST_COLOR, WARM_CAST_COLOR, computeWave(huePhase + surface.position.x + 0.3));
       Material room = paintSurface(surface, castColor * surface.tone * surface.tone, 0.9);
-      return mixMaterials(subject, room, 0.85 * computeBackdropWeight(surface));
+      return mixMaterials(material, room, 0.85 * subject.backdropWeight);
     }
   `,
   pattern: {
@@ -65,13 +67,12 @@ export const dichroicGlass: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     // How far the view angle shifts the band of each coating in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
       float angle = huePhase + dot(surface.position, float2(1.15, 0.95)) + 0.05 * surface.normal.x + 0.06 * drift.y;
-      float coverage = max(computeBackdropWeight(surface), computeForegroundWeight(surface) * (1.0 - smoothstep(0.15, 1.3, surface.skinWeight)));
-      return float4(computeWave(angle), computeWave(angle + 0.3), computeWave(angle + 0.6), coverage);
+      return float4(computeWave(angle), computeWave(angle + 0.3), computeWave(angle + 0.6), findSubject(surface).foregroundWeight);
     }
   `,
   detail: `

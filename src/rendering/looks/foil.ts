@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/backdrop';
+import { METAL_BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/metalLayers';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Crumpled holographic foil: each facet diffracts its own colour and flashes at its own angle. */
 export const foil: LookDefinition = {
@@ -7,13 +8,13 @@ export const foil: LookDefinition = {
   name: 'Foil',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
-    const float3 BOUNCE_COLOR = float3(0.96, 0.9, 1.1);
+    ${METAL_BACKDROP_SKSL}
+    const float3 PINK = float3(1.0, 0.76, 0.84);
+    const float3 ICE_BLUE = float3(0.6, 0.86, 1.0);
 
     Material shadeSurface(Surface surface) {
-      float hue = huePhase + 0.35 * surface.normal.y;
-      Material subject = applyCrossLight(surface, sampleRainbow(hue + 0.92), sampleRainbow(hue + 0.58));
-      return paintBackdrop(subject, surface, BOUNCE_COLOR);
+      Subject subject = findSubject(surface);
+      return paintBackdrop(lightSubject(surface, subject, PINK, ICE_BLUE), surface, subject);
     }
   `,
   pattern: {
@@ -69,13 +70,14 @@ export const foil: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     // The angle of the whole sheet to the light in r, and its hue shift in g.
     float4 computeControls(Surface surface) {
+      Subject subject = findSubject(surface);
       float angle = 0.52 + 0.08 * sin(2.0 * dot(surface.position + tilt, float2(1.2, 0.9))) - 0.2 * surface.normal.y;
       float hueShift = 0.5 + 0.45 * computeRipples(0.75 * surface.position, driftPhase).x;
-      return float4(angle, hueShift, computeForegroundWeight(surface), computeMetalWeight(surface));
+      return float4(angle, hueShift, subject.foregroundWeight * (1.0 - subject.clothingWeight), subject.backdropWeight);
     }
   `,
   detail: `

@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL, BACKDROP_SKSL } from '../shaders/backdrop';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** A frozen window: ice ferns grow in from the frame, refract the picture and glint. */
 export const frost: LookDefinition = {
@@ -7,24 +8,25 @@ export const frost: LookDefinition = {
   name: 'Frost',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 DEEP_ICE_COLOR = float3(0.01, 0.06, 0.17);
     const float3 THIN_ICE_COLOR = float3(0.07, 0.32, 0.6);
     const float3 COLD_FILTER = float3(0.78, 0.98, 1.18);
     const float3 RIME_COLOR = float3(0.42, 0.8, 1.0);
 
     Material shadeSurface(Surface surface) {
+      Subject subject = findSubject(surface);
       float radius = computeFrameRadius(surface.position);
-      float backdrop = computeBackdropWeight(surface);
+      float backdrop = subject.backdropWeight;
       // Ice absorbs red. The dark blue also lets white crystals show against a white wall.
       float3 ice = mix(DEEP_ICE_COLOR, THIN_ICE_COLOR, surface.tone * surface.tone * (1.0 - 0.75 * smoothstep(0.6, 1.15, radius)));
       Material material = mixMaterials(
-        applyCrossLight(surface, float3(0.8, 0.9, 1.0), float3(0.3, 0.58, 1.0)),
+        lightSubject(surface, subject, float3(0.8, 0.9, 1.0), RIME_COLOR),
         paintSurface(surface, ice, surface.tone),
         0.97 * backdrop);
-      material.gain *= mix(COLD_FILTER, float3(1), surface.skinWeight);
+      material.gain *= mix(COLD_FILTER, float3(1), subject.skinWeight);
       float scatter = 0.42 * computeBump(distance(surface.position, 0.9 * lightDirection.xy) / 0.75) * surface.tone;
-      material = addLight(material, 0.5 * (1.0 - surface.tone) * smoothstep(0.7, 1.25, radius) * computeForegroundWeight(surface) * THIN_ICE_COLOR);
+      material = addLight(material, 0.5 * (1.0 - surface.tone) * smoothstep(0.7, 1.25, radius) * subject.foregroundWeight * THIN_ICE_COLOR);
       return addLight(material, backdrop * scatter * RIME_COLOR);
     }
   `,
@@ -93,12 +95,14 @@ export const frost: LookDefinition = {
     `,
   },
   controls: `
-    ${BACKDROP_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     // The colour of lit ice in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
       float3 dispersion = sampleRainbow(huePhase + 0.7 * (surface.position.x + surface.position.y));
-      float coverage = computeForegroundWeight(surface) * (1.0 - 0.5 * surface.skinWeight * surface.skinWeight);
+      Subject subject = findSubject(surface);
+      // Frost also grows over hair.
+      float coverage = (1.0 - subject.skinWeight) * (1.0 - computeHeadProximity(subject.head, 0.42, 0.66));
       return float4(float3(0.74, 0.88, 0.98) + float3(0.2, 0.1, 0.02) * dispersion, coverage);
     }
   `,

@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const GLARE_SKSL = `
   // From 0 to 1: the share of flakes that face the light, which peaks along a curved band.
@@ -10,7 +11,7 @@ const GLARE_SKSL = `
 
   // The bed recedes out of focus toward the top and bottom of the frame.
   float computeDefocus(float2 position) {
-    return smoothstep(0.5, 1.05, abs(dot(position / halfExtent, float2(0.35, 0.9)))) * (1.0 - computeTorsoWeight(position));
+    return smoothstep(0.5, 1.05, abs(dot(position / halfExtent, float2(0.35, 0.9))));
   }
 `;
 
@@ -59,7 +60,7 @@ export const glitter: LookDefinition = {
     `,
   },
   shading: `
-    ${MATERIAL_REGION_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     ${GLARE_SKSL}
     const float3 SHADE_COLOR = float3(0.2, 0.02, 0.27);
     const float3 BODY_COLOR = float3(0.78, 0.27, 0.44);
@@ -73,35 +74,35 @@ export const glitter: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
-      float glare = computeGlare(surface) * (0.28 + 0.7 * region.brightness);
+      Subject subject = findSubject(surface);
+      float glare = computeGlare(surface) * (0.3 + 0.8 * subject.filledTone);
       float3 color = mix(mix(SHADE_COLOR, BODY_COLOR, smoothstep(-0.2, 0.55, glare)), GLARE_COLOR, smoothstep(0.45, 1.0, glare));
       float3 bokeh = float3(0.6, 0.5, 0.34) * computeBokeh(rotatePoint(surface.position, float2(11, 5)))
         + float3(0.6, 0.3, 0.45) * computeBokeh(rotatePoint(surface.position, float2(9, -13)))
         + float3(0.6, 0.5, 0.45) * computeBokeh(rotatePoint(surface.position, float2(24, 9)));
       color += bokeh * computeDefocus(surface.position);
-      Material subject = glazeSubject(surface, GLARE_COLOR, float3(0.95, 0.3, 0.7), 0.25);
+      Material material = lightSubject(surface, subject, GLARE_COLOR, float3(1.0, 0.62, 0.6));
       return mixMaterials(
-        coatObject(subject, surface, float3(1.1, 0.82, 0.68)),
-        paintOpaque(surface, color * smoothstep(-0.1, 1.05, region.brightness), 0.8),
-        region.coverage);
+        coatSubject(material, surface, subject, float3(1.1, 0.82, 0.68)),
+        paintSurface(surface, color * smoothstep(-0.12, 0.88, subject.filledTone), 0.8),
+        subject.backdropWeight);
     }
   `,
   controls: `
-    ${MATERIAL_REGION_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     ${GLARE_SKSL}
 
     // The flash of each group in xyz, and the coverage of the bed in w.
     float4 computeControls(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
+      Subject subject = findSubject(surface);
       // The angle changes within a few flakes, so neighbours of one group do not flash together.
       float angle = 2.0 * computeNoise(21.0 * surface.position) + 3.0 * huePhase + 2.0 * driftPhase;
       float3 flash = smoothstep(0.35, 0.95, abs(2.0 * fract(angle + float3(0, 1, 2) / 3.0) - 1.0));
-      float coverage = max(region.coverage, 0.4 * region.sceneWeight) * (1.0 - 0.85 * computeDefocus(surface.position));
-      float backdrop = coverage * (0.45 + 0.55 * computeGlare(surface)) * smoothstep(-0.2, 0.85, region.brightness);
-      // Loose flakes lie on the subject's highlights, but not on skin, where they look like blemishes.
-      float dusting = surface.highlight * (1.0 - smoothstep(0.15, 0.6, surface.skinWeight));
-      return float4(flash * max(backdrop, 0.8 * dusting), coverage * (1.0 - 0.25 * region.torsoWeight));
+      float coverage = max(subject.backdropWeight, 0.4 * subject.sceneWeight) * (1.0 - 0.85 * computeDefocus(surface.position));
+      float backdrop = coverage * (0.45 + 0.55 * computeGlare(surface)) * smoothstep(-0.2, 0.7, subject.filledTone);
+      // Loose flakes lie on the subject's clothes and highlights, but not on skin, where they look like blemishes.
+      float dusting = max(surface.highlight * (1.0 - subject.skinWeight), 0.25 * subject.clothingWeight * surface.tone);
+      return float4(flash * max(backdrop, 0.8 * dusting), coverage);
     }
   `,
   detail: `

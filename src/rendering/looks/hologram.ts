@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SKSL } from '../shaders/bust';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** A projection in cyan light. Plain surfaces are transparent; faces, texture and outlines emit. */
 export const hologram: LookDefinition = {
@@ -7,7 +7,7 @@ export const hologram: LookDefinition = {
   name: 'Hologram',
   baseSaturation: 0,
   shading: `
-    ${BUST_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 AMBIENT_COLOR = float3(0.0, 0.0, 0.09);
     const float3 GHOST_COLOR = float3(0.5, 0.16, 1.0);
 
@@ -30,23 +30,24 @@ export const hologram: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
+      Subject subject = findSubject(surface);
       float sweepOffset = fract(0.55 * surface.position.y + huePhase + driftPhase + 0.4) - 0.5;
       float sweep = 0.45 * computeBump(sweepOffset / 0.14) + computeBump(sweepOffset / 0.012);
 
       // Without a face, the middle of the picture is the subject.
       float center = computeBump(0.8 * computeFrameRadius(surface.position)) * (1.0 - faceOpacities[0]);
-      float subject = max(smoothstep(0.15, 0.9, surface.skinWeight), max(0.85 * center, 0.42 * computeTorsoWeight(surface.position)));
+      float density = max(subject.skinWeight + 0.6 * subject.clothingWeight + 0.5 * subject.hairWeight, 0.85 * center);
       float diffuse = saturate(dot(surface.normal, lightDirection));
       // Dividing by smoothTone gives dark and light skin a similar brightness, and keeps their contrast.
       float reflectance = surface.tone / (0.5 + 0.45 * surface.smoothTone);
-      float body = subject * (0.25 + 0.5 * diffuse * diffuse) * reflectance * reflectance;
+      float body = density * (0.25 + 0.5 * diffuse * diffuse) * reflectance * reflectance;
       body += center * (0.3 * computeVividness(surface) + 0.5 * smoothstep(0.7, 1.0, surface.tone));
       float outline = mix(1.2, 1.7, faceOpacities[0]) * min(length(surface.gradient) + 0.1, 0.55) * surface.edge * (1.0 - 0.9 * surface.faceWeight);
-      float fresnel = 0.6 * smoothstep(0.42, 0.8, abs(computeFormSlope(surface).x)) * surface.skinWeight * surface.tone;
+      float fresnel = 0.6 * computeRimWeight(subject) * subject.skinWeight * surface.tone;
       float gloss = 0.38 * surface.highlight
         + 0.3 * surface.faceWeight * surface.tone * computeSpecular(surface.normal, lightDirection, 0.45);
       float emission = (body + outline + fresnel + gloss) * (0.95 + 0.2 * sweep)
-        + 0.07 * sweep + computeBeam(surface.position) * (1.0 - 0.7 * subject);
+        + 0.07 * sweep + computeBeam(surface.position) * (1.0 - 0.7 * density);
 
       // The ghost image tears into horizontal slices.
       float tear = computeNoise(float2(26.0 * surface.position.y, 2.0 * drift.x));
@@ -54,7 +55,7 @@ export const hologram: LookDefinition = {
       float3 ghost = 0.7 * GHOST_COLOR * computeOutline(surface.position - parallax)
         + exposeEmission(0.2) * computeOutline(surface.position + parallax);
       Material material = paintSurface(surface, AMBIENT_COLOR + exposeEmission(min(emission, 1.5)), 1.0);
-      return addLight(material, ghost * (1.0 - surface.skinWeight));
+      return addLight(material, ghost * (1.0 - subject.skinWeight));
     }
   `,
   controls: `
@@ -63,12 +64,13 @@ export const hologram: LookDefinition = {
       return float4(0.55 * surface.smoothTone + 0.45 * surface.faceWeight * surface.normal.z);
     }
   `,
+  faceDetailFade: 0.55,
   detail: `
     const float LINES_PER_UNIT = 76.0;
 
     float3 shadeDetail(Detail detail) {
       float line = computeWave(LINES_PER_UNIT * detail.position.y + 1.8 * detail.controls.r);
-      float contrast = (0.6 - 0.33 * detail.faceWeight) * saturate(2.5 - 5.0 * LINES_PER_UNIT * pixelSize);
+      float contrast = 0.6 * saturate(2.5 - 5.0 * LINES_PER_UNIT * pixelSize);
       return detail.color * (1.0 + contrast * (line - 0.55));
     }
   `,

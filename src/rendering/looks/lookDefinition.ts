@@ -23,4 +23,6 @@ export interface LookDefinition {
   controls?: string;
   /** Defines `float3 shadeDetail(Detail detail)`, which runs for every output pixel. */
   detail?: string;
+  /** The share of `detail` that is removed from a tracked face, from 0 (the default) to 1. */
+  faceDetailFade?: number;
 }

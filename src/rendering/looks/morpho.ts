@@ -1,26 +1,15 @@
 import type { LookDefinition } from './lookDefinition';
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const WING_SKSL = `
-  // The distance from the wing's root, which is below the bottom left corner, and the bowed angle around it.
-  float2 computeWingPoint(float2 position) {
-    float2 fromRoot = position - halfExtent * float2(-1, 1) - float2(-0.12, 0.1);
-    float radius = length(fromRoot);
-    return float2(radius, atan(fromRoot.x, -fromRoot.y) - 0.27 * radius);
-  }
-
-  // Counts wing cells, so a vein lies at each integer.
-  float computeCellCoordinate(float2 wingPoint) {
-    return 6.5 * wingPoint.y + 0.18 * sin(11.0 * wingPoint.y + 2.0 * wingPoint.x);
-  }
-
-  // The signed distance into the black margin, which cuts off the top right corner.
-  float computeMarginDepth(float2 wingPoint) {
-    return wingPoint.x - 2.0 * length(halfExtent) + 0.13;
+  // The offset from the root of the wings, which is behind the subject's chest. x is mirrored.
+  float2 computeWingOffset(float2 position) {
+    return float2(abs(position.x), position.y - 0.4 * halfExtent.y);
   }
 `;
 
-/** A morpho butterfly's wing, close up: rows of scales that reflect only blue, between black veins. */
+/** A morpho butterfly's open wings: rows of scales that reflect only blue, inside a black margin. */
 export const morpho: LookDefinition = {
   id: 'morpho',
   name: 'Morpho',
@@ -30,78 +19,80 @@ export const morpho: LookDefinition = {
     filter: 'linear',
     sksl: `
       ${WING_SKSL}
-      const float SCALE_LENGTH = 0.03;
-      const float SCALE_WIDTH = 0.017;
+      const float2 SCALE_SIZE = float2(0.021, 0.0075);
+      const float CELLS_PER_RADIAN = 4.2;
 
-      // Two groups of scales that shimmer in turn in xy, veins in z and the margin's white spots in w.
+      // The reflectance of slender scales that overlap in uneven rows.
+      float computeScales(float radius, float angle) {
+        float along = radius / SCALE_SIZE.x + 1.6 * computeNoise(float2(14.0 * angle, 7.0 * radius));
+        float row = floor(along);
+        float column = angle * row * SCALE_SIZE.x / SCALE_SIZE.y + 0.38 * row;
+        float2 random = hashCell(float2(floor(column), row)).xy;
+        float2 point = 2.0 * fract(float2(along, column)) - 1.0;
+        return 0.9 + computeBump(0.8 * length(point - float2(0.5 * random.x - 0.1, 0))) * (0.55 * random.y * random.y - 0.04);
+      }
+
+      // Half the reflectance in rgb, and the margin's white spots in a.
       float4 bakePattern(float2 position) {
-        float2 wingPoint = computeWingPoint(position);
-        float row = floor(wingPoint.x / SCALE_LENGTH);
-        float along = wingPoint.x / SCALE_LENGTH - row;
-        float arc = wingPoint.y * SCALE_LENGTH / SCALE_WIDTH;
-        float lateral = 2.0 * fract(arc * row + 0.38 * row) - 1.0;
-        // The next row shows beyond the rounded tip.
-        float tipDistance = 1.0 - along - 0.38 * (1.0 - sqrt(max(1.0 - lateral * lateral, 0.0)));
-        if (tipDistance < 0.0) {
-          row += 1.0;
-          along -= 1.0;
-          lateral = 2.0 * fract(arc * row + 0.38 * row) - 1.0;
-        }
-        float2 random = hashCell(float2(floor(arc * row + 0.38 * row), row)).xy;
-        float scale = mix(0.3, 1.0, smoothstep(-0.3, 0.8, along)) * (1.0 - 0.3 * smoothstep(0.6, 1.0, abs(lateral))) * (0.8 + 0.2 * random.y);
+        float2 offset = computeWingOffset(position);
+        float radius = length(offset);
+        float bearing = atan(offset.x + 1e-5, -offset.y);
+        // The veins bow outward.
+        float angle = bearing * (1.0 - 0.3 * radius / (1.0 + 0.5 * bearing * bearing)) - 0.18 * radius * radius;
+        float cell = CELLS_PER_RADIAN * angle + 0.12 * sin(9.0 * angle);
+        float across = abs(2.0 * fract(cell) - 1.0);
+        float halfWidth = 0.5 * radius / CELLS_PER_RADIAN;
+        float2 frame = position * position / (halfExtent * halfExtent);
+        // 1 at the outline, which is notched between the two forewings and above each hindwing.
+        float reach = sqrt(length(frame)) - 0.08 + 0.4 * exp(-7.0 * bearing * halfExtent.y / halfExtent.x) + 0.2 * exp(-7.0 * abs(bearing - 1.2));
+        // Each vein forks toward the margin.
+        float veinDistance = abs(1.0 - across - 0.5 * smoothstep(0.45, 1.0, reach)) * halfWidth;
+        float vein = smoothstep(0.0005, 0.004, veinDistance) * (1.0 - 0.45 * exp(-70.0 * veinDistance));
 
-        float across = abs(2.0 * fract(computeCellCoordinate(wingPoint)) - 1.0);
-        float halfWidth = wingPoint.x / 13.0;
-        float marginDepth = computeMarginDepth(wingPoint);
-        float veinDistance = (1.0 - across) * halfWidth;
-        float vein = max(1.0 - smoothstep(0.003, 0.008, veinDistance), 0.85 * exp(-50.0 * veinDistance));
-        float spotDistance = length(float2((across - 0.5) * halfWidth, marginDepth - 0.075));
-        float spot = 1.0 - smoothstep(0.009, 0.016, min(spotDistance, length(float2(0.4 * across * halfWidth, marginDepth - 0.16 + 0.1 * across * across)) + 0.004));
-        return float4(scale * random.x, scale * (1.0 - random.x), vein, spot * (0.65 + 0.35 * scale));
+        float lobe = abs(2.0 * across - 1.0);
+        float streak = computeNoise(float2(110.0 * angle, 7.0 * radius)) + computeNoise(float2(30.0 * angle, 3.0 * radius));
+        float scales = computeScales(radius, angle);
+        float margin = smoothstep(0.86, 0.99, reach + 0.035 * (1.0 - lobe) - 0.035 * (streak - 1.0) - 0.1 * (scales - 0.9));
+        float spotDistance = length(float2(0.32 * (1.0 - lobe) * halfWidth, 0.55 * (abs(reach - 1.0) - 0.035)));
+        float spot = 1.0 - smoothstep(-0.005, 0.0, spotDistance - 0.013 * scales * computeBump((bearing - 0.52) / 0.4));
+        float sheen = scales * (0.78 + 0.22 * streak);
+        return float4(0.5 * vein * (1.0 - 0.97 * margin) * float3(sheen, sheen * sheen, sheen), 0.85 * spot);
       }
     `,
   },
   shading: `
-    ${MATERIAL_REGION_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     ${WING_SKSL}
-    const float3 VELVET_COLOR = float3(0.0, 0.0, 0.05);
-    const float3 GRAZING_COLOR = float3(0.05, 0.02, 0.5);
-    const float3 BODY_COLOR = float3(0.0, 0.32, 1.05);
-    const float3 PEAK_COLOR = float3(0.06, 0.9, 1.15);
+    const float3 GRAZING_COLOR = float3(0.08, 0.06, 0.7);
+    const float3 BODY_COLOR = float3(0.0, 0.38, 1.08);
+    const float3 PEAK_COLOR = float3(0.1, 0.88, 1.15);
+    const float3 PALE_COLOR = float3(0.55, 0.82, 1.0);
 
     Material shadeSurface(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
-      float2 wingPoint = computeWingPoint(surface.position);
-      float cell = computeCellCoordinate(wingPoint);
-      // The lamellae reflect shorter wavelengths as the pleated wing turns from the light.
-      float pleat = 0.1 * computeWave(cell + 0.2) + 0.09 * computeNoise(float2(9.0 * cell, 3.0 * wingPoint.x));
-      float facing = computeWave(huePhase + 0.95 * wingPoint.x + pleat + 0.25 * surface.normal.x + 0.05 * drift.y - 0.2);
+      Subject subject = findSubject(surface);
+      float2 offset = computeWingOffset(surface.position);
+      // The lamellae reflect shorter wavelengths as the wing turns from the light.
+      float facing = computeWave(huePhase + 0.95 * length(offset) + 0.2 * (surface.position.x + surface.normal.x) + 0.05 * drift.y - 0.5);
       // A subject without a face is modelled by its own tone.
-      facing = saturate(mix(surface.tone, facing, region.coverage) * region.brightness + 0.4 * surface.highlight);
+      facing = saturate(1.15 * mix(surface.tone, facing, subject.backdropWeight) * subject.filledTone + 0.4 * surface.highlight);
       float3 color = mix(mix(GRAZING_COLOR, BODY_COLOR, smoothstep(-0.15, 0.55, facing)), PEAK_COLOR, smoothstep(0.45, 1.1, facing));
-      color += 0.55 * (1.0 - region.coverage) * smoothstep(0.75, 1.05, surface.tone);
-      float margin = smoothstep(-0.05, 0.045, computeMarginDepth(wingPoint) + 0.5 * pleat * computeWave(cell));
+      color += 0.55 * subject.sceneWeight * (1.0 - subject.backdropWeight) * smoothstep(0.75, 1.05, surface.tone);
       return mixMaterials(
-        glazeSubject(surface, float3(0.62, 0.6, 0.95), float3(0.15, 0.3, 1.2), 0.25),
-        paintOpaque(surface, mix(color, VELVET_COLOR, margin) * smoothstep(0.0, 1.0, region.brightness), 0.8),
-        max(region.coverage, region.sceneWeight));
+        coatSubject(lightSubject(surface, subject, float3(0.85), PALE_COLOR), surface, subject, PALE_COLOR),
+        paintSurface(surface, color * smoothstep(-0.04, 0.84, subject.filledTone), 0.8),
+        max(subject.backdropWeight, subject.sceneWeight));
     }
   `,
   controls: `
-    ${MATERIAL_REGION_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
-    // The reflectance of each group of scales in xy, the opacity of veins in z and coverage in w.
     float4 computeControls(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
-      float shimmer = computeWave(3.0 * huePhase + driftPhase + dot(surface.position, float2(3, 5)));
-      float2 reflectance = 0.5 + 0.45 * float2(shimmer, 1.0 - shimmer);
-      return region.coverage * float4(reflectance, 1.0 - 0.9 * region.torsoWeight, 1);
+      return float4(findSubject(surface).backdropWeight);
     }
   `,
   detail: `
     float3 shadeDetail(Detail detail) {
-      float4 wing = detail.pattern * detail.controls;
-      return detail.color * ((1.0 - detail.controls.w + 2.0 * (wing.x + wing.y)) * (1.0 - wing.z)) + wing.w;
+      return mix(detail.color, 2.0 * detail.color * detail.pattern.rgb + detail.pattern.a, detail.controls.r);
     }
   `,
 };

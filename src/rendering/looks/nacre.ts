@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SHADING_SKSL, BUST_SKSL } from '../shaders/bust';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Polished abalone, in which the cut exposes the shell's growth layers as wavy contours. */
 export const nacre: LookDefinition = {
@@ -31,7 +32,7 @@ export const nacre: LookDefinition = {
     `,
   },
   shading: `
-    ${BUST_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 TEAL = float3(0.0, 0.66, 0.66);
     const float3 BLUE = float3(0.06, 0.42, 0.8);
     const float3 VIOLET = float3(0.5, 0.32, 0.88);
@@ -45,7 +46,8 @@ export const nacre: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = refineSurface(surface);
+      Subject subject = findSubject(surface);
+      surface.tone = subject.filledTone;
       float4 layers = samplePattern(surface.position);
       float3 swell = computeRipples(1.3 * surface.position + 0.6 * layers.r + 0.25 * surface.smoothTone, 0.2);
       // Corrugations cross the layers, and break the lustre into ripples.
@@ -57,21 +59,21 @@ export const nacre: LookDefinition = {
       shell *= 0.33 + 0.85 * lustre;
       shell = mix(shell, SILVER, min(0.6 * lustre * lustre * lustre + 0.3 * surface.highlight, 0.8));
 
-      float hueFraction = computeWave(huePhase + 0.6 * surface.normal.x + 0.25);
-      Material subject = glazeSubject(
-        surface, mix(ROSE, sqrt(VIOLET), 0.6 * hueFraction), mix(VIOLET, BLUE, 0.4 * hueFraction), 0.18);
+      Material material = lightSubject(surface, subject, sqrt(ROSE), mix(TEAL, SILVER, 0.5));
+      // Clothes are the shell's pale lining.
+      float3 lining = mix(0.2 + computeShellColor(angle + 1.2 * surface.smoothTone),
+        0.6 + 0.45 * computeShellColor(huePhase + 0.7 * surface.position.x + 0.3 * surface.normal.x), subject.clothingWeight);
       return mixMaterials(
-        coatObject(subject, surface, 0.2 + computeShellColor(angle + 1.2 * surface.smoothTone)),
+        coatSubject(material, surface, subject, lining),
         paintSurface(surface, shell * smoothstep(-0.15, 0.85, surface.tone), 0.9),
-        computeCoverage(surface));
+        subject.coverage);
     }
   `,
   controls: `
-    ${BUST_SKSL}
+    ${SUBJECT_MODEL_SKSL}
 
     float4 computeControls(Surface surface) {
-      surface = refineSurface(surface);
-      return float4(computeCoverage(surface) * (1.0 - 0.4 * computeTorsoWeight(surface.position)));
+      return float4(findSubject(surface).coverage);
     }
   `,
   detail: `

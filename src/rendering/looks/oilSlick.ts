@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SHADING_SKSL } from '../shaders/bust';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** Folds of wet black oil. Each interference colour is a contour of the film's thickness. */
 export const oilSlick: LookDefinition = {
@@ -25,11 +25,11 @@ export const oilSlick: LookDefinition = {
     `,
   },
   shading: `
-    ${BUST_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 GOLD = float3(1.0, 0.62, 0.35);
-    const float3 MAGENTA = float3(1.0, 0.3, 0.8);
-    const float3 BLUE = float3(0.25, 0.35, 1.0);
+    const float3 TEAL = float3(0.3, 0.8, 1.0);
     const float3 SKY_COLOR = float3(0.8, 0.88, 1.0);
+    const float3 CLOTHING_COLOR = float3(0.04, 0.1, 0.3);
     const float3 MEAN_FILM_COLOR = float3(0.35, 0.55, 0.7);
 
     float3 computeOilColor(Surface surface, float3 swell) {
@@ -57,22 +57,23 @@ export const oilSlick: LookDefinition = {
       return (film * skylight + gloss * SKY_COLOR) * smoothstep(-0.1, 0.72, surface.tone);
     }
 
-    Material shadeSubject(Surface surface, float3 swell) {
-      float hueFraction = computeWave(huePhase + 0.9 * surface.normal.y + 0.4);
-      Material skin = glazeSubject(
-        surface, mix(GOLD, MAGENTA, hueFraction), mix(BLUE, MAGENTA, 0.6 - 0.5 * hueFraction), 0.12);
+    Material shadeSubject(Surface surface, Subject subject, float3 swell) {
+      Material skin = lightSubject(surface, subject, GOLD, TEAL);
       float wetness = surface.faceWeight * surface.highlight * computeSpecular(surface.normal, lightDirection, 0.3);
 
-      float filmPhase = huePhase + 1.3 * surface.smoothTone + dot(surface.normal.xy, float2(0.8)) + 0.2 * swell.x;
+      float filmPhase = huePhase + 0.2 * swell.x + 0.5 * surface.position.x
+        + (1.0 - 0.7 * subject.clothingWeight) * (1.3 * surface.smoothTone + dot(surface.normal.xy, float2(0.8)));
       float3 film = sampleThinFilm(mix(345.0, 470.0, abs(2.0 * fract(filmPhase) - 1.0)), 1.0);
-      return coatObject(addLight(skin, 0.5 * wetness * wetness * SKY_COLOR), surface, surface.tone * film);
+      film = mix(surface.tone * film, 0.5 * film * MEAN_FILM_COLOR + CLOTHING_COLOR, subject.clothingWeight);
+      return coatSubject(addLight(skin, 0.5 * wetness * wetness * SKY_COLOR), surface, subject, film);
     }
 
     Material shadeSurface(Surface surface) {
-      surface = refineSurface(surface);
+      Subject subject = findSubject(surface);
+      surface.tone = subject.filledTone;
       float3 swell = computeRipples(1.1 * surface.position + 2.0, driftPhase);
       Material oil = paintSurface(surface, computeOilColor(surface, swell), 0.85 * sqrt(surface.tone));
-      return mixMaterials(shadeSubject(surface, swell), oil, computeCoverage(surface));
+      return mixMaterials(shadeSubject(surface, subject, swell), oil, subject.coverage);
     }
   `,
 };

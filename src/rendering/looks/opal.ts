@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SHADING_SKSL } from '../shaders/bust';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** Milky silica with ordered domains, each of which reflects one pure colour at its own angle. */
 export const opal: LookDefinition = {
@@ -35,14 +35,13 @@ export const opal: LookDefinition = {
     `,
   },
   shading: `
-    ${BUST_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     // Rayleigh scattering makes the body blue, and leaves the light that passes through it warm.
     const float3 SCATTERED_COLOR = float3(0.56, 0.74, 0.96);
     const float3 TRANSMITTED_COLOR = float3(0.98, 0.94, 0.95);
     const float3 DEEP_COLOR = float3(0.02, 0.16, 0.5);
     const float3 PEACH = float3(1.0, 0.72, 0.5);
-    const float3 PINK = float3(1.0, 0.6, 0.9);
-    const float3 LILAC = float3(0.62, 0.52, 1.0);
+    const float3 AQUA = float3(0.6, 0.88, 1.0);
 
     // Bragg reflection: the colour shifts toward blue as a domain turns away from the light.
     float3 addFire(float3 body, float2 texel, float2 direction, float hue, float strength) {
@@ -53,15 +52,15 @@ export const opal: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = refineSurface(surface);
+      Subject subject = findSubject(surface);
+      surface.tone = subject.filledTone;
       float3 cloud = computeRipples(1.2 * surface.position + 0.2 * surface.smoothTone + 7.0, 0.6);
       float2 point = 0.9 * surface.position + 0.008 * surface.normal.xy;
       float2 direction = computeDirection(huePhase + 0.08 * drift.x + 0.3 * surface.smoothTone);
       float hue = 0.48 + 0.33 * cloud.y;
       // The stone is a cabochon: milky at its crown, and clearer and deeper toward its girdle.
       float girdle = smoothstep(0.6, 1.35, computeFrameRadius(surface.position - 0.12 * lightDirection.xy));
-      float clarity = smoothstep(-0.7, 0.7, 0.8 * cloud.x + 0.8 * girdle)
-        * (1.0 - 0.25 * computeTorsoWeight(surface.position));
+      float clarity = smoothstep(-1.0, 0.5, 0.8 * cloud.x + 0.8 * girdle);
       float milkiness = smoothstep(0.2, 0.85, surface.tone) * (1.0 - 0.5 * girdle * clarity);
       float3 stone = mix(DEEP_COLOR, mix(TRANSMITTED_COLOR, SCATTERED_COLOR, clarity), milkiness);
 
@@ -73,11 +72,12 @@ export const opal: LookDefinition = {
       float pinfire = smoothstep(0.7, 1.05, rotatePoint(2.0 * topLayer - 1.0, direction).x);
       stone = mix(stone, float3(1.1), 0.25 * surface.highlight + 0.55 * pinfire * clarity);
 
-      float3 keyColor = mix(PEACH, PINK, computeWave(huePhase + 0.5 * surface.normal.y));
+      // Clothes are the milky body alone, because patches of fire would look like stains on them.
+      float3 milk = 0.8 * TRANSMITTED_COLOR + 0.26 * sampleRainbow(0.72 + 0.2 * cloud.y + 0.3 * surface.normal.x + 0.1 * tilt.x);
       return mixMaterials(
-        coatObject(glazeSubject(surface, keyColor, LILAC, 0.16), surface, stone),
+        coatSubject(lightSubject(surface, subject, PEACH, AQUA), surface, subject, mix(milk, stone, 0.45 * subject.sceneWeight)),
         paintSurface(surface, stone, 0.75),
-        computeCoverage(surface));
+        subject.coverage);
     }
   `,
 };

@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { PORTRAIT_SKSL } from '../shaders/portrait';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 /** Translucent nacre: a soft lustre, with second-order interference colours at grazing angles. */
 export const pearl: LookDefinition = {
@@ -7,7 +7,7 @@ export const pearl: LookDefinition = {
   name: 'Pearl',
   baseSaturation: 1,
   shading: `
-    ${PORTRAIT_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     // A film is pink near the lower thickness and mint near the upper.
     const float PINK_THICKNESS_NM = 575.0;
     const float MINT_THICKNESS_NM = 685.0;
@@ -56,21 +56,21 @@ export const pearl: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      Portrait portrait = estimatePortrait(surface);
-      float3 shell = shadeShell(surface.position + 0.02 * surface.normal.xy, 1.0 - 0.8 * portrait.subjectWeight);
-      float border = smoothstep(0.45, 1.3, length(surface.position / halfExtent)) * (1.0 - 0.6 * portrait.subjectWeight);
+      Subject subject = findSubject(surface);
+      float3 shell = shadeShell(surface.position + 0.02 * surface.normal.xy, 1.0 - 0.8 * (1.0 - subject.backdropWeight));
+      float border = smoothstep(0.45, 1.3, length(surface.position / halfExtent)) * (1.0 - 0.6 * (1.0 - subject.backdropWeight));
 
       // The backdrop turns to shell. The subject keeps its shading, and hands and fur their colour.
       float skinLikelihood = surfaceMap.eval(surface.position).a;
-      float paleness = smoothstep(0.2, mix(0.7, 0.85, portrait.subjectWeight), surface.tone);
-      float coverage = paleness * mix(0.96 - 0.25 * skinLikelihood, 0.8 - 0.65 * skinLikelihood, portrait.subjectWeight);
-      float brightness = smoothstep(-0.2, mix(0.8, 0.9, portrait.subjectWeight), surface.tone);
+      float paleness = smoothstep(0.2, mix(0.7, 0.85, (1.0 - subject.backdropWeight)), surface.tone);
+      float coverage = paleness * mix(0.96 - 0.25 * skinLikelihood, 0.8 - 0.65 * skinLikelihood, (1.0 - subject.backdropWeight));
+      float brightness = smoothstep(-0.2, mix(0.8, 0.9, (1.0 - subject.backdropWeight)), surface.tone);
       float3 shadowTint = mix(float3(0.95, 0.8, 1.1), float3(1), brightness);
       Material painted = paintSurface(surface, getLustreGain() * brightness * shadowTint * shell, 0.8);
-      Material material = mixMaterials(createMaterial(float3(1)), painted, coverage * (1.0 - 0.8 * portrait.hairWeight));
+      Material material = mixMaterials(createMaterial(float3(1)), painted, coverage * (1.0 - 0.8 * subject.hairWeight));
       float veil = (1.0 - paleness) * (0.04 + 0.55 * border) * getLustreGain();
       material = addLight(material, (veil + 0.3 * surface.highlight * surface.tone) * shell * shell * shell * shadowTint);
-      return mixMaterials(material, shadeSkin(surface, portrait.slope), portrait.skinWeight);
+      return mixMaterials(material, shadeSkin(surface, subject.slope), subject.skinWeight);
     }
   `,
 };

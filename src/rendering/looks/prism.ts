@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BACKDROP_SHADING_SKSL } from '../shaders/backdrop';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** Sunlight through a prism in a dim room, seen through a lens that disperses toward its edge. */
 export const prism: LookDefinition = {
@@ -7,7 +7,7 @@ export const prism: LookDefinition = {
   name: 'Prism',
   baseSaturation: 1,
   shading: `
-    ${BACKDROP_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const int WAVELENGTH_COUNT = 7;
     const float MAX_DISPERSION = 0.06;
     const float3 ROOM_COLOR = float3(0.14, 0.17, 0.3);
@@ -49,25 +49,25 @@ export const prism: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      float backdrop = 1.0 - smoothstep(0.1, 0.8, surface.skinWeight);
+      Subject subject = findSubject(surface);
+      float backdrop = 1.0 - subject.skinWeight;
       float periphery = smoothstep(0.35, 1.15, computeFrameRadius(surface.position));
-      float blur = periphery * backdrop * (1.0 - computeHeadProximity(surface.position, 0.6, 1.3));
-      Material material = applyCrossLight(surface, sampleRainbow(huePhase + 0.08), sampleRainbow(huePhase + 0.68));
+      float blur = periphery * backdrop * (1.0 - computeHeadProximity(subject.head, 0.6, 1.3));
+      Material material = lightSubject(surface, subject, float3(1.0, 0.8, 0.55), float3(0.55, 0.78, 1.0));
       material.offset += material.gain * (sampleDispersed(surface.position, MAX_DISPERSION * blur) - (1.0 - blur) * surface.color);
       material.gain *= 1.0 - blur;
-      float3 ambient = mix(float3(0.94), ROOM_COLOR, computeBackdropWeight(surface) * (0.25 + 0.7 * surface.smoothTone));
+      float3 ambient = mix(float3(0.94), ROOM_COLOR, (subject.backdropWeight + 0.5 * subject.clothingWeight) * (0.25 + 0.7 * surface.smoothTone));
       material = Material(material.gain * ambient, material.offset * ambient);
 
-      // The relief of the subject displaces the beams, so that they wrap around it.
       float2 point = surface.position + halfExtent + float2(0.1, 0.16);
-      point.y += 0.06 * surface.faceWeight * surface.normal.z;
+      // The body is nearer than the wall, which displaces the beams on it.
+      point.y += 0.05 * subject.clothingWeight;
       float sweepTurns = 0.03 * (tilt.x + 0.6 * tilt.y) + 0.005 * drift.y;
       float2 axis = rotatePoint(normalizeSafely(halfExtent) * float2(1, -1), computeDirection(sweepTurns));
-      float3 light = protectSkin(computeFan(rotatePoint(point, axis)), surface.skinWeight);
-      float haze = 0.7 * smoothstep(0.5, 1.1, computeFrameRadius(surface.position)) * computeForegroundWeight(surface);
-      float reflectance = mix(haze, 1.0, smoothstep(0.1, 0.8, surface.tone)) * mix(0.3, 1.0, backdrop);
-      // Skin scatters the beam in its own colour, so there it multiplies the picture.
-      material.gain *= 1.0 + 0.55 * (1.0 - backdrop) * (light - 0.7 * computeLuminance(light));
+      float3 light = computeFan(rotatePoint(point, axis));
+      float haze = 0.7 * smoothstep(0.5, 1.1, computeFrameRadius(surface.position)) * subject.foregroundWeight;
+      // The beams pass behind the head, because their green and blue would turn skin grey.
+      float reflectance = mix(haze, 1.0, smoothstep(0.1, 0.8, surface.tone)) * (backdrop - 0.8 * subject.hairWeight);
       return addLight(material, reflectance * (1.0 - exp(-1.7 * light)));
     }
   `,

@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { PORTRAIT_SKSL } from '../shaders/portrait';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const GRATING_SKSL = 'const float2 GRATING_DIRECTION = float2(0.72, -0.694);';
 
@@ -37,11 +37,11 @@ export const rainbowSheen: LookDefinition = {
     `,
   },
   shading: `
-    ${PORTRAIT_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     ${GRATING_SKSL}
 
-    Material shadeSheet(Surface surface, float sweep, Portrait portrait) {
-      float opacity = (1.0 - portrait.skinWeight) * (1.0 - 0.85 * portrait.hairWeight);
+    Material shadeSheet(Surface surface, float sweep, Subject subject) {
+      float opacity = (1.0 - subject.skinWeight) * (1.0 - 0.85 * subject.hairWeight);
       float4 pattern = samplePattern(0.94 * surface.position + 0.012 * drift + 0.03 * (surface.smoothTone - 0.5));
       float slope = 2.5 * (pattern.r - 0.5);
       float angle = sweep + 0.17 * slope;
@@ -53,7 +53,7 @@ export const rainbowSheen: LookDefinition = {
       float facing = slope - 0.13 * (lightDirection.x + lightDirection.y) + 0.7 * (pattern.g - 0.56);
       float relief = 0.74 + 0.34 * smoothstep(-0.7, 0.1, facing);
       float3 diffracted = relief * smoothstep(-0.1, 0.8, surface.tone) * mix(float3(0.9, 0.92, 1.0), spectrum, 0.36 + 0.4 * band);
-      float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.68 + 0.27 * band) * (1.0 - 0.55 * portrait.subjectWeight);
+      float coverage = opacity * smoothstep(0.02, 0.6, surface.tone) * (0.68 + 0.27 * band) * (1.0 - 0.55 * (1.0 - subject.backdropWeight));
       Material material = mixMaterials(createMaterial(float3(1)), paintSurface(surface, diffracted, 0.9), coverage);
 
       // The clear top coat reflects the lamp, over shadows too.
@@ -62,14 +62,14 @@ export const rainbowSheen: LookDefinition = {
       float3 reflected = 0.95 * glare * mix(spectrum, float3(1), 0.3 + 0.7 * surface.tone) + 0.35 * bloom * spectrum;
       // Dim yellow and green look muddy, so the light turns violet over shadows.
       reflected = mix(reflected.ggg * float3(0.15, 0.1, 0.6) + 0.6 * reflected, reflected, surface.tone);
-      return addLight(material, opacity * mix(0.08 + 0.55 * pattern.b, 1.0, surface.tone * surface.tone) * (0.75 + 0.25 * band) * (1.0 - 0.4 * portrait.subjectWeight) * reflected);
+      return addLight(material, opacity * mix(0.08 + 0.55 * pattern.b, 1.0, surface.tone * surface.tone) * (0.75 + 0.25 * band) * (1.0 - 0.4 * (1.0 - subject.backdropWeight)) * reflected);
     }
 
     Material shadeSurface(Surface surface) {
-      Portrait portrait = estimatePortrait(surface);
+      Subject subject = findSubject(surface);
       float2 slope = rotatePoint(surface.normal.xy, GRATING_DIRECTION);
       float sweep = 0.52 * rotatePoint(surface.position, GRATING_DIRECTION).x + huePhase + 0.04 * drift.y;
-      Material material = shadeSheet(surface, sweep + 0.05 * slope.x, portrait);
+      Material material = shadeSheet(surface, sweep + 0.05 * slope.x, subject);
 
       // On the subject, the spectrum rides on highlights and on the outline of the face.
       float gleam = surface.faceWeight * computeSpecular(surface.normal, lightDirection, 0.3);
@@ -77,9 +77,9 @@ export const rainbowSheen: LookDefinition = {
       float gloss = min(0.45 * surface.highlight + 0.6 * gleam + 0.55 * rim, 0.8) * smoothstep(0.15, 0.8, surface.tone);
       // Colour along a jaw would read as stubble.
       gloss *= 1.0 - 0.85 * surface.faceWeight * smoothstep(0.1, 0.35, surface.normal.y);
-      float3 glint = protectSkin(sampleRainbow(0.8 + 3.0 * sweep + 0.75 * slope.x), portrait.skinWeight);
+      float3 glint = protectSkin(sampleRainbow(0.8 + 3.0 * sweep + 0.75 * slope.x), subject.skinWeight);
       // Aqua over light skin adds up to grey, so it becomes lavender there.
-      glint.rg += portrait.skinWeight * max(0.8 - glint.r, 0.0) * float2(1.25, -0.35) * surface.luminance;
+      glint.rg += subject.skinWeight * max(0.8 - glint.r, 0.0) * float2(1.25, -0.35) * surface.luminance;
       float brightness = min(0.4 + 0.6 * getMaxChannel(surface.color) + 0.3 * gloss, 1.05);
       return mixMaterials(material, paintSurface(surface, brightness * mix(glint, float3(1), 0.34), 1.0), gloss);
     }

@@ -1,5 +1,6 @@
 import type { LookDefinition } from './lookDefinition';
-import { MATERIAL_REGION_SHADING_SKSL, MATERIAL_REGION_SKSL } from '../shaders/materialRegion';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
+import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
 const LATTICE_SKSL = `
   const float DIAMETER = 0.0625;
@@ -29,8 +30,8 @@ const ORIENTATION_SKSL = `
   }
 
   // A half-transparent disc looks printed, so the fade is short.
-  float computeOpacity(MaterialRegion region) {
-    return smoothstep(0.2, 0.8, region.coverage);
+  float computeOpacity(Subject subject) {
+    return smoothstep(0.2, 0.8, subject.backdropWeight);
   }
 
   float computeFlash(float2 misalignment) {
@@ -67,10 +68,10 @@ export const sequins: LookDefinition = {
     `,
   },
   shading: `
-    ${MATERIAL_REGION_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     ${ORIENTATION_SKSL}
     // Decides the dye where the picture is too dark to have a hue.
-    const float3 SHADOW_DYE = float3(0.04, 0.02, 0.025);
+    const float3 SHADOW_DYE = float3(0.035, 0.03, 0.04);
 
     // Saturates weak colours most, so a beige wall turns gold and a grey one steel blue.
     float3 computeDye(float3 color) {
@@ -80,30 +81,32 @@ export const sequins: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
+      Subject subject = findSubject(surface);
       float2 center = findSequinCenter(surface.position);
       float2 misalignment = computeMisalignment(center);
       float flash = computeFlash(misalignment - 4.5 * (surface.position - center));
       float3 coating = sampleRainbow(huePhase + 0.75 + 0.7 * misalignment.x + 0.4 * misalignment.y);
-      float3 dye = computeDye(surface.color) * mix(float3(1), 0.6 + 0.5 * coating, 0.7 * flash);
+      // Stray hair would dye the discs around a head like rust.
+      float strayHair = computeHeadProximity(subject.head, 1.1, 1.6) * saturate(4.0 * subject.hairWeight);
+      float3 dye = mix(computeDye(surface.color), float3(0.8), strayHair) * mix(float3(1), 0.6 + 0.5 * coating, 0.7 * flash);
       // Light that bounces between discs is filtered twice, so the shade is more saturated.
       float3 color = mix(0.2 * dye * dye * dye, 1.2 * dye, flash) + 0.45 * smoothstep(0.75, 1.0, flash);
       return mixMaterials(
-        glazeSubject(surface, float3(1.0, 0.85, 0.7), float3(0.8, 0.5, 0.9), 0.25),
-        paintOpaque(surface, color * region.brightness, 0.6),
-        computeOpacity(region));
+        lightSubject(surface, subject, float3(1.05, 0.86, 0.82), float3(0.72, 0.86, 1.0)),
+        paintSurface(surface, color * (0.04 + 1.14 * subject.filledTone), 0.6),
+        computeOpacity(subject));
     }
   `,
   controls: `
-    ${MATERIAL_REGION_SKSL}
+    ${SUBJECT_MODEL_SKSL}
     ${ORIENTATION_SKSL}
 
     // The slope of the brightest facet in xy, the light on the rim in z and coverage in w.
     float4 computeControls(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
+      Subject subject = findSubject(surface);
       float2 misalignment = computeMisalignment(findSequinCenter(surface.position));
-      float rimLight = (0.15 + 0.6 * computeFlash(misalignment)) * (0.15 + 0.75 * region.brightness);
-      return float4(0.5 - 0.5 * normalizeSafely(misalignment), rimLight, computeOpacity(region));
+      float rimLight = (0.15 + 0.6 * computeFlash(misalignment)) * (0.18 + 0.85 * subject.filledTone);
+      return float4(0.5 - 0.5 * normalizeSafely(misalignment), rimLight, computeOpacity(subject));
     }
   `,
   detail: `

@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { MATERIAL_REGION_SHADING_SKSL } from '../shaders/materialRegion';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** Draped shot silk: a ruby warp and an indigo weft, which each show on one side of a fold. */
 export const silk: LookDefinition = {
@@ -34,20 +34,20 @@ export const silk: LookDefinition = {
     `,
   },
   shading: `
-    ${MATERIAL_REGION_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 WARP_COLOR = float3(0.86, 0.0, 0.24);
     const float3 WEFT_COLOR = float3(0.06, 0.08, 0.56);
     const float3 SHEEN_COLOR = float3(1.12, 0.9, 0.78);
     const float3 SHEEN_EDGE_COLOR = float3(1.08, 0.36, 0.42);
+    const float3 CLOTHING_COLOR = float3(0.22, 0.2, 0.82);
     const float2 WEFT_DIRECTION = float2(0.8, 0.6);
 
     Material shadeSurface(Surface surface) {
-      MaterialRegion region = computeMaterialRegion(surface);
+      Subject subject = findSubject(surface);
       float4 drape = samplePattern(surface.position);
       float billow = 0.2 * computeWave(driftPhase + dot(surface.position, float2(-0.6, 0.9))) - 0.1;
       float2 slope = 2.0 * drape.xy - 1.0;
-      // Clothes keep their own folds.
-      float3 normal = perturbNormal(float3(0.45 * surface.normal.xy, 0.85), slope * (1.0 - 0.4 * region.torsoWeight) + billow);
+      float3 normal = perturbNormal(float3(0.45 * surface.normal.xy, 0.85), slope + billow);
       float facing = dot(normal.xy - 0.5 * lightDirection.xy, -WEFT_DIRECTION);
       float band = 0.6 + 0.4 * computeWave(huePhase + dot(surface.position, float2(-0.6, 0.8)) + 0.15);
       float sheen = computeAnisotropicSpecular(normal, lightDirection, WEFT_DIRECTION, float2(0.24, 0.7));
@@ -55,18 +55,20 @@ export const silk: LookDefinition = {
       float3 cloth = WARP_COLOR * (0.12 + 0.88 * computeGaussian(facing / 0.5))
         + WEFT_COLOR * computeGaussian((abs(facing) - 0.85) / 0.3);
       cloth = mix(cloth, mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, sheen * sheen), band * sheen * smoothstep(0.2, 0.8, drape.z));
-      cloth *= mix(drape.z, 1.0, 0.1 + 0.4 * region.torsoWeight);
+      cloth *= mix(drape.z, 1.0, 0.1);
 
-      Material subject = glazeSubject(surface, float3(1.0, 0.55, 0.5), float3(0.9, 0.2, 0.65), 0.25);
+      float3 objectColor = mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, surface.tone * surface.tone);
+      Material material = lightSubject(surface, subject, float3(1.0, 0.7, 0.55), float3(1.0, 0.55, 0.5));
       return mixMaterials(
-        coatObject(subject, surface, mix(SHEEN_EDGE_COLOR, SHEEN_COLOR, surface.tone * surface.tone)),
-        paintOpaque(surface, cloth * region.brightness, 0.6),
-        region.coverage);
+        coatSubject(material, surface, subject, mix(CLOTHING_COLOR, objectColor, subject.sceneWeight)),
+        paintSurface(surface, cloth * (0.04 + 1.14 * subject.filledTone), 0.6),
+        subject.backdropWeight);
     }
   `,
+  faceDetailFade: 0.5,
   detail: `
     float3 shadeDetail(Detail detail) {
-      return detail.color * (1.0 + 0.2 * (detail.pattern.a - 0.5) * (1.0 - detail.faceWeight));
+      return detail.color * (1.0 + 0.14 * (detail.pattern.a - 0.5));
     }
   `,
 };

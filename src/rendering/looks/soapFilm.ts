@@ -1,5 +1,5 @@
 import type { LookDefinition } from './lookDefinition';
-import { BUST_SHADING_SKSL } from '../shaders/bust';
+import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 
 /** The picture inside a soap bubble, whose wall drains into bands that convection curls. */
 export const soapFilm: LookDefinition = {
@@ -18,11 +18,9 @@ export const soapFilm: LookDefinition = {
     `,
   },
   shading: `
-    ${BUST_SHADING_SKSL}
+    ${SUBJECT_LIGHTING_SKSL}
     const float3 SKY_COLOR = float3(0.62, 0.82, 1.0);
-    const float3 GOLD = float3(1.0, 0.8, 0.5);
-    const float3 LILAC = float3(0.85, 0.5, 1.0);
-    const float3 PINK = float3(1.0, 0.55, 0.9);
+    const float3 PINK = float3(1.0, 0.74, 0.76);
 
     float3 computeFilmColor(float level) {
       return mix(sampleThinFilm(mix(225.0, 600.0, abs(2.0 * fract(level) - 1.0)), 1.0), float3(1.1), 0.22);
@@ -35,7 +33,7 @@ export const soapFilm: LookDefinition = {
       return computeSoftbox(polar, float2(0.035, 0.07), 0.025) * (0.75 + 0.25 * offset.x);
     }
 
-    Material addBubble(Material material, Surface surface, float backdrop, float2 center, float radius) {
+    Material addBubble(Material material, Surface surface, Subject subject, float backdrop, float2 center, float radius) {
       float2 point = (surface.position - center) / radius;
       float sine = length(point);
       if (sine >= 1.0) return material;
@@ -49,9 +47,9 @@ export const soapFilm: LookDefinition = {
       float3 film = protectSkin(computeFilmColor(level), 0.5);
 
       // The wall is clear where it faces the viewer. Toward its rim it shows even against black.
-      float visibility = smoothstep(0.0, 0.008, wallDistance) * computeForegroundWeight(surface);
+      float visibility = smoothstep(0.0, 0.008, wallDistance) * subject.foregroundWeight;
       float fresnel = smoothstep(0.4, 0.97, max(sine, 0.85 * abs(surface.position.x) / halfExtent.x));
-      float backlight = mix(backdrop, 1.0, 0.6 * smoothstep(0.72, 1.0, sine) * (1.0 - 0.6 * surface.skinWeight));
+      float backlight = mix(backdrop, 1.0, 0.6 * smoothstep(0.72, 1.0, sine) * (1.0 - 0.4 * subject.clothingWeight));
       film *= mix(film, float3(1), backdrop) * (0.9 + 0.12 * surface.tone);
       Material reflection = paintSurface(surface, film, 0.6 * surface.tone);
       material = mixMaterials(material, reflection, visibility * backlight * (0.25 + 0.7 * fresnel));
@@ -60,20 +58,20 @@ export const soapFilm: LookDefinition = {
     }
 
     Material shadeSurface(Surface surface) {
-      surface = refineSurface(surface);
-      float backdrop = computeCoverage(surface) * smoothstep(0.1, 0.7, surface.tone);
-      float3 keyColor = mix(GOLD, PINK, computeWave(huePhase + 0.7 * surface.normal.y + 0.3));
+      Subject subject = findSubject(surface);
+      surface.tone = subject.filledTone;
+      float backdrop = subject.coverage * smoothstep(0.1, 0.7, surface.tone);
       Material material = mixMaterials(
-        glazeSubject(surface, keyColor, LILAC, 0.14),
+        lightSubject(surface, subject, PINK, SKY_COLOR),
         paintSurface(surface, SKY_COLOR * (0.25 + 0.85 * surface.tone), 0.9),
         0.75 * backdrop * surface.tone);
 
       float cornerDistance = length(halfExtent);
       float2 lowerCenter = float2(-0.72, 0.8) * halfExtent + 0.015 * drift.yx;
       float2 upperCenter = float2(0.78, -0.82) * halfExtent - 0.015 * drift;
-      material = addBubble(material, surface, backdrop, 0.008 * drift, 0.22 + 0.5 * cornerDistance);
-      material = addBubble(material, surface, backdrop, lowerCenter, 0.25 * cornerDistance);
-      return addBubble(material, surface, backdrop, upperCenter, 0.18 * cornerDistance);
+      material = addBubble(material, surface, subject, backdrop, 0.008 * drift, 0.22 + 0.5 * cornerDistance);
+      material = addBubble(material, surface, subject, backdrop, lowerCenter, 0.25 * cornerDistance);
+      return addBubble(material, surface, subject, backdrop, upperCenter, 0.18 * cornerDistance);
     }
   `,
 };

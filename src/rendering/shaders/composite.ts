@@ -1,15 +1,49 @@
 'worklet';
 
 import { TINT_RANGE_SKSL } from './material';
+import { SUBJECT_SKSL } from './subject';
 import type { LookDefinition } from '../looks/lookDefinition';
 
-const DECLARATIONS_SKSL = `
+// Skia moves the coordinate transform to the vertex shader only for a child that main itself
+// evaluates at its unmodified position, so these programs read their textures in main.
+
+/** What every full-resolution program of a look declares. */
+export const COMPOSITE_SKSL = `
   uniform shader sourceMap;
   uniform shader materialMap;
-  uniform shader controlsMap;
   uniform float intensity;
-  uniform float pixelSize;
   ${TINT_RANGE_SKSL}
+
+  float3 applyMaterial(float3 source, float4 texel) {
+    float3 base = BASE_SATURATION == 1.0 ? source : adjustSaturation(source, BASE_SATURATION);
+    float lift = TINT_RANGE * texel.a;
+    return texel.rgb * (base * (TINT_RANGE - lift) + lift);
+  }
+`;
+
+export const PLAIN_MAIN_SKSL = `
+  float4 main(float2 position) {
+    float3 source = sourceMap.eval(position).rgb;
+    return float4(mix(source, applyMaterial(source, materialMap.eval(position)), intensity), 1);
+  }
+`;
+
+/** The look without its detail, premultiplied by how far that replaces the detailed look. */
+export const FACE_LAYER_MAIN_SKSL = `
+  uniform shader faceMap;
+  uniform float faceDetailFade;
+  ${SUBJECT_SKSL}
+
+  float4 main(float2 position) {
+    float3 source = sourceMap.eval(position).rgb;
+    float3 color = mix(source, applyMaterial(source, materialMap.eval(position)), intensity);
+    Face face = decodeFace(faceMap.eval(position));
+    return float4(saturate(color), 1) * mix(faceDetailFade * face.faceWeight, 1.0, face.featureWeight);
+  }
+`;
+
+const DETAIL_SKSL = `
+  uniform float pixelSize;
 
   struct Detail {
     float2 position;
@@ -17,51 +51,26 @@ const DECLARATIONS_SKSL = `
     float3 color;
     float4 pattern;
     float4 controls;
-    float faceWeight;
   };
-
-  float3 applyMaterial(float3 source, float4 texel) {
-    float3 base = BASE_SATURATION == 1.0 ? source : adjustSaturation(source, BASE_SATURATION);
-    float lift = TINT_RANGE * texel.a;
-    return texel.rgb * (base * (TINT_RANGE - lift) + lift);
-  }
 
   float3 sampleSource(float2 position) {
     return sourceMap.eval(clamp(position, -halfExtent, halfExtent)).rgb;
   }
-
-  float3 sampleShaded(float2 position) {
-    return applyMaterial(sampleSource(position), materialMap.eval(position));
-  }
 `;
 
-// Skia moves the coordinate transform to the vertex shader only for a child that main itself
-// evaluates at its unmodified position, so these steps are statements and not functions.
-const BEGIN_SKSL = `
-  float4 main(float2 position) {
-    float3 source = sourceMap.eval(position).rgb;
-    float3 color = applyMaterial(source, materialMap.eval(position));
-    float4 pattern = float4(0);
-    float4 controls = float4(0);`;
-const PATTERN_STEP_SKSL = 'pattern = patternMap.eval(position);';
-const CONTROLS_STEP_SKSL = 'controls = controlsMap.eval(position);';
-const DETAIL_STEP_SKSL = `
-    Face face = sampleFace(position);
-    float3 detailed = shadeDetail(Detail(position, source, color, pattern, controls, face.faceWeight));
-    color = mix(saturate(detailed), color, face.featureWeight);`;
-const INTENSITY_STEP_SKSL = 'color = mix(source, color, intensity);';
-const END_SKSL = 'return float4(color, 1); }';
-
-/** Returns the parts of the full-resolution pass, with only the steps that the look needs. */
-export function createCompositeSksl(look: LookDefinition): string[] {
+/** Returns the parts that follow `COMPOSITE_SKSL`. Only the maps that `look` has are children. */
+export function createDetailSksl({ pattern, controls }: LookDefinition, detail: string): string[] {
   return [
-    DECLARATIONS_SKSL,
-    look.detail ?? '',
-    BEGIN_SKSL,
-    look.detail && look.pattern ? PATTERN_STEP_SKSL : '',
-    look.controls ? CONTROLS_STEP_SKSL : '',
-    look.detail ? DETAIL_STEP_SKSL : '',
-    INTENSITY_STEP_SKSL,
-    END_SKSL,
+    pattern ? 'uniform shader patternMap;' : '',
+    controls ? 'uniform shader controlsMap;' : '',
+    DETAIL_SKSL,
+    detail,
+    `float4 main(float2 position) {
+      float3 source = sourceMap.eval(position).rgb;
+      float3 color = applyMaterial(source, materialMap.eval(position));
+      Detail detail = Detail(position, source, color, float4(0), float4(0));`,
+    pattern ? 'detail.pattern = patternMap.eval(position);' : '',
+    controls ? 'detail.controls = controlsMap.eval(position);' : '',
+    'return float4(mix(source, saturate(shadeDetail(detail)), intensity), 1); }',
   ];
 }

@@ -1,6 +1,11 @@
 'worklet';
 
-import { createCompositeSksl } from './composite';
+import {
+  COMPOSITE_SKSL,
+  createDetailSksl,
+  FACE_LAYER_MAIN_SKSL,
+  PLAIN_MAIN_SKSL,
+} from './composite';
 import { FACE_SAMPLER_SKSL } from './faceSampler';
 import { MATERIAL_MAIN_SKSL, MATERIAL_SKSL } from './material';
 import { MATH_SKSL } from './math';
@@ -10,10 +15,9 @@ import { SURFACE_SKSL } from './surface';
 import type { Program } from '../graphics/drawProgram';
 import type { LookDefinition } from '../looks/lookDefinition';
 
-/** Starts every program that runs per frame. `renderLookMaps` supplies its values in this order. */
+/** Starts every stage that runs per frame. `planLook` supplies its values in this order. */
 const PRELUDE_SKSL = `
   uniform shader spectralMap;
-  uniform shader patternMap;
   uniform float2 halfExtent;
   uniform float2 texelSize;
   uniform float2 tilt;
@@ -23,9 +27,12 @@ const PRELUDE_SKSL = `
   uniform float driftPhase;
   uniform float exposureGain;
   ${MATH_SKSL}
-  ${FACE_SAMPLER_SKSL}
   ${NOISE_SKSL}
   ${OPTICS_SKSL}
+`;
+
+const PATTERN_SAMPLER_SKSL = `
+  uniform shader patternMap;
 
   float4 samplePattern(float2 position) {
     return patternMap.eval(position);
@@ -36,23 +43,32 @@ function declareBaseSaturation(look: LookDefinition): string {
   return `const float BASE_SATURATION = float(${look.baseSaturation});`;
 }
 
+function listSurfaceParts(look: LookDefinition): string[] {
+  return [
+    declareBaseSaturation(look),
+    PRELUDE_SKSL,
+    look.pattern ? PATTERN_SAMPLER_SKSL : '',
+    FACE_SAMPLER_SKSL,
+    SURFACE_SKSL,
+  ];
+}
+
 export function createMaterialProgram(look: LookDefinition): Program {
   return {
     key: `material/${look.id}`,
-    sksl: [
-      declareBaseSaturation(look),
-      PRELUDE_SKSL,
-      SURFACE_SKSL,
-      MATERIAL_SKSL,
-      look.shading,
-      MATERIAL_MAIN_SKSL,
-    ],
+    sksl: listSurfaceParts(look).concat(MATERIAL_SKSL, look.shading, MATERIAL_MAIN_SKSL),
   };
 }
 
-export function createControlsProgram(lookId: string, controls: string): Program {
+function createControlsProgram(look: LookDefinition, controls: string): Program {
   const main = 'float4 main(float2 position) { return computeControls(sampleSurface(position)); }';
-  return { key: `controls/${lookId}`, sksl: [PRELUDE_SKSL, SURFACE_SKSL, controls, main] };
+  return { key: `controls/${look.id}`, sksl: listSurfaceParts(look).concat(controls, main) };
+}
+
+export function listShadingPrograms(look: LookDefinition): Program[] {
+  return [createMaterialProgram(look)].concat(
+    look.controls ? createControlsProgram(look, look.controls) : [],
+  );
 }
 
 export function createPatternProgram(lookId: string, pattern: string): Program {
@@ -63,9 +79,27 @@ export function createPatternProgram(lookId: string, pattern: string): Program {
   };
 }
 
-export function createCompositeProgram(look: LookDefinition): Program {
+export function createDetailProgram(look: LookDefinition, detail: string): Program {
   return {
-    key: `composite/${look.id}`,
-    sksl: [declareBaseSaturation(look), PRELUDE_SKSL].concat(createCompositeSksl(look)),
+    key: `detail/${look.id}`,
+    sksl: [declareBaseSaturation(look), PRELUDE_SKSL, COMPOSITE_SKSL].concat(
+      createDetailSksl(look, detail),
+    ),
   };
+}
+
+/** All looks with the same `baseSaturation` share the result. */
+function createSharedProgram(name: string, look: LookDefinition, main: string): Program {
+  return {
+    key: `${name}/${look.baseSaturation}`,
+    sksl: [declareBaseSaturation(look), MATH_SKSL, COMPOSITE_SKSL, main],
+  };
+}
+
+export function createPlainProgram(look: LookDefinition): Program {
+  return createSharedProgram('plain', look, PLAIN_MAIN_SKSL);
+}
+
+export function createFaceLayerProgram(look: LookDefinition): Program {
+  return createSharedProgram('face/layer', look, FACE_LAYER_MAIN_SKSL);
 }

@@ -55,14 +55,18 @@ export const MATERIAL_MAIN_SKSL = `
     Material material = shadeSurface(surface);
     float3 base = adjustSaturation(surface.color, BASE_SATURATION);
     float protection = FEATURE_PROTECTION * surface.featureWeight;
-    // Full colour would make eyelids and teeth look orange in a grey look.
-    float3 featureColor = mix(base, surface.color, 0.4);
-    float3 color = mix(max(material.gain * base + material.offset, 0.0), featureColor, protection);
-    float3 gain = mix(clamp(material.gain, 0.0, MAX_DETAIL_GAIN), float3(1), protection);
+    float3 shaded = max(material.gain * base + material.offset, 0.0);
+    // In a monochrome look, eyes and teeth keep their luminance and take a paler shade of its hue.
+    float3 hue = (shaded + 0.01) / (getMaxChannel(shaded) + 0.01);
+    float3 featureGain = mix(1.25 * mix(hue, float3(1), 0.3 * surface.tone), float3(1), BASE_SATURATION);
+    float3 color = mix(shaded, featureGain * base, protection);
+    float3 gain = mix(clamp(material.gain, 0.0, MAX_DETAIL_GAIN), featureGain, protection);
 
     float lift = max(getMaxChannel(color - gain * base), 0.0);
+    // With less coverage, the tint of a channel that the picture lacks would clip and shift the hue.
+    float minCoverage = getMaxChannel((color / TINT_RANGE - base) / (1.001 - base));
     // Rounding first lets the tint compensate for the 8-bit coverage.
-    float coverage = floor(255.0 * lift / (lift + getMaxChannel(gain) + 1e-4) + 0.5) / 255.0;
+    float coverage = floor(255.0 * max(lift / (lift + getMaxChannel(gain) + 1e-4), min(minCoverage, 1.0)) + 0.5) / 255.0;
     float3 tint = (color + REGULARIZATION * gain) / (mix(base, float3(1), coverage) + REGULARIZATION);
     return float4(tint / TINT_RANGE + 0.9 * computeDither(position / texelSize) / 255.0, coverage);
   }

@@ -37,10 +37,15 @@ const CASES = [
 
 const host = createCpuHost(await loadCpuSkia());
 const { renderProgram } = await vi.importActual<typeof programs>('../graphics/drawProgram');
-const faceMap = programs.createPictureTexture(
-  host.loadFrame(createPicture(SIZE, (x, y) => [255 * x, 255 * y, 255])),
-  EXTENT,
-);
+const faceBounds = { x: -0.5, y: -0.5, ...EXTENT };
+const faceMap = {
+  ...programs.createPictureTexture(
+    host.loadFrame(createPicture(SIZE, (x, y) => [255 * x, 255 * y, 255])),
+    EXTENT,
+  ),
+  faceBounds,
+  featureBounds: faceBounds,
+};
 
 function hasUndefinedArithmetic(call: programs.ProgramCall): boolean {
   const sksl = instrumentSksl([call.program.sksl].flat().join('\n'));

@@ -4,6 +4,7 @@ import type { Size } from '@/domain/geometry';
 import { clampValue } from '@/domain/math';
 
 import { computeTexelSize } from '../frameAnalysis';
+import { listFaceZones, type FaceZone } from '../glows/faceClearance';
 import { renderProgram, type Program } from '../graphics/drawProgram';
 import { readImagePixels, type GraphicsContext } from '../graphics/graphicsContext';
 import { scaleSize } from '../graphics/pictureSpace';
@@ -19,6 +20,7 @@ export interface EdgeMap extends Size {
   noiseLevel: number;
   /** The edge level that has a spawn weight of 1. */
   peakLevel: number;
+  faceZones: FaceZone[];
 }
 
 // An edge level is 255 times the square root of the gradient, which keeps dim edges precise.
@@ -95,7 +97,7 @@ function measureLevels(
 /** Waits for the GPU. `isPersonExcluded` gives the person's own edges no weight. */
 export function readEdgeMap(
   graphics: GraphicsContext,
-  { source, analysis, faceMap, personMatte }: Scene,
+  { source, analysis, faces, faceMap, personMatte }: Scene,
   isPersonExcluded: boolean,
 ): EdgeMap {
   const { colorMap } = analysis;
@@ -114,7 +116,8 @@ export function readEdgeMap(
     },
   );
   const cells = readImagePixels(image);
-  return { ...size, cells, ...measureLevels(size, cells) };
+  const faceZones = listFaceZones(faces, source.extent);
+  return { ...size, cells, faceZones, ...measureLevels(size, cells) };
 }
 
 /** Returns the index in `cells` of a cell's first byte. Coordinates are clamped to the map. */

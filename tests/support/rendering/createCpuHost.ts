@@ -4,6 +4,7 @@ import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { FrameParameters, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
 import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
+  createGraphicsContext,
   createImageFromPixels,
   readImagePixels,
   renderPass,
@@ -11,16 +12,11 @@ import {
   type GraphicsContext,
   type SkiaApi,
 } from '@/rendering/graphics/graphicsContext';
-import type { RenderSessionOptions } from '@/services/RenderService';
+import { DEFAULT_SESSION_OPTIONS, type RenderSessionOptions } from '@/services/RenderService';
 
 import type { TestPicture } from './testPictures';
 
-export const SESSION_OPTIONS: RenderSessionOptions = {
-  randomSeed: 1,
-  trackingSnapshot: null,
-  startTimeMs: 0,
-  loopDurationMs: null,
-};
+export const SESSION_OPTIONS: RenderSessionOptions = { ...DEFAULT_SESSION_OPTIONS, randomSeed: 1 };
 
 export interface CpuHost extends RenderHost, GraphicsContext {
   presentations: { layout: ViewLayout; picture: TestPicture }[];
@@ -44,12 +40,11 @@ export function createCpuHost(skia: SkiaApi): CpuHost {
   const readPixels = (size: Size, draw: DrawCallback) =>
     readImagePixels(renderPass(host, { name: 'output', size }, draw));
   const host: CpuHost = {
-    Skia: skia,
-    programs: new Map(),
-    images: new Map(),
-    targets: new Map(),
+    ...createGraphicsContext({
+      Skia: skia,
+      createSurface: (width, height) => skia.Surface.Make(width, height),
+    }),
     presentations: [],
-    createSurface: (width, height) => skia.Surface.Make(width, height),
     loadFrame: (frame) => createImageFromPixels(skia, frame.payload as Uint8Array, frame),
     presentViews(layout, draw) {
       const picture = { ...layout.size, payload: readPixels(layout.size, draw) };

@@ -10,6 +10,7 @@ import { computeCropRect, type Size } from '@/domain/geometry';
 import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
 import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
+  createGraphicsContext,
   createImageFromPixels,
   renderPass,
   type DrawCallback,
@@ -71,13 +72,7 @@ function encodePixels(skia: SkiaApi, pixels: Uint8Array, size: Size, format: Ima
 export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): RenderHost {
   const createSurface = (width: number, height: number) =>
     skia.Surface.MakeOffscreen(width, height);
-  const graphics: GraphicsContext = {
-    Skia: skia,
-    createSurface,
-    programs: new Map(),
-    images: new Map(),
-    targets: new Map(),
-  };
+  const graphics = createGraphicsContext({ Skia: skia, createSurface });
   return {
     Skia: skia,
     createSurface,

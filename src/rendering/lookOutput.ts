@@ -1,0 +1,11 @@
+import type { Size } from '@/domain/geometry';
+
+import type { Texture } from './graphics/drawProgram';
+
+export interface LookOutput {
+  size: Size;
+  /** The source, filtered for `size`. */
+  sourceMap: Texture;
+  /** A tile has a coarser pattern, in targets of its own. */
+  isTile: boolean;
+}

@@ -1,0 +1,96 @@
+'worklet';
+
+import type { Size } from '@/domain/geometry';
+
+import {
+  createPictureTexture,
+  disableFiltering,
+  renderProgram,
+  type Program,
+  type Texture,
+} from './graphics/drawProgram';
+import { shareTarget, type GraphicsContext } from './graphics/graphicsContext';
+import { getPixelsPerUnit, scaleSize } from './graphics/pictureSpace';
+import type { LookOutput } from './lookOutput';
+import type { LookPattern } from './looks/lookDefinition';
+import { createPatternProgram } from './shaders/lookPrograms';
+
+const TILE_PATTERN_PIXELS_PER_UNIT = 256;
+const MAX_PATTERN_DIMENSION_PX = 2560;
+/** Above this many texels per output pixel, a pattern needs mipmaps. */
+const MAX_UNFILTERED_REDUCTION = 1.3;
+/** Makes 4:3, 16:9, 19.5:9 and 20:9 exact, and stretches any other pattern by at most 1.4%. */
+const EXTENT_STEPS_PER_UNIT = 36;
+
+const RESAMPLE_PROGRAM: Program = {
+  key: 'resample/pattern',
+  sksl: `
+    uniform shader patternMap;
+    float4 main(float2 position) { return patternMap.eval(position); }`,
+};
+
+/** Lets copies of a picture share a pattern, although their sizes are rounded differently. */
+function roundExtent(extent: Size): Size {
+  const { width, height } = scaleSize(extent, EXTENT_STEPS_PER_UNIT);
+  return { width: width / EXTENT_STEPS_PER_UNIT, height: height / EXTENT_STEPS_PER_UNIT };
+}
+
+/** Bakes the pattern on first use. */
+export function renderPattern(
+  graphics: GraphicsContext,
+  lookId: string,
+  { sksl, period, pixelsPerUnit: maxPixelsPerUnit, filter }: LookPattern,
+  pictureExtent: Size,
+  { isTile }: LookOutput,
+): Texture {
+  const isRepeated = period !== undefined;
+  const extent = isRepeated ? { width: period, height: period } : roundExtent(pictureExtent);
+  const pixelsPerUnit = Math.min(
+    maxPixelsPerUnit,
+    isTile && !isRepeated ? TILE_PATTERN_PIXELS_PER_UNIT : Infinity,
+    MAX_PATTERN_DIMENSION_PX / Math.max(extent.width, extent.height),
+  );
+  const name = isTile
+    ? `tile/pattern/${lookId}`
+    : `pattern/${lookId}/${extent.width}x${extent.height}`;
+  const { image } = renderProgram(
+    isTile ? graphics : shareTarget(graphics, name),
+    { name, size: scaleSize(extent, pixelsPerUnit), contentKey: lookId },
+    {
+      program: createPatternProgram(lookId, sksl),
+      extent,
+      uniforms: [extent.width / 2, extent.height / 2],
+      textures: [],
+    },
+  );
+  return {
+    ...createPictureTexture(image, isRepeated ? extent : pictureExtent),
+    isRepeated,
+    filter,
+  };
+}
+
+/** Filters the pattern once, to one texel per output pixel, so that no frame has to filter it. */
+export function prefilterPattern(
+  graphics: GraphicsContext,
+  lookId: string,
+  patternMap: Texture,
+  extent: Size,
+  { size, isTile }: LookOutput,
+): Texture {
+  const [texelWidth] = patternMap.transform;
+  const isReduced = 1 / (texelWidth * getPixelsPerUnit(size)) > MAX_UNFILTERED_REDUCTION;
+  const input: Texture = isReduced ? { ...patternMap, filter: 'trilinear' } : patternMap;
+  const isOversized = Math.max(size.width, size.height) > MAX_PATTERN_DIMENSION_PX;
+  if (isOversized || input.filter === 'nearest') return input;
+  const texture = renderProgram(
+    graphics,
+    {
+      name: isTile ? `tile/filtered-pattern/${lookId}` : 'filtered-pattern',
+      size,
+      contentKey: lookId,
+    },
+    { program: RESAMPLE_PROGRAM, extent, uniforms: [], textures: [input] },
+  );
+  return disableFiltering(texture);
+}
