@@ -56,7 +56,12 @@ function createFakePreview(): FakeLivePreview {
   };
 }
 
-/** Records its requests. An encoded image is a `FakeRendering` as JSON. */
+/** Reads an image that the fake encoded. */
+export function decodeFakeImage(bytes: Uint8Array | undefined): FakeRendering {
+  return JSON.parse(new TextDecoder().decode(bytes));
+}
+
+/** Records its requests instead of rendering them. */
 export function createFakeRenderService(): FakeRenderService {
   const sessions: FakeRenderSession[] = [];
   return {

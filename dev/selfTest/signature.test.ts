@@ -10,8 +10,8 @@ function measureSignature(paint: Painter, noiseLevels = 0) {
   const source = createPicture(SIZE, () => [100, 100, 100]);
   const picture = createPicture(SIZE, paint, noiseLevels);
   return computeSignature(
-    { ...SIZE, pixels: picture.payload },
-    { ...SIZE, pixels: source.payload },
+    { ...SIZE, pixels: picture.payload.slice() },
+    { ...SIZE, pixels: source.payload.slice() },
   );
 }
 

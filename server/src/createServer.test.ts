@@ -138,7 +138,11 @@ describe('POST /events with generated bodies', () => {
     );
 
   it('accounts for every event of a well-formed batch', async () => {
-    const totals = { acceptedCount: 0, duplicateCount: 0, rejectedCount: 0 };
+    const totals: Record<string, number> = {
+      acceptedCount: 0,
+      duplicateCount: 0,
+      rejectedCount: 0,
+    };
     const elementArbitrary = fc.oneof({ arbitrary: eventArbitrary, weight: 9 }, valueArbitrary);
     await fc.assert(
       fc.asyncProperty(
@@ -222,7 +226,7 @@ describe('GET /gates', () => {
     async (TRUSTED_PROXIES, expectedStatus) => {
       const variables = { TRUSTED_PROXIES, RATE_LIMIT_PER_MINUTE: '1' };
       await using limitedServer = await createTestServer(database.url, variables);
-      const sendRequest = (address) =>
+      const sendRequest = (address: string) =>
         limitedServer.inject({
           url,
           headers: { 'X-Forwarded-For': address, origin: 'http://localhost' },

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { migrateDatabase, runWithConnection } from './database/connection.ts';
 import { createTemporaryDatabase } from '../../scripts/server/databases';
-import { startServerProcess } from '../../scripts/server/serverProcess';
+import { startServerProcess, type ServerProcess } from '../../scripts/server/serverProcess';
 import { createTestEvents } from '../../tests/support/backend/createTestEvent';
 import { startDatabaseProxy } from '../../tests/support/backend/startDatabaseProxy';
 
@@ -12,19 +12,19 @@ const CLIENT_HEADERS = { 'User-Agent': 'TestPhone/1.0', 'X-Forwarded-For': '192.
 const OTHER_CONNECTIONS_SQL = `FROM pg_stat_activity WHERE datname = current_database()
   AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
 
-const waitUntil = (checkCondition) =>
+const waitUntil = (checkCondition: () => boolean | Promise<boolean>) =>
   vi.waitUntil(checkCondition, { timeout: 30_000, interval: 10 });
 
-function sendRequest(server, path, body) {
+function sendRequest(server: ServerProcess, path: string, body?: string) {
   const headers = { ...CLIENT_HEADERS, 'Content-Type': 'application/json' };
   return fetch(server.url + path, { method: body ? 'POST' : 'GET', headers, body });
 }
 
-function postEvents(server, events = createTestEvents(1)) {
+function postEvents(server: ServerProcess, events = createTestEvents(1)) {
   return sendRequest(server, '/events', JSON.stringify({ installId: INSTALL_ID, events }));
 }
 
-async function expectStatusOnEveryRoute(server, expectedStatus) {
+async function expectStatusOnEveryRoute(server: ServerProcess, expectedStatus: number) {
   const responses = await Promise.all([
     postEvents(server),
     sendRequest(server, `/gates?installId=${INSTALL_ID}`),
@@ -37,11 +37,11 @@ async function expectStatusOnEveryRoute(server, expectedStatus) {
 }
 
 /** Runs 8 clients. Each resends its batch, to alternating instances, until it is acknowledged. */
-function startLoad(servers) {
+function startLoad(servers: ServerProcess[]) {
   const controller = new AbortController();
-  const acknowledgedIds = [];
+  const acknowledgedIds: string[] = [];
 
-  async function runClient(_, attemptIndex) {
+  async function runClient(_: unknown, attemptIndex: number) {
     for (let batchIndex = 0; batchIndex < 2000 && !controller.signal.aborted; batchIndex++) {
       const events = createTestEvents(20);
       await waitUntil(() =>

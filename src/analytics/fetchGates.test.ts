@@ -14,7 +14,7 @@ describe('fetchGates', () => {
   it('returns the gates of the install', async () => {
     const { handleGates } = mockBackend();
     expect(await requestGates()).toEqual({ paywallVariant: 'b', isBackgroundOnlyEnabled: false });
-    expect(handleGates.mock.lastCall[0].request.url).toBe(
+    expect(handleGates.mock.lastCall?.[0].request.url).toBe(
       `${BACKEND_URL}/gates?installId=install-id`,
     );
   });

@@ -15,7 +15,7 @@ async function setUpUploader() {
   const queue = createEventQueue(await openDatabase(createMemoryDatabaseService()));
   const clock = { elapsedMs: 0 };
 
-  async function addEvents(eventCount) {
+  async function addEvents(eventCount: number) {
     const events = createTestEvents(eventCount);
     await Promise.all(events.map(queue.addEvent));
     return events;
@@ -59,7 +59,7 @@ describe('runEventUploader', () => {
   it('deletes only acknowledged events when the queue overflows during a request', async () => {
     const { backend, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(500);
-    const acknowledgeBatch = backend.handleEvents.getMockImplementation();
+    const acknowledgeBatch = backend.handleEvents.getMockImplementation()!;
     backend.handleEvents.mockImplementationOnce(async (context) => {
       events.push(...(await addEvents(130)));
       return acknowledgeBatch(context);
@@ -71,8 +71,8 @@ describe('runEventUploader', () => {
   it('backs off and keeps every event through an hour of 503', async () => {
     const { backend, clock, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(150);
-    const acknowledgeBatch = backend.handleEvents.getMockImplementation();
-    const requestTimesMs = [];
+    const acknowledgeBatch = backend.handleEvents.getMockImplementation()!;
+    const requestTimesMs: number[] = [];
     backend.handleEvents.mockImplementation((context) => {
       requestTimesMs.push(clock.elapsedMs);
       if (clock.elapsedMs < HOUR_MS) return new HttpResponse(null, { status: 503 });

@@ -13,7 +13,9 @@ const BATCH_DELAY_MS = 1000;
 const INITIAL_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 5 * 60 * 1000;
 
-async function uploadNextBatch(queue: EventQueue, backend: BackendSettings, task: ForkedTaskAPI) {
+type CancellableTask = Pick<ForkedTaskAPI, 'delay' | 'pause' | 'signal'>;
+
+async function uploadNextBatch(queue: EventQueue, backend: BackendSettings, task: CancellableTask) {
   await task.pause(queue.waitUntilNotEmpty());
   await task.delay(BATCH_DELAY_MS);
   const events = await task.pause(queue.listOldestEvents(BATCH_EVENT_COUNT));
@@ -27,7 +29,7 @@ async function uploadNextBatch(queue: EventQueue, backend: BackendSettings, task
 export async function runEventUploader(
   queue: EventQueue,
   backend: BackendSettings,
-  task: ForkedTaskAPI,
+  task: CancellableTask,
 ): Promise<void> {
   let backoffMs = INITIAL_BACKOFF_MS;
   while (!task.signal.aborted) {

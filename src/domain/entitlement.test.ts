@@ -7,16 +7,17 @@ import {
   PRODUCT_IDS,
   recordClockReading,
   resolveEntitlement,
+  type OwnedPurchase,
 } from './entitlement';
 
 const DAY_MS = 86_400_000;
-const LIFETIME = { productId: 'lifetime', expiresAt: null, willRenew: false };
-const createMonthly = (expiresAtMs, willRenew = false) => ({
+const LIFETIME: OwnedPurchase = { productId: 'lifetime', expiresAt: null, willRenew: false };
+const createMonthly = (expiresAtMs: number, willRenew = false): OwnedPurchase => ({
   productId: 'monthly',
   expiresAt: new Date(expiresAtMs).toISOString(),
   willRenew,
 });
-const getStatusAt = (purchases, ...readingsMs) =>
+const getStatusAt = (purchases: OwnedPurchase[], ...readingsMs: number[]) =>
   getEntitlementStatus(readingsMs.reduce(recordClockReading, resolveEntitlement(purchases, 0)));
 
 describe('entitlement', () => {

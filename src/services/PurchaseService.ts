@@ -20,6 +20,11 @@ export type PurchaseUpdate =
   | { status: 'cancelled' }
   | { status: 'failed'; message: string };
 
+export interface PurchaseQueryResult {
+  owned: OwnedPurchase[];
+  hasPendingPurchase: boolean;
+}
+
 /** The platform's store. A call that cannot reach it rejects with `store-unavailable`. */
 export interface PurchaseService {
   fetchProducts(): Promise<Product[]>;
@@ -29,7 +34,7 @@ export interface PurchaseService {
   subscribeToUpdates(listener: (update: PurchaseUpdate) => void): Unsubscribe;
   /** Call after the entitlement is persisted. */
   finishTransaction(transactionId: string): Promise<void>;
-  queryPurchases(): Promise<{ owned: OwnedPurchase[]; hasPendingPurchase: boolean }>;
+  queryPurchases(): Promise<PurchaseQueryResult>;
   /** Synchronises with the store account, which can show a sign-in prompt. */
   restorePurchases(): Promise<void>;
   openSubscriptionManagement(): Promise<void>;

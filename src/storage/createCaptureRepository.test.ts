@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { createCaptureRepository } from './createCaptureRepository';
 import { openDatabase } from './openDatabase';
 import { addTestCapture } from '../../tests/support/addTestCapture';
-import { createTestServices } from '../../tests/support/launchTestStore';
+import { createTestServices, type TestServices } from '../../tests/support/createTestServices';
 
-async function createFixture(overrides) {
+async function createFixture(overrides?: Partial<TestServices>) {
   const services = createTestServices(overrides);
   const captureRepository = createCaptureRepository(
     await openDatabase(services.database),
@@ -47,7 +47,7 @@ describe('CaptureRepository', () => {
     }
     const capture = await fixture.captureRepository.getCapture(id);
     expect(capture).toMatchObject({ lastExportKey: 'second', exportState: 'done' });
-    expect(fixture.listPaths()).toEqual([sourceUri, capture.lastExportUri]);
+    expect(fixture.listPaths()).toEqual([sourceUri, capture?.lastExportUri]);
   });
 
   it('discards a thumbnail that arrives while its capture is being deleted', async () => {

@@ -7,7 +7,7 @@ import { createDatabaseService } from '@/platform/common/createDatabaseService';
 import type { DatabaseService, SqlValue } from '@/services/DatabaseService';
 
 import { createMemoryDatabaseService } from '../support/createMemoryDatabaseService';
-import { createPartialFake } from '../support/native/createPartialFake';
+import { createPartialFake } from '../support/createPartialFake';
 
 /** expo-sqlite on Node's SQLite. The test fails if it leaves a statement unfinalised. */
 function createNativeService(): DatabaseService {

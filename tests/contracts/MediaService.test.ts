@@ -6,7 +6,7 @@ import type { MediaService } from '@/services/MediaService';
 
 import { createFakeFileService } from '../../dev/fakes/createFakeFileService';
 import { createFakeMediaService } from '../../dev/fakes/createFakeMediaService';
-import { createPartialFake } from '../support/native/createPartialFake';
+import { createPartialFake } from '../support/createPartialFake';
 import { CLIP_URI, setUpNativeMedia } from '../support/native/setUpNativeMedia';
 
 interface Fixture {

@@ -10,8 +10,8 @@ import {
 } from '@/services/RenderService';
 
 import { createFakeRenderService } from '../../dev/fakes/createFakeRenderService';
+import { createPartialFake } from '../support/createPartialFake';
 import { loadCpuSkia } from '../support/loadCpuSkia';
-import { createPartialFake } from '../support/native/createPartialFake';
 import { createRenderFixture } from '../support/worklets/createRenderFixture';
 
 const OUTPUT_SIZE = { width: 4, height: 6 };

@@ -16,11 +16,11 @@ import { prefsChanged, selectPrefs } from '@/features/prefs/prefsSlice';
 import { strings } from '@/ui/strings';
 
 import { setUpFaultTests } from './support/setUpFaultTests';
-import { expectConsistentStorage, type TestApp } from './support/storageInvariants';
+import { expectConsistentStorage } from './support/storageInvariants';
 import { addTestCapture } from '../support/addTestCapture';
 import { createTestEvent } from '../support/backend/createTestEvent';
 import { createMemoryDatabaseService } from '../support/createMemoryDatabaseService';
-import { launchTestStore } from '../support/launchTestStore';
+import { launchTestStore, type TestApp } from '../support/launchTestStore';
 import { listStoredCaptures } from '../support/listStoredCaptures';
 
 const TRUNCATED_JSON = '{"lookId":"pea';
@@ -97,7 +97,7 @@ describe('a damaged capture', () => {
     const app = await relaunchWithDamage((app) =>
       overwriteValue(app, 'captures', 'settings', JSON.stringify(settings)),
     );
-    const capture = await app.captureRepository.getCapture('damaged');
+    const capture = (await app.captureRepository.getCapture('damaged'))!;
     expect(capture.settings).toEqual(settings);
     expect(describeEffect(capture)).toBe(strings.captures.unknownLook);
     await expectIsolatedDamage(app);
@@ -105,8 +105,8 @@ describe('a damaged capture', () => {
 });
 
 describe('damaged prefs', () => {
-  test.each([
-    ...DAMAGED_VALUES.map((value) => [value, {}] as const),
+  test.each<[string, object]>([
+    ...DAMAGED_VALUES.map((value): [string, object] => [value, {}]),
     ['{"lookId":"removed-look","glowId":"removed-glow","intensity":0}', { intensity: 0 }],
     ['{"lookId":"pearl","aspectRatio":"2:1","studioLight":{"power":9}}', { lookId: 'pearl' }],
   ])('capture_settings %s gives the defaults with %j', async (value, expectedSettings) => {

@@ -103,7 +103,7 @@ function defineExport(captureName: 'photo' | 'clip', outputFileCount: number): O
       return () => ({ isFailureShown: selectExportJob(store.getState(), id)?.status === 'failed' });
     },
     isComplete: ({ services }) =>
-      services.outputFiles.filter(({ bytes }) => bytes.length > 0).length === outputFileCount,
+      services.outputFiles.filter(({ bytes }) => bytes?.length).length === outputFileCount,
   };
 }
 

@@ -5,7 +5,10 @@ import { exportRequested } from '@/features/exportQueue/exportQueueSlice';
 import { createNativeFileService } from '@/platform/native/createNativeFileService';
 
 import { setUpFaultTests } from './support/setUpFaultTests';
+import type { FakeFileService } from '../../dev/fakes/createFakeFileService';
+import type { FakeMediaService } from '../../dev/fakes/createFakeMediaService';
 import { addTestCapture } from '../support/addTestCapture';
+import { createPartialFake } from '../support/createPartialFake';
 import { launchTestStore } from '../support/launchTestStore';
 import { createFakeFileSystem, type FakeFileSystem } from '../support/native/createFakeFileSystem';
 
@@ -19,8 +22,13 @@ function createServices(fileSystem: FakeFileSystem, appDirectoryUri: string) {
   async function decodePhoto(uri: string) {
     return { width: 3, height: 4, payload: await readUri(uri), release() {} };
   }
-  const saveFile = vi.fn(({ path }) => readPath(path).then(() => 'saved'));
-  return { files, media: { decodePhoto }, photoLibrary: { saveFile }, readPath };
+  const saveFile = vi.fn(({ path }) => readPath(path).then(() => 'saved' as const));
+  return {
+    files: createPartialFake<FakeFileService>(files),
+    media: createPartialFake<FakeMediaService>({ decodePhoto }),
+    photoLibrary: { saveFile },
+    readPath,
+  };
 }
 
 test('Gallery, export and delete work after the app directory is renamed', async () => {
@@ -32,12 +40,12 @@ test('Gallery, export and delete work after the app directory is renamed', async
   const movedFileSystem = createFakeFileSystem();
   const services = createServices(movedFileSystem, 'file:///app/cache/after/');
   for (const [path, bytes] of fileSystem.contents) {
-    await services.files.writeFile(path.replace('/app/cache/before/', ''), bytes);
+    await services.files.writeFile(path.replace('/app/cache/before/', ''), bytes.slice());
   }
   const { store, captureRepository } = await app.relaunchStore(services);
 
   const [{ thumbUri }] = await captureRepository.listCaptures(1);
-  expect(await services.readPath(thumbUri)).not.toHaveLength(0);
+  expect(await services.readPath(thumbUri!)).not.toHaveLength(0);
   store.dispatch(exportRequested({ captureId: id, target: 'library' }));
   await vi.advanceTimersByTimeAsync(0);
   expect(services.photoLibrary.saveFile).toHaveResolvedWith('saved');

@@ -106,7 +106,7 @@ function checkSettledState({ store, services }: ObservedApp) {
 
   const { transactions } = services.purchases.getState();
   const nowMs = services.clock.getEpochMs();
-  const isSubscribed = transactions.some(({ expiresAt }) => Date.parse(expiresAt) > nowMs);
+  const isSubscribed = transactions.some(({ expiresAt }) => Date.parse(expiresAt!) > nowMs);
   expect(selectTier(state)).toBe(isSubscribed ? 'pro' : 'free');
 }
 

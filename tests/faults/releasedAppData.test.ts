@@ -18,7 +18,8 @@ import { createRenderEngine } from '@/rendering/engine/createRenderEngine';
 
 import { setUpFaultTests } from './support/setUpFaultTests';
 import { expectConsistentStorage } from './support/storageInvariants';
-import { createTestServices, launchTestStore } from '../support/launchTestStore';
+import { createTestServices } from '../support/createTestServices';
+import { launchTestStore } from '../support/launchTestStore';
 import { listStoredCaptures } from '../support/listStoredCaptures';
 import { loadCpuSkia } from '../support/loadCpuSkia';
 import { createCpuHost } from '../support/rendering/createCpuHost';

@@ -1,27 +1,22 @@
+import type { Capture } from '@/domain/capture';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/domain/captureSettings';
-import { FULL_FRAMING } from '@/domain/geometry';
+import { createImportedPhoto } from '@/export/importPhoto';
 import { getTemporaryPath } from '@/storage/capturePaths';
+import type { NewCapture } from '@/storage/initializeCapture';
+import type { Dependencies } from '@/store/types';
 
 /** Stores a photo, or whatever `fields` describes, with `sourceBytes` as its source file. */
 export async function addTestCapture(
-  { services, captureRepository },
-  fields = {},
+  { services, captureRepository }: Pick<Dependencies, 'services' | 'captureRepository'>,
+  fields: Partial<NewCapture> = {},
   sourceBytes = Uint8Array.of(1),
-) {
-  const newCapture = {
+): Promise<Capture> {
+  const newCapture: NewCapture = {
+    ...createImportedPhoto({ width: 300, height: 400 }, DEFAULT_CAPTURE_SETTINGS),
     id: services.ids.createId(),
-    type: 'photo',
     sourceType: fields.type ?? 'photo',
     createdAt: new Date(services.clock.getEpochMs()).toISOString(),
-    sourceSize: { width: 300, height: 400 },
-    durationMs: null,
-    hasAudio: false,
-    settings: DEFAULT_CAPTURE_SETTINGS,
-    tiltSamples: [],
-    animationStartMs: 0,
     randomSeed: 1,
-    trackingSnapshot: null,
-    ...FULL_FRAMING,
     ...fields,
   };
   const temporaryPath = getTemporaryPath(newCapture.id, newCapture.sourceType);

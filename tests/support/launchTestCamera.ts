@@ -9,11 +9,15 @@ import {
 import { cameraVisibilityChanged, viewportMeasured } from '@/features/camera/session/cameraSlice';
 import { prefsChanged } from '@/features/prefs/prefsSlice';
 
+import type { TestServices } from './createTestServices';
 import { launchTestStore } from './launchTestStore';
 import { listStoredCaptures } from './listStoredCaptures';
 
 /** Launches the store with the camera running on a 390x844 screen. Needs vitest's fake timers. */
-export async function launchTestCamera(settings: Partial<CaptureSettings> = {}, overrides = {}) {
+export async function launchTestCamera(
+  settings: Partial<CaptureSettings> = {},
+  overrides?: Partial<TestServices>,
+) {
   const testStore = await launchTestStore(overrides);
   const { store } = testStore;
   store.dispatch(prefsChanged({ onboardingDone: true }));

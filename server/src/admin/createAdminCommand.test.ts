@@ -11,15 +11,16 @@ import { runWithConnection } from '../database/connection.ts';
 
 const { database, postEvents, getGates } = await setUpTestServer();
 
-async function runAdmin(commandLine) {
-  let output;
+async function runAdmin(commandLine: string) {
+  let output = '';
   await createAdminCommand(async (operation) => {
     output = await runWithConnection(database.url, operation);
   }).parseAsync(commandLine.split(' '), { from: 'user' });
   return output;
 }
 
-const getPastTimestamp = (ageDays) => new Date(Date.now() - ageDays * 86_400_000).toISOString();
+const getPastTimestamp = (ageDays: number) =>
+  new Date(Date.now() - ageDays * 86_400_000).toISOString();
 
 describe('admin gates', () => {
   it('changes the kill switch for the next request', async () => {
@@ -81,7 +82,7 @@ describe('admin report', () => {
   it('counts installs, looks and exports, and attributes conversion at arrival', async () => {
     const [firstId, secondId, thirdId] = [nanoid(), nanoid(), nanoid()];
     const [firstDay, secondDay] = [getPastTimestamp(3), getPastTimestamp(2)];
-    const postEvent = (installId, name, properties = {}, occurredAt = secondDay) =>
+    const postEvent = (installId: string, name: string, properties = {}, occurredAt = secondDay) =>
       postEvents([createTestEvent({ name, properties, occurredAt })], installId);
 
     await runAdmin('gates set paywall_variant a');

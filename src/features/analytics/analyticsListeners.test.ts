@@ -1,20 +1,35 @@
 import { HttpResponse } from 'msw';
-import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+  type MockInstance,
+} from 'vitest';
 
-import { DEFAULT_GATES } from '@/analytics/fetchGates';
+import { DEFAULT_GATES, type Gates } from '@/analytics/fetchGates';
 import { eventSchema } from '@/domain/eventSchema';
 import { captureStored, lookSelected } from '@/features/camera/cameraActions';
 import { paywallViewed, productPurchased } from '@/features/entitlement/purchaseSlice';
 import { exportAttemptEnded } from '@/features/exportQueue/exportQueueSlice';
 import { prefsChanged } from '@/features/prefs/prefsSlice';
+import type { AppState } from '@/services/DeviceServices';
 
-import { BACKEND_URL, mockBackend } from '../../../tests/support/backend/mockBackend';
-import { launchTestStore } from '../../../tests/support/launchTestStore';
+import {
+  BACKEND_URL,
+  mockBackend,
+  type MockBackend,
+} from '../../../tests/support/backend/mockBackend';
+import { TEST_BUILD_SETTINGS } from '../../../tests/support/createTestServices';
+import { launchTestStore, type TestApp } from '../../../tests/support/launchTestStore';
 
 const SERVER_GATES = { paywallVariant: 'b', isBackgroundOnlyEnabled: false };
 
-let backend;
-let fetchSpy;
+let backend: MockBackend;
+let fetchSpy: MockInstance<typeof fetch>;
 
 beforeEach(() => {
   backend = mockBackend();
@@ -28,24 +43,27 @@ afterEach(() => {
 });
 
 /** Advances the fake timers by 1 s before each attempt of `assertCondition`. */
-const waitUntil = (assertCondition) =>
+const waitUntil = (assertCondition: () => unknown) =>
   vi.waitFor(() => vi.advanceTimersByTimeAsync(1000).then(assertCondition), 30_000);
 
 const listEventNames = () => backend.listEvents().map(({ name }) => name);
-const createPendingResponse = () => new Promise(() => {});
+const createPendingResponse = () => new Promise<never>(() => {});
 
-function stopUploaderAfterTest(app) {
+function stopUploaderAfterTest(app: TestApp) {
   onTestFinished(() => void app.store.dispatch(prefsChanged({ analyticsEnabled: false })));
   return app;
 }
 
-async function launchApp(prefs = { onboardingDone: true }, backendUrl = BACKEND_URL) {
-  const app = await launchTestStore({ buildSettings: { backendUrl } });
+async function launchApp(
+  prefs = { onboardingDone: true },
+  backendUrl: string | null = BACKEND_URL,
+) {
+  const app = await launchTestStore({ buildSettings: { ...TEST_BUILD_SETTINGS, backendUrl } });
   app.store.dispatch(prefsChanged(prefs));
   return stopUploaderAfterTest(app);
 }
 
-function setAppStates({ services }, ...appStates) {
+function setAppStates({ services }: TestApp, ...appStates: AppState[]) {
   for (const appState of appStates) services.appState.setAppState(appState);
 }
 
@@ -115,7 +133,10 @@ describe('analytics', () => {
     store.dispatch(lookSelected('pearl'));
     store.dispatch(prefsChanged({ analyticsEnabled: false }));
     store.dispatch(lookSelected('chrome'));
-    expect(fetchSpy.mock.calls.map(([, { signal }]) => signal.aborted)).toEqual([true, true]);
+    expect(fetchSpy.mock.calls.map(([, options]) => options?.signal?.aborted)).toEqual([
+      true,
+      true,
+    ]);
 
     store.dispatch(prefsChanged({ analyticsEnabled: true }));
     store.dispatch(paywallViewed());
@@ -139,7 +160,7 @@ describe('analytics', () => {
 
   it('fetches gates at launch and on foreground, and resets them on failure or opt-out', async () => {
     const app = await launchApp();
-    const waitForGates = (expectedGates) =>
+    const waitForGates = (expectedGates: Gates) =>
       waitUntil(() => expect(app.store.getState().gates).toEqual(expectedGates));
     await waitForGates(SERVER_GATES);
 

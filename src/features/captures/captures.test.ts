@@ -9,20 +9,20 @@ import { strings } from '@/ui/strings';
 import { captureEdited } from './captureEditsSlice';
 import { addAnimatedPhoto, addImportedPhoto, deleteCapture } from './captureThunks';
 import { FAKE_URI_PREFIX } from '../../../dev/fakes/createFakeFileService';
+import { decodeFakeImage } from '../../../dev/fakes/createFakeRenderService';
 import { addTestCapture } from '../../../tests/support/addTestCapture';
-import { launchTestStore } from '../../../tests/support/launchTestStore';
+import { launchTestStore, type TestApp } from '../../../tests/support/launchTestStore';
 
-function editIntensity({ store }, captureId, intensity) {
+function editIntensity({ store }: TestApp, captureId: string, intensity: number) {
   const editedEffect = { ...DEFAULT_EFFECT_SETTINGS, intensity };
   store.dispatch(captureEdited({ captureId, edits: { editedEffect } }));
 }
 
-async function readThumbnailIntensity({ captureRepository, services }, captureId) {
+async function readThumbnailIntensity({ captureRepository, services }: TestApp, captureId: string) {
   await flushPromises();
-  const { thumbUri } = await captureRepository.getCapture(captureId);
+  const { thumbUri } = (await captureRepository.getCapture(captureId))!;
   if (thumbUri === null) return null;
-  return JSON.parse(new TextDecoder().decode(services.files.contents.get(thumbUri))).effect
-    .intensity;
+  return decodeFakeImage(services.files.contents.get(thumbUri)).effect.intensity;
 }
 
 beforeEach(() => {
@@ -45,7 +45,7 @@ describe('captureEdited', () => {
     await vi.advanceTimersByTimeAsync(1000);
 
     expect(updateCapture).toHaveBeenCalledOnce();
-    expect((await app.captureRepository.getCapture(id)).editedEffect.intensity).toBe(30);
+    expect((await app.captureRepository.getCapture(id))?.editedEffect?.intensity).toBe(30);
     expect(await readThumbnailIntensity(app, id)).toBe(30);
   });
 
@@ -56,7 +56,7 @@ describe('captureEdited', () => {
     app.services.appState.setAppState('background');
     await flushPromises();
 
-    expect((await app.captureRepository.getCapture(id)).editedEffect.intensity).toBe(10);
+    expect((await app.captureRepository.getCapture(id))?.editedEffect?.intensity).toBe(10);
   });
 
   it('reports a failed write', async () => {
@@ -66,7 +66,7 @@ describe('captureEdited', () => {
     editIntensity(app, id, 10);
     await vi.advanceTimersByTimeAsync(1000);
 
-    expect(selectToast(app.store.getState()).message).toBe(strings.captures.editNotSaved);
+    expect(selectToast(app.store.getState())?.message).toBe(strings.captures.editNotSaved);
   });
 });
 
@@ -82,7 +82,7 @@ describe('thumbnails', () => {
 
   it('includes an edit that is written during rendering', async () => {
     const app = await launchTestStore();
-    const decoding = Promise.withResolvers();
+    const decoding = Promise.withResolvers<void>();
     const { decodePhoto } = app.services.media;
     app.services.media.decodePhoto = (...args) => decoding.promise.then(() => decodePhoto(...args));
     const { id } = await addTestCapture(app);
@@ -113,7 +113,7 @@ describe('derived captures', () => {
 
     const clip = await app.captureRepository.getCapture(clipId);
     expect(clip).toMatchObject({ type: 'video', sourceType: 'photo', trimEndMs: 4000 });
-    expect(app.services.files.contents.get(clip.sourceUri)).toEqual(Uint8Array.of(7));
+    expect(app.services.files.contents.get(clip!.sourceUri)).toEqual(Uint8Array.of(7));
     expect(await readThumbnailIntensity(app, clipId)).toBe(70);
   });
 

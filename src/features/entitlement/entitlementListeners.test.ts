@@ -2,18 +2,22 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { describe, expect, it, vi } from 'vitest';
 
+import type { ProductId } from '@/domain/entitlement';
 import { selectToast, toastExpired } from '@/features/toast/toastSlice';
+import type { PurchaseQueryResult } from '@/services/PurchaseService';
+import type { RootState } from '@/store/types';
 import { strings } from '@/ui/strings';
 
 import { selectEntitlementStatus, selectTier } from './entitlementSlice';
 import { selectPurchaseStatus } from './purchaseSlice';
 import { purchaseProduct, restorePurchases } from './purchaseThunks';
 import { verifyEntitlement } from './verificationThunks';
-import { launchTestStore } from '../../../tests/support/launchTestStore';
+import type { StoreOutcome } from '../../../dev/fakes/createFakePurchaseService';
+import { launchTestStore, type TestApp } from '../../../tests/support/launchTestStore';
 
 const DAY_MS = 86_400_000;
 
-async function launchAndPurchase(productId, outcome = 'purchased') {
+async function launchAndPurchase(productId: ProductId, outcome: StoreOutcome = 'purchased') {
   const app = await launchTestStore();
   await flushPromises();
   app.services.purchases.updateState({ outcome });
@@ -22,14 +26,17 @@ async function launchAndPurchase(productId, outcome = 'purchased') {
   return app;
 }
 
-async function selectAfterForeground({ services, store }, selector) {
+async function selectAfterForeground(
+  { services, store }: TestApp,
+  selector: (state: RootState) => unknown,
+) {
   services.appState.setAppState('active');
   await flushPromises();
   return selector(store.getState());
 }
 
 describe('purchase', () => {
-  it.each(['cancelled', 'failed', 'unavailable', 'pending'])(
+  it.each(['cancelled', 'failed', 'unavailable', 'pending'] as const)(
     'stays free after outcome %s',
     async (outcome) => {
       const { store } = await launchAndPurchase('yearly', outcome);
@@ -57,7 +64,7 @@ describe('purchase', () => {
     services.purchases.finishTransaction = () => new Promise(() => {});
     await store.dispatch(purchaseProduct('lifetime'));
     await flushPromises();
-    expect(selectToast(store.getState()).message).toBe(strings.paywall.welcome);
+    expect(selectToast(store.getState())?.message).toBe(strings.paywall.welcome);
     expect(services.purchases.getState().unfinishedTransactionIds).toHaveLength(1);
 
     const app = await relaunchStore();
@@ -80,7 +87,7 @@ describe('purchase', () => {
 
   it('is not undone by a store query that started before it', async () => {
     const { services, store } = await launchTestStore();
-    const query = Promise.withResolvers();
+    const query = Promise.withResolvers<PurchaseQueryResult>();
     services.purchases.queryPurchases = () => query.promise;
     const verification = store.dispatch(verifyEntitlement());
     await flushPromises();
@@ -113,7 +120,7 @@ describe('verification', () => {
     expect(await selectAfterForeground(app, selectTier)).toBe('pro');
     app.services.clock.offsetMs = 8 * DAY_MS;
     expect(await selectAfterForeground(app, selectTier)).toBe('free');
-    expect(selectToast(app.store.getState()).message).toBe('Connect once to confirm Pro');
+    expect(selectToast(app.store.getState())?.message).toBe('Connect once to confirm Pro');
     app.services.network.setOnline(true);
     await flushPromises();
     expect(selectTier(app.store.getState())).toBe('pro');
@@ -131,6 +138,6 @@ describe('verification', () => {
     await store.dispatch(restorePurchases());
     await store.dispatch(verifyEntitlement());
     expect(selectTier(store.getState())).toBe('pro');
-    expect(selectToast(store.getState()).message).toBe('Store unavailable, try again');
+    expect(selectToast(store.getState())?.message).toBe('Store unavailable, try again');
   });
 });

@@ -1,92 +1,31 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { addListener } from '@reduxjs/toolkit';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
-import { resolveEntitlement } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import { captureEdited } from '@/features/captures/captureEditsSlice';
-import { entitlementChanged } from '@/features/entitlement/entitlementSlice';
+import type { CaptureEdits } from '@/features/captures/captureEditsSlice';
 import { gatesChanged } from '@/features/gates/gatesSlice';
 import { prefsChanged } from '@/features/prefs/prefsSlice';
-import { selectToast } from '@/features/toast/toastSlice';
 import { strings } from '@/ui/strings';
 
 import { STORIES_TIMEOUT_MS } from './deliverExport';
 import {
-  exportAttemptEnded,
   exportCancelled,
   exportDetached,
   exportRequested,
-  selectExportJob,
   selectExportProgressPercent,
 } from './exportQueueSlice';
+import { decodeFakeImage } from '../../../dev/fakes/createFakeRenderService';
 import { addTestCapture } from '../../../tests/support/addTestCapture';
-import { launchTestStore } from '../../../tests/support/launchTestStore';
+import type { DeliveredFile } from '../../../tests/support/createTestServices';
+import { setUpExport } from '../../../tests/support/setUpExport';
 
-const CLIP = { type: 'video', durationMs: 2000 };
-const LONG_CLIP = { type: 'video', durationMs: 15_000 };
-const LIFETIME = { productId: 'lifetime', expiresAt: null, willRenew: false };
-const BOKEH_EDIT = { editedEffect: { ...DEFAULT_EFFECT_SETTINGS, glowId: 'bokeh' } };
+const CLIP = { type: 'video', durationMs: 2000 } as const;
+const LONG_CLIP = { type: 'video', durationMs: 15_000 } as const;
+const BOKEH_EDIT: CaptureEdits = { editedEffect: { ...DEFAULT_EFFECT_SETTINGS, glowId: 'bokeh' } };
 
-const parseRendering = (file) => JSON.parse(new TextDecoder().decode(file.bytes));
-
-async function setUpExport(fields = {}) {
-  const wakeLocks = { count: 0 };
-  const acquireWakeLock = () => {
-    wakeLocks.count++;
-    return () => wakeLocks.count--;
-  };
-  const app = await launchTestStore({ keepAwake: { acquireWakeLock } });
-  const { store, services } = app;
-  const { id: captureId } = await addTestCapture(app, fields);
-  const attempts = [];
-  async function dispatch(action) {
-    store.dispatch(action);
-    await flushPromises();
-  }
-  await dispatch(
-    addListener({
-      actionCreator: exportAttemptEnded,
-      effect: ({ payload }) => attempts.push(payload),
-    }),
-  );
-
-  return {
-    ...app,
-    attempts,
-    captureId,
-    dispatch,
-    wakeLocks,
-    outputFiles: services.outputFiles,
-    requestExport: (target = 'library') => dispatch(exportRequested({ captureId, target })),
-    editCapture: (edits) => dispatch(captureEdited({ captureId, edits })),
-    setTier: (tier) =>
-      dispatch(
-        entitlementChanged(resolveEntitlement(tier === 'pro' ? [LIFETIME] : [], Date.now())),
-      ),
-    getJob: (id = captureId) => selectExportJob(store.getState(), id),
-    getExportState: async () => (await app.captureRepository.getCapture(captureId)).exportState,
-    getToast: () => selectToast(store.getState())?.message,
-    listExportPaths: () =>
-      [...services.files.contents.keys()].filter((path) => /^temporary\/|\/export-/.test(path)),
-    /** Suspends the next video export before its 31st frame, until the result is called. */
-    suspendEncoder() {
-      const { promise, resolve } = Promise.withResolvers();
-      const { openVideoWriter } = services.media;
-      vi.spyOn(services.media, 'openVideoWriter').mockImplementationOnce(async (options) => {
-        const writer = await openVideoWriter(options);
-        const writeFrame = async (frame, timeMs) => {
-          if (timeMs === 1000) await promise;
-          return writer.writeFrame(frame, timeMs);
-        };
-        return { ...writer, writeFrame };
-      });
-      return () => flushPromises(resolve());
-    },
-  };
-}
+const parseRendering = (file: DeliveredFile) => decodeFakeImage(file.bytes);
 
 beforeEach(() => void vi.spyOn(console, 'warn').mockImplementation(() => {}));
 afterEach(() => {
@@ -118,11 +57,11 @@ describe('export queue', () => {
     expect(await exportAndCountPaths()).toBe(2);
     await app.setTier('pro');
     expect(await exportAndCountPaths()).toBe(3);
-    await app.services.files.deletePath(app.outputFiles.at(-1).path);
+    await app.services.files.deletePath(app.outputFiles.at(-1)!.path);
     expect(await exportAndCountPaths()).toBe(4);
 
     const expected = { hasWatermark: false, effect: { glowId: 'bokeh' } };
-    expect(parseRendering(app.outputFiles.at(-1))).toMatchObject(expected);
+    expect(parseRendering(app.outputFiles.at(-1)!)).toMatchObject(expected);
     expect(app.listExportPaths()).toHaveLength(1);
   });
 
@@ -147,7 +86,7 @@ describe('export queue', () => {
     await app.requestExport();
     await app.dispatch(exportRequested({ captureId: photo.id, target: 'library' }));
 
-    expect([app.getJob().status, app.getJob(photo.id).status]).toEqual(['rendering', 'queued']);
+    expect([app.getJob()?.status, app.getJob(photo.id)?.status]).toEqual(['rendering', 'queued']);
     expect(selectExportProgressPercent(app.store.getState())).toBe(50);
     expect([await app.getExportState(), app.wakeLocks.count]).toEqual(['exporting', 1]);
 
@@ -181,7 +120,7 @@ describe('export queue', () => {
   it.each([
     ['library', 'success'],
     ['share', 'cancelled'],
-  ])('ends a detached %s job with result %s', async (target, result) => {
+  ] as const)('ends a detached %s job with result %s', async (target, result) => {
     const app = await setUpExport(CLIP);
     const resumeEncoder = app.suspendEncoder();
     await app.requestExport(target);
@@ -200,7 +139,7 @@ describe('export queue', () => {
     expect([app.getJob(), app.getToast()]).toEqual([undefined, strings.exporting.notCompleted]);
   });
 
-  it.each(['deleteCapture', 'deleteAllCaptures'])(
+  it.each(['deleteCapture', 'deleteAllCaptures'] as const)(
     'cancels the running job on %s',
     async (method) => {
       const app = await setUpExport(CLIP);
@@ -208,7 +147,7 @@ describe('export queue', () => {
       await app.requestExport();
       await app.captureRepository[method](app.captureId);
       await flushPromises();
-      expect(app.getJob().status).toBe('cancelling');
+      expect(app.getJob()?.status).toBe('cancelling');
       await resumeEncoder();
 
       expect([app.getJob(), app.outputFiles]).toEqual([undefined, []]);
@@ -218,17 +157,20 @@ describe('export queue', () => {
 });
 
 describe('export lock', () => {
-  it.each(['library', 'share', 'stories'])('blocks %s, and continues it on Pro', async (target) => {
-    const app = await setUpExport(CLIP);
-    await app.editCapture(BOKEH_EDIT);
-    await app.requestExport(target);
+  it.each(['library', 'share', 'stories'] as const)(
+    'blocks %s, and continues it on Pro',
+    async (target) => {
+      const app = await setUpExport(CLIP);
+      await app.editCapture(BOKEH_EDIT);
+      await app.requestExport(target);
 
-    expect(app.attempts).toEqual([{ type: 'video', locked: true, result: 'blocked' }]);
-    expect([app.outputFiles, app.listExportPaths()]).toEqual([[], []]);
+      expect(app.attempts).toEqual([{ type: 'video', locked: true, result: 'blocked' }]);
+      expect([app.outputFiles, app.listExportPaths()]).toEqual([[], []]);
 
-    await app.setTier('pro');
-    expect(app.outputFiles).toMatchObject([{ target: expect.stringContaining(target) }]);
-  });
+      await app.setTier('pro');
+      expect(app.outputFiles).toMatchObject([{ target: expect.stringContaining(target) }]);
+    },
+  );
 
   it('does not continue a blocked job that was cancelled while it was planned', async () => {
     const app = await setUpExport(LONG_CLIP);
@@ -256,7 +198,7 @@ describe('export lock', () => {
     await app.setTier('free');
     await resumeEncoder();
 
-    expect([app.getJob().status, app.outputFiles]).toEqual(['locked', []]);
+    expect([app.getJob()?.status, app.outputFiles]).toEqual(['locked', []]);
   });
 
   it('exports the whole frame while the background-only gate is off', async () => {
@@ -266,7 +208,7 @@ describe('export lock', () => {
     await app.requestExport();
 
     const [{ frames }] = app.services.media.writtenVideos;
-    expect(frames[0].frame.payload.effect.backgroundOnly).toBe(false);
+    expect(frames[0].frame.payload).toMatchObject({ effect: { backgroundOnly: false } });
     expect(app.outputFiles).toHaveLength(1);
   });
 });
@@ -276,7 +218,7 @@ describe('export delivery', () => {
     const app = await setUpExport(CLIP);
     vi.spyOn(app.services.photoLibrary, 'saveFile').mockResolvedValueOnce('denied');
     await app.requestExport();
-    expect(app.getJob().status).toBe('denied');
+    expect(app.getJob()?.status).toBe('denied');
 
     await app.requestExport();
     expect([app.outputFiles.length, app.services.media.writtenVideos.length]).toEqual([1, 1]);
@@ -291,7 +233,7 @@ describe('export delivery', () => {
     expect(app.getToast()).toBe(strings.exporting.savedInstead);
   });
 
-  it.each(['not-installed', 'not-configured'])(
+  it.each(['not-installed', 'not-configured'] as const)(
     'opens the share sheet if Stories is %s',
     async (availability) => {
       const app = await setUpExport(CLIP);
@@ -306,7 +248,7 @@ describe('export delivery', () => {
   it.each([
     ['active', ['share-sheet']],
     ['background', []],
-  ])(
+  ] as const)(
     'times out a pending Stories call in app state %s with outputs %j',
     async (appState, targets) => {
       const app = await setUpExport(CLIP);
@@ -326,7 +268,7 @@ describe('export delivery', () => {
     await app.setTier('pro');
     await app.editCapture({ speed: 0.5 });
     await app.requestExport('stories');
-    expect([app.getJob().status, app.listExportPaths()]).toEqual(['too-long', []]);
+    expect([app.getJob()?.status, app.listExportPaths()]).toEqual(['too-long', []]);
 
     await app.editCapture({ trimEndMs: 10_000 });
     await app.requestExport('stories');

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 
+import type { Product } from '@/services/PurchaseService';
+
 import { computeYearlySavingPercent, getPreselectedProductId } from './productSelection';
 
 it('getPreselectedProductId treats an unknown variant as variant a', () => {
@@ -17,9 +19,9 @@ it.each([
 ])(
   'computeYearlySavingPercent for monthly %s and yearly %s is %s',
   (monthlyPrice, yearlyPrice, expected) => {
-    const products = [
-      { id: 'monthly', price: monthlyPrice },
-      { id: 'yearly', price: yearlyPrice },
+    const products: Product[] = [
+      { id: 'monthly', displayPrice: '', price: monthlyPrice },
+      { id: 'yearly', displayPrice: '', price: yearlyPrice },
     ];
     expect(computeYearlySavingPercent(products)).toBe(expected);
   },

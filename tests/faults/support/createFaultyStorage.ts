@@ -62,7 +62,7 @@ export function createFaultyStorage() {
     },
   };
 
-  database.connection.executeQuery = async (sql: string, parameters: unknown[]) => {
+  database.connection.executeQuery = async (sql, parameters) => {
     if (/^(insert|update|delete)/.test(sql)) await beginWrite('database', sql.slice(0, 60));
     return executeQuery(sql, parameters);
   };

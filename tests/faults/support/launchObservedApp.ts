@@ -8,9 +8,9 @@ import { selectExportJobs } from '@/features/exportQueue/exportQueueSlice';
 import { getRandomValue } from '@/rendering/random';
 import type { MediaFile } from '@/services/SharingServices';
 
-import type { FakeRendering } from '../../../dev/fakes/createFakeRenderService';
+import { decodeFakeImage, type FakeRendering } from '../../../dev/fakes/createFakeRenderService';
+import { createTestServices, TEST_BUILD_SETTINGS } from '../../support/createTestServices';
 import { launchTestCamera } from '../../support/launchTestCamera';
-import { createTestServices } from '../../support/launchTestStore';
 
 const FAILURE_PROBABILITY = 0.02;
 
@@ -25,7 +25,9 @@ export interface Delivery {
 
 /** Delays the services' asynchronous methods, and fails some calls, as `seed` determines. */
 function createUnreliableServices(seed: number) {
-  const services = createTestServices({ buildSettings: { backendUrl: 'http://backend.test' } });
+  const services = createTestServices({
+    buildSettings: { ...TEST_BUILD_SETTINGS, backendUrl: 'http://backend.test' },
+  });
   const { brightness, camera, database, files, media, photoLibrary, purchases, share } = services;
   let isFaulty = false;
   let drawCount = 0;
@@ -34,10 +36,15 @@ function createUnreliableServices(seed: number) {
   const drawDelayMs = (maxDelayMs: number) =>
     Math.max(0, Math.round((2 * drawFraction() - 1) * maxDelayMs));
 
-  function degradeMethods(service, names: string[], maxDelayMs: number, errorCode?: ErrorCode) {
+  function degradeMethods<Name extends string>(
+    service: Record<NoInfer<Name>, (...parameters: never[]) => Promise<unknown>>,
+    names: Name[],
+    maxDelayMs: number,
+    errorCode?: ErrorCode,
+  ) {
     for (const name of names) {
       const callOriginal = service[name];
-      service[name] = async (...parameters: unknown[]) => {
+      service[name] = async (...parameters) => {
         if (!isFaulty) return callOriginal(...parameters);
         const delayMs = drawDelayMs(maxDelayMs);
         if (delayMs > 0) await waitForDelay(delayMs);
@@ -78,18 +85,20 @@ export async function launchObservedApp(seed: number, isSubscribed: boolean) {
     if (video)
       framesByPath.set(
         destinationPath,
-        video.frames.map(({ frame }) => frame.payload),
+        video.frames.map(({ frame }) => frame.payload as FakeRendering),
       );
     return moveFile(sourcePath, destinationPath);
   };
 
-  const recordDelivery = (deliverFile) => (file: MediaFile) => {
-    const bytes = files.contents.get(file.path);
-    if (!bytes) throw new Error(`No file exists at path (${file.path})`);
-    const frames = framesByPath.get(file.path) ?? [JSON.parse(new TextDecoder().decode(bytes))];
-    deliveries.push({ tier: deliveryTier, isVideo: file.mimeType === 'video/mp4', frames });
-    return deliverFile(file);
-  };
+  const recordDelivery =
+    <Result>(deliverFile: (file: MediaFile) => Result) =>
+    (file: MediaFile) => {
+      const bytes = files.contents.get(file.path);
+      if (!bytes) throw new Error(`No file exists at path (${file.path})`);
+      const frames = framesByPath.get(file.path) ?? [decodeFakeImage(bytes)];
+      deliveries.push({ tier: deliveryTier!, isVideo: file.mimeType === 'video/mp4', frames });
+      return deliverFile(file);
+    };
   photoLibrary.saveFile = recordDelivery(photoLibrary.saveFile);
   share.shareFile = recordDelivery(share.shareFile);
   share.shareToStories = recordDelivery(share.shareToStories);

@@ -2,9 +2,7 @@ import { expect } from 'vitest';
 
 import type { Capture } from '@/domain/capture';
 
-import type { launchTestStore } from '../../support/launchTestStore';
-
-export type TestApp = Awaited<ReturnType<typeof launchTestStore>>;
+import type { TestApp } from '../../support/launchTestStore';
 
 /** Asserts that every file is complete, and that the files are exactly those that `captures` name. */
 export function expectConsistentStorage({ services }: TestApp, captures: Capture[]): void {
@@ -13,7 +11,7 @@ export function expectConsistentStorage({ services }: TestApp, captures: Capture
     .filter((path) => path !== null);
   const existingPaths = [...services.files.contents.keys()];
   expect(existingPaths.sort()).toEqual(referencedPaths.sort());
-  expect(existingPaths.filter((path) => services.files.contents.get(path).length === 0)).toEqual(
+  expect(existingPaths.filter((path) => services.files.contents.get(path)?.length === 0)).toEqual(
     [],
   );
   expect(captures.filter(({ exportState }) => exportState === 'exporting')).toEqual([]);

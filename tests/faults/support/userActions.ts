@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { vi } from 'vitest';
 
+import type { EffectSettings } from '@/domain/effects';
 import { STUDIO_LIGHT_POWERS } from '@/domain/studioLight';
 import {
   changeCaptureSettings,
@@ -34,9 +35,14 @@ export interface UserAction {
 }
 
 const SUBSCRIPTION_LAPSE_MS = 31 * 24 * 60 * 60 * 1000;
-const FREE_EFFECT = { lookId: 'pearl', intensity: 70, glowId: 'sparkles', backgroundOnly: false };
+const FREE_EFFECT: EffectSettings = {
+  lookId: 'pearl',
+  intensity: 70,
+  glowId: 'sparkles',
+  backgroundOnly: false,
+};
 
-export const EFFECTS = [
+export const EFFECTS: EffectSettings[] = [
   FREE_EFFECT,
   { ...FREE_EFFECT, glowId: null },
   { ...FREE_EFFECT, lookId: 'opal' },
@@ -50,7 +56,7 @@ export function listStoredIds({ services }: ObservedApp): string[] {
   return services.database.sqlite
     .prepare(sql)
     .all()
-    .map(({ id }) => id);
+    .map(({ id }) => String(id));
 }
 
 function defineAction<const Value>(

@@ -1,19 +1,35 @@
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished, vi, type Mock } from 'vitest';
+
+import type { AnalyticsEvent } from '@/domain/eventSchema';
 
 export const BACKEND_URL = 'http://backend.test';
 
+interface Batch {
+  installId: string;
+  events: AnalyticsEvent[];
+}
+
+type HandleRequest = (context: { request: Request }) => Response | Promise<Response>;
+
+export interface MockBackend {
+  batches: Batch[];
+  listEvents(): AnalyticsEvent[];
+  handleEvents: Mock<HandleRequest>;
+  handleGates: Mock<HandleRequest>;
+}
+
 /** Mocks `/events` and `/gates` until the test ends. Override the two handlers to inject faults. */
-export function mockBackend() {
-  const batches = [];
-  const handleEvents = vi.fn(async ({ request }) => {
-    const batch = await request.json();
+export function mockBackend(): MockBackend {
+  const batches: Batch[] = [];
+  const handleEvents = vi.fn<HandleRequest>(async ({ request }) => {
+    const batch: Batch = await request.json();
     batches.push(batch);
     const acceptedCount = batch.events.length;
     return HttpResponse.json({ acceptedCount, duplicateCount: 0, rejectedCount: 0 });
   });
-  const handleGates = vi.fn(() =>
+  const handleGates = vi.fn<HandleRequest>(() =>
     HttpResponse.json({ paywall_variant: 'b', background_only_enabled: false }),
   );
   const server = setupServer(

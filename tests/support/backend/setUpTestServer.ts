@@ -6,7 +6,7 @@ import { parseConfig } from '../../../server/src/config';
 import { createServer } from '../../../server/src/createServer';
 
 /** Creates a server that takes injected requests. `variables` are its environment variables. */
-export function createTestServer(databaseUrl, variables = {}) {
+export function createTestServer(databaseUrl: string, variables?: Record<string, string>) {
   return createServer(
     parseConfig({ DATABASE_URL: databaseUrl, LOG_LEVEL: 'silent', ...variables }),
   );
@@ -22,7 +22,7 @@ export async function setUpTestServer() {
     await database[Symbol.asyncDispose]();
   });
 
-  const postBody = (payload) =>
+  const postBody = (payload: string | Buffer) =>
     server.inject({
       method: 'POST',
       url: '/events',
@@ -33,7 +33,9 @@ export async function setUpTestServer() {
     database,
     server,
     postBody,
-    postEvents: (events, installId = nanoid()) => postBody(JSON.stringify({ installId, events })),
-    getGates: async (installId) => (await server.inject(`/gates?installId=${installId}`)).json(),
+    postEvents: (events: unknown[], installId = nanoid()) =>
+      postBody(JSON.stringify({ installId, events })),
+    getGates: async (installId: string) =>
+      (await server.inject(`/gates?installId=${installId}`)).json(),
   };
 }

@@ -6,7 +6,7 @@ import type { IapLibrary } from '@/platform/native/purchases/createNativePurchas
 import type { StoreProductIds, StorePurchase } from '@/platform/native/purchases/storeRecords';
 import type { PurchaseUpdate } from '@/services/PurchaseService';
 
-import { createPartialFake } from './createPartialFake';
+import { createPartialFake } from '../createPartialFake';
 
 type PurchaseError = Parameters<Parameters<IapLibrary['purchaseErrorListener']>[0]>[0];
 

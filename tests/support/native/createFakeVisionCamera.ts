@@ -22,7 +22,7 @@ import type { NativePlatform } from '@/platform/native/NativePlatform';
 import type { PermissionName } from '@/services/PermissionService';
 
 import type { FakeFileSystem } from './createFakeFileSystem';
-import { createPartialFake } from './createPartialFake';
+import { createPartialFake } from '../createPartialFake';
 
 interface OutputOptions {
   targetResolution: Size;

@@ -3,7 +3,7 @@ import { getRandomValue } from '@/rendering/random';
 
 export interface TestPicture extends Size {
   /** Tightly packed RGBA. */
-  payload: Uint8Array<ArrayBuffer>;
+  payload: Uint8Array;
 }
 
 /** Returns red, green and blue levels for a position in fractions of the picture. */

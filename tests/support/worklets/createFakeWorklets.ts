@@ -11,7 +11,7 @@ import {
   type Callable,
   type Runtime,
 } from './serialization';
-import { createPartialFake } from '../native/createPartialFake';
+import { createPartialFake } from '../createPartialFake';
 
 export interface FakeWorklets extends Pick<RenderLibraries, 'worklets' | 'cameraThreads'> {
   /** The target of every job so far. */

@@ -16,7 +16,7 @@ import { createFakeNativeSkia, type FakeNativeSkia } from './createFakeNativeSki
 import { createFakeWorklets, type FakeWorklets } from './createFakeWorklets';
 import { createModuleLoader } from './createModuleLoader';
 import { markNativeObject } from './serialization';
-import { createPartialFake } from '../native/createPartialFake';
+import { createPartialFake } from '../createPartialFake';
 
 export interface Picture extends Size {
   pixels: Uint8Array;

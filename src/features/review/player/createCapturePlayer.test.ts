@@ -1,22 +1,23 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import type { Capture } from '@/domain/capture';
 import { createSessionOptions } from '@/export/captureRendering';
 
-import { createCapturePlayer } from './createCapturePlayer';
+import { createCapturePlayer, type PlayerInputs } from './createCapturePlayer';
 import { openPhotoSource } from './frameSources';
 import { createFakeRenderService } from '../../../../dev/fakes/createFakeRenderService';
 import { addTestCapture } from '../../../../tests/support/addTestCapture';
 import { launchTestStore } from '../../../../tests/support/launchTestStore';
 
 const FRAME_INTERVAL_MS = 100;
-const ANIMATED_PHOTO = { type: 'video', trimStartMs: 1000, trimEndMs: 2000, speed: 2 };
+const ANIMATED_PHOTO = { type: 'video', trimStartMs: 1000, trimEndMs: 2000, speed: 2 } as const;
 
-async function setUpPlayer(fields = {}) {
+async function setUpPlayer(fields?: Partial<Capture>) {
   const app = await launchTestStore();
   const capture = { ...(await addTestCapture(app)), ...fields };
   const render = createFakeRenderService();
   const source = await openPhotoSource(app.services, capture, { width: 90, height: 160 });
-  const inputs = {
+  const inputs: PlayerInputs = {
     capture,
     policy: { tier: 'free', isBackgroundOnlyEnabled: true },
     isPlaying: capture.type === 'video',
@@ -38,8 +39,8 @@ async function setUpPlayer(fields = {}) {
     source,
     onError,
     media: app.services.media,
-    changeInputs: (changes) => player.setInputs({ ...inputs, ...changes }),
-    async collectRequests(durationMs) {
+    changeInputs: (changes: Partial<PlayerInputs>) => player.setInputs({ ...inputs, ...changes }),
+    async collectRequests(durationMs: number) {
       await vi.advanceTimersByTimeAsync(durationMs);
       return session.requests.splice(0);
     },
@@ -49,7 +50,9 @@ async function setUpPlayer(fields = {}) {
 describe('createCapturePlayer', () => {
   beforeEach(() => {
     vi.useFakeTimers();
-    vi.stubGlobal('requestAnimationFrame', (callback) => setTimeout(callback, FRAME_INTERVAL_MS));
+    vi.stubGlobal('requestAnimationFrame', (callback: () => void) =>
+      setTimeout(callback, FRAME_INTERVAL_MS),
+    );
   });
   afterEach(() => {
     vi.useRealTimers();

@@ -5,7 +5,7 @@ import {
   type BrightnessLibrary,
 } from './createNativeBrightnessService';
 import { createNativeHapticsService, type HapticsLibrary } from './createNativeHapticsService';
-import { createPartialFake } from '../../../../tests/support/native/createPartialFake';
+import { createPartialFake } from '../../../../tests/support/createPartialFake';
 import { ANDROID } from '../../../../tests/support/native/platforms';
 
 test('playHaptic plays each pattern, and ignores a device that has no vibrator', () => {

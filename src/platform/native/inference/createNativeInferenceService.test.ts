@@ -29,7 +29,8 @@ function createFixture(unloadableModelName?: ModelName) {
     return markNativeObject({
       runSync([input]: ArrayBuffer[]) {
         modelRuntimeNames.add(getCurrentRuntimeName());
-        return runModel({ modelName, tensor: new Float32Array(input) }).map((values, index) => {
+        const tensor = new Float32Array<ArrayBuffer>(input);
+        return runModel({ modelName, tensor }).map((values, index) => {
           (outputs[index] ??= values).set(values);
           return outputs[index].buffer;
         });

@@ -8,11 +8,11 @@ import {
   createNativePhotoPickerService,
   type ImagePickerLibrary,
 } from './createNativePhotoPickerService';
+import { createPartialFake } from '../../../../tests/support/createPartialFake';
 import {
   CACHE_DIRECTORY_URI,
   createFileFixture,
 } from '../../../../tests/support/native/createFakeFileSystem';
-import { createPartialFake } from '../../../../tests/support/native/createPartialFake';
 import {
   createSharingFixture,
   EXPORTED_CLIP,
