@@ -1,7 +1,7 @@
 const { cpSync } = require('node:fs');
 const { join } = require('node:path');
 
-const { createMetroConfig } = require('../metro.base');
+const { createMetroConfig } = require('../config/createMetroConfig');
 
 // Expo serves `public` only from inside the project directory.
 cpSync(join(__dirname, '../public'), join(__dirname, 'public'), { recursive: true });

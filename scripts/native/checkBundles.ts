@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { runCommand, withTemporaryDirectory } from './commands';
+import { runCommand } from './commands';
+import { createTemporaryDirectory } from '../directories';
 
 const PLATFORMS = ['ios', 'android'];
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
@@ -23,21 +24,20 @@ interface Bundle {
   modulePaths: string[];
 }
 
-function exportBundles(entryName: string, projectDirectory: string): Promise<Bundle[]> {
-  return withTemporaryDirectory((outputDirectory) => {
-    const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    const outputArgs = ['--output-dir', outputDirectory, '--source-maps', 'external'];
-    runCommand('expo', ['export', ...platformArgs, ...outputArgs, projectDirectory]);
+function exportBundles(entryName: string, projectDirectory: string): Bundle[] {
+  using outputDirectory = createTemporaryDirectory();
+  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  const outputArguments = ['--output-dir', outputDirectory.path, '--source-maps', 'external'];
+  runCommand('expo', ['export', ...platformArguments, ...outputArguments, projectDirectory]);
 
-    return PLATFORMS.map((platform) => {
-      const name = `${platform} ${entryName} bundle`;
-      const [path] = globSync(join(outputDirectory, `_expo/static/js/${platform}/*.hbc`));
-      assert.ok(path, `The ${name} is missing`);
-      const bytes = readFileSync(path);
-      assert.equal(bytes.readBigUInt64LE(), HERMES_MAGIC, `The ${name} is not Hermes bytecode`);
-      const sourceMap = JSON.parse(readFileSync(`${path}.map`, 'utf8')) as { sources: string[] };
-      return { name, byteCount: bytes.length, modulePaths: sourceMap.sources };
-    });
+  return PLATFORMS.map((platform) => {
+    const name = `${platform} ${entryName} bundle`;
+    const [path] = globSync(join(outputDirectory.path, `_expo/static/js/${platform}/*.hbc`));
+    assert.ok(path, `The ${name} is missing`);
+    const bytes = readFileSync(path);
+    assert.equal(bytes.readBigUInt64LE(), HERMES_MAGIC, `The ${name} is not Hermes bytecode`);
+    const sourceMap = JSON.parse(readFileSync(`${path}.map`, 'utf8')) as { sources: string[] };
+    return { name, byteCount: bytes.length, modulePaths: sourceMap.sources };
   });
 }
 
@@ -55,13 +55,13 @@ function checkPhoneModules(bundle: Bundle): string {
 }
 
 /** Compiles the production entry point for both platforms, and checks each bundle's modules. */
-export async function checkBundles(): Promise<string> {
-  const bundles = await exportBundles('production', '.');
+export function checkBundles(): string {
+  const bundles = exportBundles('production', '.');
   for (const bundle of bundles) assertNoModules(bundle, DEVELOPMENT_MODULE, 'development');
   return bundles.map(checkPhoneModules).join(', ');
 }
 
-export async function checkDevBundles(): Promise<string> {
-  const bundles = await exportBundles('dev', 'dev');
+export function checkDevBundles(): string {
+  const bundles = exportBundles('dev', 'dev');
   return bundles.map(checkPhoneModules).join(', ');
 }

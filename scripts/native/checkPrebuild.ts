@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { ROOT_DIRECTORY, runCommand, withTemporaryDirectory } from './commands';
+import { runCommand } from './commands';
+import { createTemporaryDirectory, ROOT_DIRECTORY } from '../directories';
 
 const PROJECT_PATHS = [
   'package.json',
@@ -111,18 +112,18 @@ function checkAutolinking(directory: string, platform: string, className: string
 }
 
 /** Generates both native projects from a copy of the configuration, and checks the result. */
-export function checkPrebuild(): Promise<string> {
-  return withTemporaryDirectory(async (directory) => {
-    for (const path of PROJECT_PATHS) {
-      cpSync(join(ROOT_DIRECTORY, path), join(directory, path), { recursive: true });
-    }
-    symlinkSync(join(ROOT_DIRECTORY, 'node_modules'), join(directory, 'node_modules'), 'junction');
-    runCommand('expo', ['prebuild', '--no-install'], directory);
+export async function checkPrebuild(): Promise<string> {
+  using projectDirectory = createTemporaryDirectory();
+  const directory = projectDirectory.path;
+  for (const path of PROJECT_PATHS) {
+    cpSync(join(ROOT_DIRECTORY, path), join(directory, path), { recursive: true });
+  }
+  symlinkSync(join(ROOT_DIRECTORY, 'node_modules'), join(directory, 'node_modules'), 'junction');
+  runCommand('expo', ['prebuild', '--no-install'], directory);
 
-    await checkAndroidProject(directory);
-    checkIosProject(directory);
-    checkAutolinking(directory, 'android', 'expo.modules.mediacodec.MediaCodecModule');
-    checkAutolinking(directory, 'apple', 'MediaCodecModule');
-    return 'permissions, URL queries, backup rules, privacy manifest and autolinking';
-  });
+  await checkAndroidProject(directory);
+  checkIosProject(directory);
+  checkAutolinking(directory, 'android', 'expo.modules.mediacodec.MediaCodecModule');
+  checkAutolinking(directory, 'apple', 'MediaCodecModule');
+  return 'permissions, URL queries, backup rules, privacy manifest and autolinking';
 }

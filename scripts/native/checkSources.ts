@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ROOT_DIRECTORY } from './commands';
 import {
   findSyntaxErrorLines,
   readNativeInterface,
   readTypeScriptInterface,
 } from './moduleInterface';
+import { ROOT_DIRECTORY } from '../directories';
 
 const MODULE_DIRECTORY = join(ROOT_DIRECTORY, 'modules/media-codec');
 const SOURCE_PATTERNS = [

@@ -1,11 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { getErrorMessage } from '@/domain/errors';
 
-export const ROOT_DIRECTORY = join(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../directories';
 
 const COMMAND_TIMEOUT_MS = 15 * 60_000;
 
@@ -26,17 +24,6 @@ export function runCommand(command: string, args: string[], cwd = ROOT_DIRECTORY
     throw new Error(`${[command, ...args].join(' ')} failed: ${cause}\n${stdout}${stderr}`);
   }
   return stdout;
-}
-
-export async function withTemporaryDirectory<T>(
-  task: (directory: string) => T | Promise<T>,
-): Promise<T> {
-  const directory = mkdtempSync(join(tmpdir(), 'holographic-camera-'));
-  try {
-    return await task(directory);
-  } finally {
-    rmSync(directory, { recursive: true, force: true });
-  }
 }
 
 /** Prints the summary that `check` returns, or its error and sets exit status 1. */

@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
+import { ROOT_DIRECTORY } from '../directories';
+
 /** The arguments that `npm run server` passes to Node. */
 export const SERVER_ARGUMENTS = [
   '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-  join(__dirname, '../../server/src/main.ts'),
+  join(ROOT_DIRECTORY, 'server/src/main.ts'),
 ];
 
 export interface ServerProcess extends AsyncDisposable {

@@ -1,5 +1,4 @@
-import { mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
@@ -17,6 +16,7 @@ import { strings } from '@/ui/strings';
 
 import { setUpFaultTests } from './support/setUpFaultTests';
 import { expectConsistentStorage } from './support/storageInvariants';
+import { createTemporaryDirectory } from '../../scripts/directories';
 import { addTestCapture } from '../support/addTestCapture';
 import { createTestEvent } from '../support/backend/createTestEvent';
 import { createMemoryDatabaseService } from '../support/createMemoryDatabaseService';
@@ -145,7 +145,7 @@ test.each([
   ['header', 0],
   ['table pages', 4096],
 ])('a database with overwritten %s fails the launch and changes no file', async (_part, offset) => {
-  await using directory = await mkdtempDisposable(join(tmpdir(), 'damaged-database-'));
+  using directory = createTemporaryDirectory();
   const databasePath = join(directory.path, 'app.db');
   const app = await launchTestStore();
   await addTestCapture(app);

@@ -1,26 +1,26 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { afterAll } from 'vitest';
 
+import { createTemporaryDirectory } from '../../../scripts/directories';
 import { createJobRunner } from '../../../scripts/render/createJobRunner';
 import type { RenderJobInput } from '../../../scripts/render/renderJob';
 
 export const FRAME_DURATION_MS = 1000 / 30;
 
 // One directory and one browser per test file.
-const temporaryDirectory = mkdtempSync(join(tmpdir(), 'media-test-'));
-const jobRunner = createJobRunner(temporaryDirectory);
+const temporaryDirectory = createTemporaryDirectory();
+const jobRunner = createJobRunner(temporaryDirectory.path);
 let outputCount = 0;
 
 afterAll(async () => {
   await jobRunner[Symbol.asyncDispose]();
-  rmSync(temporaryDirectory, { recursive: true });
+  temporaryDirectory[Symbol.dispose]();
 });
 
 export function getFixturePath(fileName: string): string {
-  return join(temporaryDirectory, fileName);
+  return join(temporaryDirectory.path, fileName);
 }
 
 export function getSamplePath(relativePath: string): string {

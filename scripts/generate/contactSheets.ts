@@ -1,9 +1,9 @@
-import { mkdir, mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
 
+import { createTemporaryDirectory } from '../directories';
 import { createJobRunner } from '../render/createJobRunner';
 
 const SCENE_PATH = 'assets/showcase-scene.jpg';
@@ -12,7 +12,7 @@ const SHEET_WIDTH_PX = 1400;
 const SHEETS = [{ contactSheet: 'looks' }, { contactSheet: 'glows', intensity: 0 }];
 
 async function generateContactSheets(): Promise<void> {
-  await using directory = await mkdtempDisposable(join(tmpdir(), 'contact-sheets-'));
+  using directory = createTemporaryDirectory();
   await using jobRunner = createJobRunner(process.cwd());
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const sheet of SHEETS) {

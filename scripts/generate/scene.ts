@@ -6,6 +6,7 @@ import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
 import { getChromiumLaunchOptions } from '../browser/chromium';
+import { ROOT_DIRECTORY } from '../directories';
 
 /** Larger than every output, because scaling down is the anti-aliasing. */
 const RENDER_SIZE = { width: 3072, height: 4096 };
@@ -64,7 +65,7 @@ async function generateScene(): Promise<void> {
     await sharp(png)
       .resize({ height })
       .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
-      .toFile(join(__dirname, '../..', path));
+      .toFile(join(ROOT_DIRECTORY, path));
     console.log(`Wrote ${path}`);
   }
 }

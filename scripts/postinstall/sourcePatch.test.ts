@@ -1,18 +1,18 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { applySourcePatch } from './sourcePatch';
+import { createTemporaryDirectory } from '../directories';
 
 const PATCH = { upstreamIssue: 'a/b#1', filePatterns: ['*.kt'], search: 'old', replacement: 'new' };
 
 function createPackage(source: string): string {
-  const directory = mkdtempSync(join(tmpdir(), 'source-patch-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  writeFileSync(join(directory, 'A.kt'), source);
-  return directory;
+  const directory = createTemporaryDirectory();
+  onTestFinished(() => directory[Symbol.dispose]());
+  writeFileSync(join(directory.path, 'A.kt'), source);
+  return directory.path;
 }
 
 describe('applySourcePatch', () => {

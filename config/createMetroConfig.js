@@ -1,3 +1,5 @@
+const { join } = require('node:path');
+
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -6,7 +8,7 @@ exports.createMetroConfig = (projectDirectory) => {
   const config = getDefaultConfig(projectDirectory);
   config.resolver.assetExts.push('wasm', 'tflite');
   config.resolver.sourceExts.push('sql');
-  config.watchFolders = [__dirname];
+  config.watchFolders = [join(__dirname, '..')];
 
   // Babel inlines the build settings into the browser build, and Metro's cache key omits them.
   const { version, extra } = getConfig(projectDirectory).exp;

@@ -1,4 +1,4 @@
-// Generates the model assets of phones and browsers from Google's npm packages. Runs at postinstall.
+// Generates the model assets of phones and browsers from Google's npm packages.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';

@@ -2,12 +2,12 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { dependencies, devDependencies } from '../package.json';
+import { dependencies, devDependencies } from '../../package.json';
 
 const OUTPUT_PATH = 'assets/licences.json';
 
 /** Apache-2.0 requires a copy of its text, which several packages leave out. */
-const APACHE_LICENCE_PATH = 'assets/Apache-2.0.txt';
+const APACHE_LICENCE_PATH = 'scripts/postinstall/Apache-2.0.txt';
 
 const EXTRA_NOTICES: Partial<Record<string, string>> = {
   '@mediabunny/aac-encoder':

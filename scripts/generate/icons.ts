@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { type ArtworkOptions, createArtworkSvg } from './iconArtwork';
+import { ROOT_DIRECTORY } from '../directories';
 
-const OUTPUT_DIRECTORY = join(__dirname, '../../assets/icons');
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'assets/icons');
 
 const ICONS: Record<string, ArtworkOptions & { sizePx: number }> = {
   'icon.png': { style: 'icon', symbolScale: 0.66, sizePx: 1024 },

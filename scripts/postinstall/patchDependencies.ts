@@ -1,7 +1,8 @@
-// Runs at postinstall. Each patch fixes a fault of the installed version.
+// Each patch fixes a fault of the installed version.
 import { join } from 'node:path';
 
 import { applySourcePatch, type SourcePatch } from './sourcePatch';
+import { ROOT_DIRECTORY } from '../directories';
 
 const PATCHES: SourcePatch[] = [
   {
@@ -30,4 +31,4 @@ const PATCHES: SourcePatch[] = [
   },
 ];
 
-for (const patch of PATCHES) applySourcePatch(join(__dirname, '../../node_modules'), patch);
+for (const patch of PATCHES) applySourcePatch(join(ROOT_DIRECTORY, 'node_modules'), patch);

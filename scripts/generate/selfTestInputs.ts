@@ -14,10 +14,11 @@ import {
 import sharp from 'sharp';
 
 import { PATTERN_SIZE, QUADRANT_COLORS } from '../../dev/selfTest/quadrantPattern';
+import { ROOT_DIRECTORY } from '../directories';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
 
-const getFixturePath = (name: string) => join(__dirname, '../../dev/selfTest/fixtures', name);
+const getFixturePath = (name: string) => join(ROOT_DIRECTORY, 'dev/selfTest/fixtures', name);
 
 function encodeClip(png: Buffer): Buffer {
   const options = `-v error -framerate 30 -i - -vf loop=5:1,scale=out_color_matrix=bt709
