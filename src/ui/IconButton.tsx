@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ActiveHighlight } from './ActiveHighlight';
 import { Icon } from './Icon';
-import { colors, gradients, radii, sizes, spacing } from './tokens';
+import { colors, radii, sizes } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -21,8 +22,8 @@ export function IconButton({
 }: IconButtonProps) {
   return (
     <Touchable style={[styles.base, styles[variant], style]} {...props}>
-      {isActive && <View style={styles.highlight} />}
-      <Icon icon={icon} color={isActive ? 'textOnAccent' : 'text'} />
+      {isActive && <ActiveHighlight />}
+      <Icon icon={icon} />
     </Touchable>
   );
 }
@@ -38,10 +39,4 @@ const styles = StyleSheet.create({
   overlay: { backgroundColor: colors.overlay },
   surface: { backgroundColor: colors.surfaceRaised },
   plain: {},
-  highlight: {
-    position: 'absolute',
-    inset: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundImage: gradients.iridescent,
-  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, radii, sizes, spacing, typography } from './tokens';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -41,7 +41,13 @@ export function SegmentedControl<Value extends string | number>(
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'textOnAccent' : 'text'} numberOfLines={1}>
+              <Text
+                variant="label"
+                color={isSelected ? 'textOnAccent' : 'text'}
+                numberOfLines={1}
+                style={variant === 'overlay' && styles.overlayLabel}
+                adjustsFontSizeToFit
+              >
                 {getValueLabel(value)}
               </Text>
             </View>
@@ -53,22 +59,22 @@ export function SegmentedControl<Value extends string | number>(
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: radii.pill },
+  group: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.pill },
   overlay: { backgroundColor: colors.overlay },
   surface: { backgroundColor: colors.surfaceRaised },
   target: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  overlayLabel: { fontSize: typography.footnote.fontSize },
   selected: { backgroundColor: colors.text },
 });

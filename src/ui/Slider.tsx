@@ -5,10 +5,10 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clampValue, interpolateLinear } from '@/domain/math';
 
 import { getAdjustableProps, type AdjustableOptions } from './getAdjustableProps';
-import { colors, gradients, radii, sizes } from './tokens';
+import { colors, radii, sizes } from './tokens';
 
-const THUMB_SIZE = 20;
-const TRACK_HEIGHT = 4;
+const THUMB_SIZE = 16;
+const TRACK_HEIGHT = 3;
 
 interface SliderProps extends AdjustableOptions {
   style?: StyleProp<ViewStyle>;
@@ -40,10 +40,12 @@ export function Slider({ style, ...options }: SliderProps) {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.container, disabled && styles.disabled, style]}
       >
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+        <View style={styles.rail}>
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+          </View>
+          <View style={[styles.thumb, { transform: [{ translateX: thumbOffset }] }]} />
         </View>
-        <View style={[styles.thumb, { transform: [{ translateX: thumbOffset }] }]} />
       </View>
     </GestureDetector>
   );
@@ -52,8 +54,9 @@ export function Slider({ style, ...options }: SliderProps) {
 const styles = StyleSheet.create({
   container: { height: sizes.touchTarget, justifyContent: 'center', cursor: 'pointer' },
   disabled: { opacity: 0.4 },
+  rail: { height: THUMB_SIZE, justifyContent: 'center' },
   track: { borderRadius: radii.pill, backgroundColor: colors.track, overflow: 'hidden' },
-  fill: { height: TRACK_HEIGHT, backgroundImage: gradients.iridescent },
+  fill: { height: TRACK_HEIGHT, backgroundColor: colors.text },
   thumb: {
     position: 'absolute',
     left: 0,

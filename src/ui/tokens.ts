@@ -41,6 +41,8 @@ export const sizes = {
   iconStroke: 1.75,
   /** Width limit of a column of controls or text in a wide window. */
   contentWidth: 480,
+  /** Below this window height, controls shrink to leave room for the picture. */
+  shortWindowHeight: 700,
 } as const;
 
 export const fontFamilies = {
@@ -77,6 +79,8 @@ const SCRIM_STOPS =
 /** Values for the `backgroundImage` style. */
 export const gradients = {
   iridescent: `linear-gradient(110deg, ${IRIDESCENT_STOPS.join(', ')})`,
+  /** Stands in for a picture that is not rendered yet. */
+  placeholder: `linear-gradient(150deg, ${IRIDESCENT_STOPS.map((stop) => `${stop}66`).join(', ')})`,
   backgroundFade: `linear-gradient(to bottom, ${colors.background}00 65%, ${colors.background} 99%)`,
   topScrim: `linear-gradient(to bottom, ${SCRIM_STOPS})`,
   bottomScrim: `linear-gradient(to top, ${SCRIM_STOPS})`,

@@ -15,6 +15,7 @@ import { colors, motion, radii, studioLightColors } from '@/ui/tokens';
 
 import { selectRecording } from './capture/recordingSlice';
 import { selectStudioLight } from './captureSettingsSlice';
+import { SHUTTER_AREA_HEIGHT } from './controls/BottomBar';
 import { TOP_BAR_HEIGHT } from './controls/TopBar';
 import { computePreviewLayout } from './previewLayout';
 import { selectVisibleAspectRatio } from './session/cameraSelectors';
@@ -35,7 +36,7 @@ function createNeonShadow(color: string): string {
 /** The live picture. Studio light scales it with a transform, which leaves its crop unchanged. */
 export function Viewfinder({ viewportSize }: { viewportSize: Size }) {
   const { render, views } = useServices();
-  const topBarHeight = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const safeArea = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const studioLight = useAppSelector(selectStudioLight);
   const aspectRatio = useAppSelector(selectVisibleAspectRatio);
@@ -44,7 +45,11 @@ export function Viewfinder({ viewportSize }: { viewportSize: Size }) {
   const gesture = usePreviewGesture();
 
   const scale = computePreviewScale(studioLight);
-  const { top, ...size } = computePreviewLayout(viewportSize, aspectRatio, scale, topBarHeight);
+  const { top, ...size } = computePreviewLayout(viewportSize, aspectRatio, scale, {
+    statusBar: safeArea.top,
+    topBar: safeArea.top + TOP_BAR_HEIGHT,
+    shutter: safeArea.bottom + SHUTTER_AREA_HEIGHT,
+  });
   const { fill, neon } = studioLightColors[studioLight.colour];
 
   return (

@@ -7,12 +7,13 @@ import { computePreviewLayout } from './previewLayout';
 
 test('the preview keeps its aspect ratio and stays inside the viewport at every scale', () => {
   const length = fc.integer({ min: 300, max: 1500 });
+  const insets = { statusBar: 47, topBar: 115, shutter: 134 };
   const property = fc.property(
     fc.record({ width: length, height: length }),
     fc.constantFrom(9 / 16, 3 / 4, 1, 390 / 844),
     fc.constantFrom(0.67, 0.8, 1),
     (viewportSize, aspectRatio, scale) => {
-      const { width, height, top } = computePreviewLayout(viewportSize, aspectRatio, scale, 115);
+      const { width, height, top } = computePreviewLayout(viewportSize, aspectRatio, scale, insets);
       expect(width / height).toBeCloseTo(aspectRatio, 6);
       expect(Math.max(width / viewportSize.width, height / viewportSize.height)).toBeCloseTo(1, 6);
       expect(top).toBeGreaterThanOrEqual(0);

@@ -72,10 +72,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   caption: {
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.xxs,
     backgroundImage: gradients.bottomScrim,
   },
-  name: { textAlign: 'center' },
+  name: { textAlign: 'center', letterSpacing: -0.2 },
 });

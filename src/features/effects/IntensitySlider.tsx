@@ -4,7 +4,7 @@ import { MAX_INTENSITY } from '@/domain/effects';
 import { Slider } from '@/ui/Slider';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 
 import type { EffectControlProps } from './EffectControlProps';
 
@@ -16,10 +16,13 @@ export function IntensitySlider({
   disabled,
 }: Omit<EffectControlProps, 'output'>) {
   return (
-    <View style={styles.row}>
-      <Text aria-hidden variant="caption">
-        {strings.effects.intensity}
-      </Text>
+    <View style={styles.container}>
+      <View aria-hidden style={styles.captions}>
+        <Text variant="caption">{strings.effects.intensity}</Text>
+        <Text variant="caption" style={styles.value}>
+          {effect.intensity}
+        </Text>
+      </View>
       <Slider
         label={strings.effects.intensity}
         value={effect.intensity}
@@ -30,23 +33,20 @@ export function IntensitySlider({
         disabled={disabled}
         style={styles.slider}
       />
-      <Text aria-hidden variant="caption" style={styles.value}>
-        {effect.intensity}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
+  container: { flexGrow: 1, marginHorizontal: spacing.sm },
+  captions: {
+    position: 'absolute',
+    top: spacing.xs + spacing.xxs,
+    width: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.overlay,
+    justifyContent: 'space-between',
   },
-  slider: { flex: 1 },
-  value: { minWidth: 22, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // The captions lie inside the slider's touch target, above its track.
+  slider: { paddingTop: spacing.lg },
+  value: { fontVariant: ['tabular-nums'] },
 });

@@ -8,12 +8,12 @@ import { clampValue } from '@/domain/math';
 import { LOOKS } from '@/rendering/looks';
 import { strings } from '@/ui/strings';
 import { spacing } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import type { EffectControlProps } from './EffectControlProps';
 import { LookTile } from './LookTile';
 
-const TILE_WIDTH = 70;
-const TILE_HEIGHT = 82;
+const TILE_WIDTH = 68;
 const SWIPE_THRESHOLD = 20;
 const INDEX_STEP_BY_KEY: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
@@ -30,6 +30,7 @@ export function LookStrip(props: LookStripProps) {
   const selectedTileRef = useRef<ComponentRef<typeof View>>(null);
   const shouldMoveFocus = useRef(false);
   const isMotionReduced = useReducedMotion();
+  const isShortWindow = useIsShortWindow();
   const [width, setWidth] = useState(0);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const lastVisibleIndex = firstVisibleIndex + Math.ceil(width / TILE_WIDTH);
@@ -108,7 +109,7 @@ export function LookStrip(props: LookStripProps) {
                 isPaused={isPaused || index < firstVisibleIndex || index > lastVisibleIndex}
                 disabled={disabled}
                 onChange={handleTileChange}
-                style={styles.tile}
+                style={isShortWindow ? styles.shortTile : styles.tile}
               />
             ))}
           </View>
@@ -122,5 +123,6 @@ const styles = StyleSheet.create({
   // `touchAction` keeps a browser from taking the upward swipe as a scroll.
   strip: { flexGrow: 0, touchAction: 'pan-x' },
   tiles: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  tile: { width: TILE_WIDTH, height: TILE_HEIGHT },
+  tile: { width: TILE_WIDTH, height: 82 },
+  shortTile: { width: TILE_WIDTH, height: 62 },
 });

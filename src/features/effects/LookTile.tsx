@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DEFAULT_EFFECT_SETTINGS, type Look } from '@/domain/effects';
 import { useServices } from '@/services/ServicesContext';
+import { gradients } from '@/ui/tokens';
 
 import type { EffectControlProps } from './EffectControlProps';
 import { EffectTile, type EffectTileProps } from './EffectTile';
@@ -35,8 +36,12 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
         output={output}
         effect={effect}
         isPaused={isPaused}
-        style={StyleSheet.absoluteFill}
+        style={styles.picture}
       />
     </EffectTile>
   );
+});
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', inset: 0, backgroundImage: gradients.placeholder },
 });

@@ -108,8 +108,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.sm,
+    overflow: 'hidden',
   },
-  picture: { borderRadius: radii.sm, backgroundColor: colors.surface, overflow: 'hidden' },
+  picture: { borderRadius: radii.md, backgroundColor: colors.surface, overflow: 'hidden' },
   content: { flex: 1 },
   overlay: {
     position: 'absolute',

@@ -24,7 +24,6 @@ export const camera = {
   formatZoom: (zoomFactor: number) => `${zoomFactor}x`,
   formatOption: (name: string, value: string) => `${name}: ${value}`,
 
-  formatFreeCap: (capSeconds: number) => `Tap or hold to record up to ${capSeconds} s`,
   formatVideoLock: (names: string) => `Video needs Pro for ${names}`,
   microphoneOff: 'Mic off: clips are silent',
   turnOnMicrophone: 'Turn on',

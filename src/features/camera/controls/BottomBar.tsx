@@ -4,14 +4,17 @@ import { useAppSelector } from '@/store/hooks';
 import { Fade } from '@/ui/Fade';
 import { spacing } from '@/ui/tokens';
 
+import { CaptureOptions } from './CaptureOptions';
 import { GalleryButton } from './GalleryButton';
 import { LookControls } from './LookControls';
-import { ModeBar } from './ModeBar';
-import { OPTION_BUTTON_WIDTH } from './OptionButton';
+import { ModeSwitch } from './ModeSwitch';
 import { ShutterButton } from './ShutterButton';
-import { ShutterHint } from './ShutterHint';
+import { SHUTTER_HINT_HEIGHT, ShutterHint } from './ShutterHint';
+import { SHUTTER_SIZE } from './ShutterRing';
 import { ZoomButton } from './ZoomButton';
 import { selectIsShutterIdle } from '../capture/recordingSlice';
+
+export const SHUTTER_AREA_HEIGHT = SHUTTER_HINT_HEIGHT + SHUTTER_SIZE;
 
 /** During a capture only the shutter and the zoom remain. */
 export function BottomBar({ isSheetOpen }: { isSheetOpen: boolean }) {
@@ -20,32 +23,38 @@ export function BottomBar({ isSheetOpen }: { isSheetOpen: boolean }) {
   return (
     <View style={styles.bar}>
       <Fade isVisible={areSettingsShown}>
-        <LookControls isPaused={!areSettingsShown} />
+        <LookControls isPaused={!areSettingsShown}>
+          <CaptureOptions disabled={!isIdle} />
+        </LookControls>
         <ShutterHint />
       </Fade>
-      <Fade isVisible={!isSheetOpen} style={styles.row}>
-        <Fade isVisible={isIdle} style={styles.side}>
-          <GalleryButton disabled={!isIdle} />
-        </Fade>
-        <ShutterButton />
-        <View style={styles.side}>
-          <ZoomButton />
+      <Fade isVisible={!isSheetOpen} style={styles.shutterRow}>
+        <View style={styles.leadingSide}>
+          <Fade isVisible={isIdle}>
+            <GalleryButton disabled={!isIdle} />
+          </Fade>
+          <View style={styles.zoom}>
+            <ZoomButton />
+          </View>
         </View>
-      </Fade>
-      <Fade isVisible={areSettingsShown} style={styles.row}>
-        <ModeBar disabled={!isIdle} />
+        <ShutterButton />
+        <Fade isVisible={isIdle} style={styles.trailingSide}>
+          <ModeSwitch disabled={!isIdle} />
+        </Fade>
       </Fade>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm, pointerEvents: 'box-none' },
-  row: {
+  bar: { pointerEvents: 'box-none' },
+  shutterRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  side: { width: OPTION_BUTTON_WIDTH, alignItems: 'center' },
+  leadingSide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  zoom: { flex: 1, alignItems: 'center' },
+  trailingSide: { flex: 1, alignItems: 'flex-end' },
 });

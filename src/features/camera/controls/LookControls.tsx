@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IntensitySlider } from '@/features/effects/IntensitySlider';
@@ -6,45 +7,45 @@ import { LookStrip } from '@/features/effects/LookStrip';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
 import { openCameraSheet } from '../sheets/sheetRoutes';
+import { useCaptureSetting } from '../useCaptureSetting';
 import { useEffectControlProps } from '../useEffectControlProps';
 
 const openLookGrid = () => openCameraSheet('looks');
 
-/** The only part of the camera screen that renders during an intensity drag. */
-export function LookControls({ isPaused }: { isPaused: boolean }) {
+/**
+ * The only part of the camera screen that renders during an intensity drag. `children` are further
+ * buttons of the toolbar.
+ */
+export function LookControls({ isPaused, children }: PropsWithChildren<{ isPaused: boolean }>) {
   const { output, ...controlProps } = useEffectControlProps();
   const isWideWindow = useWindowDimensions().width > sizes.contentWidth;
+  const isLit = useCaptureSetting('studioLight').on;
+  const hasPanel = isWideWindow || isLit;
   return (
-    <>
-      <View style={styles.intensityRow}>
+    <View style={[styles.controls, hasPanel && styles.panel, isLit && styles.opaque]}>
+      <LookStrip output={output} isPaused={isPaused} onOpenGrid={openLookGrid} {...controlProps} />
+      <View style={[styles.toolbar, !hasPanel && styles.pill]}>
+        <LookGridButton variant="plain" disabled={controlProps.disabled} onPress={openLookGrid} />
         <IntensitySlider {...controlProps} />
-        <LookGridButton disabled={controlProps.disabled} onPress={openLookGrid} />
+        {children}
       </View>
-      <View style={isWideWindow && styles.tray}>
-        <LookStrip
-          output={output}
-          isPaused={isPaused}
-          onOpenGrid={openLookGrid}
-          {...controlProps}
-        />
-      </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Gives the strip an edge to scroll under where it does not reach the edges of the window.
-  tray: {
+  controls: { gap: spacing.xs },
+  // Gives the strip an edge to scroll under where it does not reach the edges of the picture.
+  panel: {
+    gap: 0,
     marginHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
     borderRadius: radii.lg,
     backgroundColor: colors.overlay,
     overflow: 'hidden',
   },
-  intensityRow: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
-  },
+  // Hides the studio light's neon edge, which would cross the controls.
+  opaque: { backgroundColor: colors.surface },
+  toolbar: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  pill: { marginHorizontal: spacing.md, borderRadius: radii.pill, backgroundColor: colors.overlay },
 });

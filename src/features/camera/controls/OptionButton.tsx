@@ -2,17 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
+import { ActiveHighlight } from '@/ui/ActiveHighlight';
 import { Icon } from '@/ui/Icon';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
-import { colors, gradients, radii, sizes, spacing } from '@/ui/tokens';
+import { colors, radii, sizes } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-
-export const OPTION_BUTTON_WIDTH = 68;
 
 interface OptionButtonProps {
   name: string;
   valueText: string;
+  /** With an icon the button belongs in a toolbar. Without one it has its own background. */
   icon?: LucideIcon;
   /** Highlights a value whose effect the preview does not show. */
   isActive?: boolean;
@@ -23,7 +23,7 @@ interface OptionButtonProps {
 /** Shows the value of an option. Each press selects the next value. */
 export function OptionButton({ name, valueText, icon, isActive, ...props }: OptionButtonProps) {
   const { haptics } = useServices();
-  const color = isActive ? 'textOnAccent' : 'text';
+  const hasIcon = icon !== undefined && !isActive;
   return (
     <Touchable
       label={strings.camera.formatOption(name, valueText)}
@@ -32,10 +32,11 @@ export function OptionButton({ name, valueText, icon, isActive, ...props }: Opti
         haptics.playHaptic('selection');
         props.onPress();
       }}
-      style={[styles.button, icon && styles.wide, isActive && styles.active]}
+      style={[styles.button, !icon && styles.overlay]}
     >
-      {icon && <Icon icon={icon} size={sizes.iconSmall} color={color} />}
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+      {isActive && <ActiveHighlight />}
+      {hasIcon && <Icon icon={icon} size={sizes.iconSmall} />}
+      <Text variant={hasIcon ? 'caption' : 'label'} maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {valueText}
       </Text>
     </Touchable>
@@ -46,13 +47,9 @@ const styles = StyleSheet.create({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.overlay,
   },
-  wide: { width: OPTION_BUTTON_WIDTH },
-  active: { backgroundImage: gradients.iridescent },
+  overlay: { backgroundColor: colors.overlay },
 });

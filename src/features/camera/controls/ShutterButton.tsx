@@ -17,7 +17,7 @@ import { SHUTTER_SIZE, ShutterRing } from './ShutterRing';
 import { useShutterFocus } from './useShutterFocus';
 import { useShutterHandlers } from './useShutterHandlers';
 
-const FACE_SIZE = 60;
+const FACE_SIZE = 58;
 /** A thumb that drifts off the shutter keeps recording. */
 const PRESS_RETENTION_OFFSET = 1000;
 

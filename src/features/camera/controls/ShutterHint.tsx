@@ -1,39 +1,50 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 
-import { RECORDING_CAP_MS_BY_TIER } from '@/domain/recordingLimits';
 import { describeLockReasons } from '@/features/effects/describeLockReasons';
-import { selectTier } from '@/features/entitlement/entitlementSlice';
 import { useAppSelector } from '@/store/hooks';
-import { Hint } from '@/ui/Hint';
 import { strings } from '@/ui/strings';
-import { spacing } from '@/ui/tokens';
+import { Text } from '@/ui/Text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { selectCaptureLockReasons } from '../session/cameraSelectors';
-import { useCaptureSetting } from '../useCaptureSetting';
 
-/**
- * States the free tier's limit on the next clip. It shows the cap while nothing is locked, so that
- * selecting a locked look does not move the strip above it.
- */
+export const SHUTTER_HINT_HEIGHT = spacing.xl;
+
+/** Explains the shutter's lock badge. Its space is reserved, so that selecting a look moves nothing. */
 export function ShutterHint() {
-  const mode = useCaptureSetting('mode');
-  const tier = useAppSelector(selectTier);
   const lockReasons = useAppSelector(selectCaptureLockReasons);
-  if (mode === 'photo' || tier === 'pro') return null;
-  const { formatVideoLock, formatFreeCap } = strings.camera;
-  const isLocked = lockReasons.length > 0;
-  const message = isLocked
-    ? formatVideoLock(describeLockReasons(lockReasons))
-    : formatFreeCap(RECORDING_CAP_MS_BY_TIER.free / 1000);
+  const message =
+    lockReasons.length > 0
+      ? strings.camera.formatVideoLock(describeLockReasons(lockReasons))
+      : undefined;
+  useAnnouncement(message);
   return (
-    <View testID="shutter-hint" style={styles.container}>
-      <Hint icon={isLocked ? Lock : Timer} message={message} />
+    <View aria-live="polite" style={styles.container}>
+      {message !== undefined && (
+        <View role="status" testID="shutter-hint" style={styles.pill}>
+          <Text variant="caption" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: -spacing.xs, paddingHorizontal: spacing.md },
+  container: {
+    minHeight: SHUTTER_HINT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
+  },
+  pill: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.md,
+    backgroundColor: colors.overlay,
+  },
+  message: { textAlign: 'center' },
 });

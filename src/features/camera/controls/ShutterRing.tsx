@@ -13,7 +13,7 @@ import type { ActiveRecording } from '@/domain/recording';
 import { IridescentGradient } from '@/ui/IridescentGradient';
 import { colors } from '@/ui/tokens';
 
-export const SHUTTER_SIZE = 80;
+export const SHUTTER_SIZE = 76;
 
 const CENTER = SHUTTER_SIZE / 2;
 const RING = { cx: CENTER, cy: CENTER, r: CENTER - 4, strokeWidth: 4, fill: 'none' };

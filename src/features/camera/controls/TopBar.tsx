@@ -45,7 +45,7 @@ export function TopBar() {
         disabled={disabled}
         onPress={() => router.navigate('/settings')}
       />
-      <View style={styles.tools}>
+      <View style={[styles.tools, isLightOn && styles.opaque]}>
         <IconButton
           role="switch"
           aria-checked={isLightOn}
@@ -95,4 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },
+  // Hides the studio light's neon edge where it passes behind the tools.
+  opaque: { backgroundColor: colors.surface },
 });

@@ -18,6 +18,7 @@ import { focusOnMount } from './focusOnMount';
 import type { PanelName } from './PanelHeader';
 import { Tool, ToolRow } from './Tool';
 
+const SPEED_CONTROL_WIDTH = 156;
 const PANEL_ICONS = { effect: SlidersHorizontal, light: Sun };
 
 interface CaptureToolProps {
@@ -64,6 +65,7 @@ function SpeedTool({ capture, disabled }: CaptureToolProps) {
         getValueLabel={strings.review.formatSpeed}
         disabled={disabled}
         onChange={(speed) => editCapture({ speed })}
+        style={{ minWidth: SPEED_CONTROL_WIDTH }}
       />
     </Tool>
   );
