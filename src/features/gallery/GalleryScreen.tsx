@@ -16,7 +16,7 @@ import { Notice } from '@/ui/Notice';
 import { Screen, ScreenHeader } from '@/ui/Screen';
 import { StatusMessage } from '@/ui/StatusMessage';
 import { strings } from '@/ui/strings';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
 import { CaptureList } from './CaptureList';
 import { usePhotoImport } from './usePhotoImport';
@@ -53,9 +53,13 @@ export function GalleryScreen() {
     }
     return (
       <>
-        <CaptureList captures={captures} onEndReached={hasNextPage ? fetchNextPage : undefined} />
+        <CaptureList
+          captures={captures}
+          bottomInset={paddingBottom + sizes.button}
+          onEndReached={hasNextPage ? fetchNextPage : undefined}
+        />
         <View style={[styles.footer, { paddingBottom }]}>
-          <Button {...importButtonProps} />
+          <Button isCompact variant="primary" style={styles.importButton} {...importButtonProps} />
         </View>
       </>
     );
@@ -111,12 +115,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   closeButton: { flexGrow: 1 },
-  footer: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
+  footer: { position: 'absolute', bottom: 0, alignSelf: 'center', pointerEvents: 'box-none' },
+  importButton: { boxShadow: `0 4px 16px ${colors.backdrop}` },
   dropArea: {
     position: 'absolute',
     inset: spacing.sm,

@@ -17,9 +17,9 @@ import { DELETE_BUTTON_WIDTH, resolveSwipe, type SwipeOutcome } from './swipeOut
 interface SwipeToDeleteProps {
   isRevealed: boolean;
   onRevealedChange: (isRevealed: boolean) => void;
-  /** Resolves to whether the item was deleted. If it was not, the row returns. */
+  /** Resolves to whether the item was deleted. If it was not, the item returns. */
   onDelete: () => Promise<boolean>;
-  /** `guardPress` runs an action unless the press ends a swipe or closes the row. */
+  /** `guardPress` runs an action unless the press ends a swipe or closes the item. */
   children: (guardPress: (runAction: () => void) => void) => ReactNode;
 }
 
@@ -50,7 +50,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
     if (outcome === 'delete') void deleteItem();
   }
 
-  // A browser sends a click at the end of a mouse drag, because the row moves with the pointer.
+  // A browser sends a click at the end of a mouse drag, because the item moves with the pointer.
   function guardPress(runAction: () => void) {
     if (hasSwiped.get()) hasSwiped.set(false);
     else if (isRevealed) onRevealedChange(false);
@@ -88,7 +88,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
   return (
     <View onLayout={(event) => width.set(event.nativeEvent.layout.width)} style={styles.container}>
       <GestureDetector gesture={gesture}>
-        <Animated.View style={contentStyle}>
+        <Animated.View style={[styles.content, contentStyle]}>
           {children(guardPress)}
           <View style={styles.action}>
             {(isRevealed || phase !== 'idle') && (
@@ -107,7 +107,8 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: radii.lg, overflow: 'hidden' },
+  container: { flex: 1, borderRadius: radii.lg, overflow: 'hidden' },
+  content: { flex: 1 },
   action: {
     position: 'absolute',
     top: 0,

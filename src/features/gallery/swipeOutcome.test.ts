@@ -3,16 +3,16 @@ import { expect, it } from 'vitest';
 import { resolveSwipe } from './swipeOutcome';
 
 it.each([
-  [-40, 0, 'close'],
-  [-50, 0, 'reveal'],
+  [-30, 0, 'close'],
+  [-35, 0, 'reveal'],
   [-20, -5000, 'reveal'],
-  [-215, 0, 'reveal'],
-  [-225, 0, 'delete'],
-  [-225, 500, 'reveal'],
-  [-88, 1000, 'close'],
+  [-140, 0, 'reveal'],
+  [-150, 0, 'delete'],
+  [-150, 500, 'reveal'],
+  [-64, 1000, 'close'],
 ])(
-  'resolveSwipe at offset %d and velocity %d of a 400 pt row is %s',
+  'resolveSwipe at offset %d and velocity %d of a 180 pt tile is %s',
   (offset, velocity, expected) => {
-    expect(resolveSwipe(offset, velocity, 400)).toBe(expected);
+    expect(resolveSwipe(offset, velocity, 180)).toBe(expected);
   },
 );

@@ -17,43 +17,41 @@ import { useAppDispatch } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
-import { colors, radii, sizes, spacing } from '@/ui/tokens';
+import { colors, gradients, radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
-const THUMBNAIL_WIDTH = 104;
-const THUMBNAIL_HEIGHT = 130;
-export const ROW_HEIGHT = THUMBNAIL_HEIGHT + spacing.sm;
+export const COLUMN_COUNT = 2;
 
-/** The row has a fixed height, which lets the list place any row without measuring. */
-const MAX_FONT_SCALE = 1.3;
-
-interface CaptureRowProps {
+interface CaptureTileProps {
   capture: CaptureSummary;
+  /** Includes the gap to the neighbouring tiles. */
+  height: number;
   isDeleteRevealed: boolean;
   onRevealedIdChange: (captureId: string | null) => void;
   /** The button equivalent of the swipe. The caller asks for confirmation. */
   onRequestDelete: (capture: CaptureSummary) => void;
 }
 
-export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
-  const { capture, isDeleteRevealed, onRevealedIdChange, onRequestDelete } = props;
+export const CaptureTile = memo(function CaptureTile(props: CaptureTileProps) {
+  const { capture, height, isDeleteRevealed, onRevealedIdChange, onRequestDelete } = props;
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const effectText = describeEffect(capture);
-  const details = [describeMedia(capture), describeCreationTime(capture, clock.getEpochMs())];
-  const description = [effectText, ...details].join(', ');
+  const mediaText = describeMedia(capture);
+  const timeText = describeCreationTime(capture, clock.getEpochMs());
+  const description = [effectText, mediaText, timeText].join(', ');
 
   return (
-    <View testID="gallery-item" style={styles.row}>
+    <View testID="gallery-item" style={[styles.tile, { height }]}>
       <SwipeToDelete
         isRevealed={isDeleteRevealed}
         onRevealedChange={(isRevealed) => onRevealedIdChange(isRevealed ? capture.id : null)}
         onDelete={() => dispatch(deleteCapture(capture.id))}
       >
         {(guardPress) => (
-          <View style={styles.card}>
+          <>
             <Touchable
               label={strings.gallery.formatOpenLabel(description)}
               onPress={() => guardPress(() => router.navigate(`/review/${capture.id}`))}
@@ -63,18 +61,15 @@ export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
               {capture.type === 'video' && (
                 <View aria-hidden style={styles.clipBadge}>
                   <Play size={10} color={colors.text} fill={colors.text} />
+                  <Text variant="caption">{mediaText}</Text>
                 </View>
               )}
-              <View style={styles.texts}>
-                <Text variant="headline" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <View style={styles.caption}>
+                <Text variant="label" numberOfLines={2}>
                   {effectText}
                 </Text>
-                <Text
-                  variant="footnote"
-                  color="textSecondary"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {details.join('\n')}
+                <Text variant="caption" style={styles.time}>
+                  {timeText}
                 </Text>
               </View>
             </Touchable>
@@ -83,9 +78,9 @@ export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
               onPress={() => guardPress(() => onRequestDelete(capture))}
               style={styles.deleteButton}
             >
-              <Icon icon={Trash} size={18} color="textSecondary" />
+              <Icon icon={Trash} size={sizes.iconSmall} />
             </Touchable>
-          </View>
+          </>
         )}
       </SwipeToDelete>
     </View>
@@ -93,33 +88,39 @@ export const CaptureRow = memo(function CaptureRow(props: CaptureRowProps) {
 });
 
 const styles = StyleSheet.create({
-  row: { height: ROW_HEIGHT, paddingHorizontal: spacing.lg },
-  card: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
-  openButton: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    borderRadius: radii.lg,
-    outlineOffset: -2,
-  },
+  tile: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs },
+  openButton: { flex: 1, justifyContent: 'flex-end', borderRadius: radii.lg, outlineOffset: -2 },
   // Without pointer events, a browser does not start its own drag of the image.
-  thumbnail: { width: THUMBNAIL_WIDTH, height: THUMBNAIL_HEIGHT, pointerEvents: 'none' },
+  thumbnail: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   clipBadge: {
     position: 'absolute',
+    top: spacing.sm,
     left: spacing.sm,
-    bottom: spacing.sm,
-    padding: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },
-  texts: { flex: 1, gap: spacing.xs },
+  caption: {
+    gap: spacing.xxs,
+    padding: spacing.md,
+    paddingTop: spacing.xxl,
+    backgroundImage: gradients.bottomScrim,
+  },
+  time: { marginRight: spacing.xl, opacity: 0.8 },
   deleteButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: spacing.xs,
-    borderRadius: radii.pill,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    outlineOffset: -2,
   },
 });
