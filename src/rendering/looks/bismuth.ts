@@ -89,7 +89,7 @@ export const bismuth: LookDefinition = {
     float4 computeControls(Surface surface) {
       Subject subject = findSubject(surface);
       float mirrorSide = computeWave(dot(surface.position - lightDirection.xy, float2(1.7, 1.2)));
-      return float4(mirrorSide, 0, subject.foregroundWeight * (1.0 - subject.clothingWeight), subject.backdropWeight);
+      return float4(mirrorSide, 0, saturate(subject.foregroundWeight - 1.2 * subject.clothingWeight), subject.backdropWeight);
     }
   `,
   detail: `

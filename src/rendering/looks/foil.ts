@@ -77,7 +77,7 @@ export const foil: LookDefinition = {
       Subject subject = findSubject(surface);
       float angle = 0.52 + 0.08 * sin(2.0 * dot(surface.position + tilt, float2(1.2, 0.9))) - 0.2 * surface.normal.y;
       float hueShift = 0.5 + 0.45 * computeRipples(0.75 * surface.position, driftPhase).x;
-      return float4(angle, hueShift, subject.foregroundWeight * (1.0 - subject.clothingWeight), subject.backdropWeight);
+      return float4(angle, hueShift, saturate(subject.foregroundWeight - 1.2 * subject.clothingWeight), subject.backdropWeight);
     }
   `,
   detail: `
