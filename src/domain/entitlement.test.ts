@@ -40,6 +40,15 @@ describe('entitlement', () => {
     expect(addPurchase(resolveEntitlement([monthly], 0), LIFETIME, 1).source).toBe('lifetime');
   });
 
+  it('keeps an active yearly plan when the store redelivers a monthly transaction', () => {
+    const entitlement = resolveEntitlement(
+      [{ ...createMonthly(5 * DAY_MS), productId: 'yearly' }],
+      0,
+    );
+    expect(addPurchase(entitlement, createMonthly(2 * DAY_MS), DAY_MS)).toBe(entitlement);
+    expect(addPurchase(entitlement, createMonthly(36 * DAY_MS), 6 * DAY_MS).source).toBe('monthly');
+  });
+
   it('ignores an expired transaction that the store redelivers', () => {
     const entitlement = resolveEntitlement([createMonthly(30 * DAY_MS)], DAY_MS);
     expect(addPurchase(entitlement, createMonthly(1), DAY_MS)).toBe(entitlement);

@@ -64,14 +64,17 @@ export function getEntitlementStatus(entitlement: Entitlement): EntitlementStatu
   return nowMs - Date.parse(entitlement.lastVerifiedAt) > OFFLINE_GRACE_MS ? 'unconfirmed' : 'pro';
 }
 
+const getRank = (source: Entitlement['source']) => PRODUCT_IDS.findIndex((id) => id === source);
+
 /** Adds one transaction. An expired or lower-ranked one leaves an active entitlement unchanged. */
 export function addPurchase(
   entitlement: Entitlement,
   purchase: OwnedPurchase,
   nowMs: number,
 ): Entitlement {
-  const ownsLifetime =
-    entitlement.source === 'lifetime' && getEntitlementStatus(entitlement) === 'pro';
-  if (ownsLifetime || hasExpired(purchase, nowMs)) return entitlement;
+  const isActive = getEntitlementStatus(recordClockReading(entitlement, nowMs)) === 'pro';
+  const isOutranked = isActive && getRank(entitlement.source) > getRank(purchase.productId);
+  const ownsLifetime = isActive && entitlement.source === 'lifetime';
+  if (isOutranked || ownsLifetime || hasExpired(purchase, nowMs)) return entitlement;
   return resolveEntitlement([purchase], nowMs);
 }
