@@ -21,10 +21,21 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Overrides the spinner of `isBusy`. */
+  hasSpinner?: boolean;
 }
 
 export function Button(props: ButtonProps) {
-  const { variant = 'secondary', icon, isCompact, isBusy, style, onPress, ...rest } = props;
+  const {
+    variant = 'secondary',
+    icon,
+    isCompact,
+    isBusy,
+    hasSpinner = isBusy,
+    style,
+    onPress,
+    ...rest
+  } = props;
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -33,8 +44,8 @@ export function Button(props: ButtonProps) {
       style={[styles.base, isCompact && styles.compact, styles[variant], style]}
       {...rest}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon icon={icon} color={color} size={isCompact ? 16 : 20} />}
+      {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!hasSpinner && icon && <Icon icon={icon} color={color} size={isCompact ? 16 : 20} />}
       <Text variant={isCompact ? 'label' : 'headline'} color={color} style={styles.label}>
         {props.label}
       </Text>

@@ -14,6 +14,9 @@ import {
   type ExportTarget,
 } from './exportQueueSlice';
 
+/** Each update redraws the screen, on the GPU that renders the clip. */
+const FRAMES_PER_PROGRESS_UPDATE = 5;
+
 export interface ExportFiles {
   rendered: MediaFile;
   /** The unprocessed photo, if "Save original" applies. */
@@ -38,10 +41,12 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
     await captureRepository.updateCapture(captureId, { exportState: 'exporting' });
 
     const outputPath = getTemporaryPath(services.ids.createId(), plan.type);
+    let frameCount = 0;
     const outcome = await executeExportPlan(services, plan, {
       outputPath,
       signal,
       onProgress(fraction) {
+        if (frameCount++ % FRAMES_PER_PROGRESS_UPDATE !== 0 && fraction < 1) return;
         const percent = Math.floor(fraction * 100);
         if (percent !== selectExportProgressPercent(getState())) dispatch(jobProgressed(percent));
       },

@@ -38,6 +38,8 @@ export function ExportButtons({ capture, onRequest }: { capture: Capture; onRequ
   const dispatch = useAppDispatch();
   const job = useAppSelector((state) => selectExportJob(state, capture.id));
   const activeTarget = isJobActive(job) ? job?.target : undefined;
+  // A spinner redraws the screen at its refresh rate, on the GPU that renders the clip.
+  const isProgressAdvancing = capture.type === 'video' && job?.status === 'rendering';
   const targets = TARGETS[capture.type];
   const { width, fontScale } = useWindowDimensions();
   const isSaveConfirmed = useAppSelector((state) => selectIsSaveConfirmed(state, capture.id));
@@ -57,6 +59,7 @@ export function ExportButtons({ capture, onRequest }: { capture: Capture; onRequ
           label={strings.exporting.targets[target]}
           isCompact={width < targets.length * WIDTH_PER_BUTTON * fontScale}
           isBusy={target === activeTarget}
+          hasSpinner={target === activeTarget && !isProgressAdvancing}
           disabled={activeTarget !== undefined && target !== activeTarget}
           onPress={() => requestExport(target)}
           style={styles.button}
