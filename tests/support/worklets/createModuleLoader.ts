@@ -3,26 +3,10 @@ import { createRequire } from 'node:module';
 import { dirname, relative, resolve } from 'node:path';
 import { compileFunction } from 'node:vm';
 
-import { transformSync, type TransformCaller } from '@babel/core';
-
-const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../../..');
-const METRO_CALLER = { name: 'metro', platform: 'ios', engine: 'hermes' } as TransformCaller;
+import { transformModule } from './transformModule';
+import { ROOT_DIRECTORY } from '../../../scripts/directories';
 
 const requirePackage = createRequire(import.meta.url);
-const transformedSources = new Map<string, string>();
-
-function transformModule(filename: string, source: string) {
-  const code =
-    transformedSources.get(source) ??
-    transformSync(source, {
-      filename,
-      cwd: PROJECT_DIRECTORY,
-      envName: 'production',
-      caller: METRO_CALLER,
-    })!.code!;
-  transformedSources.set(source, code);
-  return code;
-}
 
 /**
  * Returns a `require` that loads `@/` modules through the app's Babel configuration, as a release
@@ -35,17 +19,14 @@ export function createModuleLoader(
 
   function loadModule(specifier: string, directory: string): unknown {
     if (!/^(@\/|\.)/.test(specifier)) return requirePackage(specifier);
-    const basePath = resolve(directory, specifier.replace(/^@/, `${PROJECT_DIRECTORY}/src`));
+    const basePath = resolve(directory, specifier.replace(/^@/, `${ROOT_DIRECTORY}/src`));
     const filename = [`${basePath}.ts`, `${basePath}/index.ts`].find((path) => existsSync(path));
     if (!filename) return requirePackage(basePath);
 
     if (!exportsByPath.has(filename)) {
       const exports = {};
       exportsByPath.set(filename, exports);
-      const source = editSource(
-        readFileSync(filename, 'utf8'),
-        relative(PROJECT_DIRECTORY, filename),
-      );
+      const source = editSource(readFileSync(filename, 'utf8'), relative(ROOT_DIRECTORY, filename));
       compileFunction(transformModule(filename, source), ['exports', 'require'], { filename })(
         exports,
         (dependency: string) => loadModule(dependency, dirname(filename)),
@@ -54,5 +35,5 @@ export function createModuleLoader(
     return exportsByPath.get(filename);
   }
 
-  return <Exports>(specifier: string) => loadModule(specifier, PROJECT_DIRECTORY) as Exports;
+  return <Exports>(specifier: string) => loadModule(specifier, ROOT_DIRECTORY) as Exports;
 }
