@@ -1,5 +1,6 @@
 'worklet';
 
+import { renderBodyMap } from './bodyMap';
 import { computeTexelSize } from './frameAnalysis';
 import { disableFiltering, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
@@ -84,16 +85,18 @@ export function planLook(
   const uniforms = listLookUniforms(scene, parameters);
   const spectralMap = getSpectralMap(graphics);
   const patternMap = look.pattern && renderPattern(graphics, look.id, look.pattern, extent, output);
-  const shadingInputs = {
+  const surfaceInputs = {
     extent,
     uniforms: uniforms.concat(faceMap ? 1 : 0, listSkinRegionUniforms(faces, extent)),
-    // Skia requires a child for the face map even where the program does not read it.
-    textures: [spectralMap].concat(patternMap ?? [], faceMap ?? surfaceMap, colorMap, surfaceMap),
+    // Skia requires children for the face and body maps even where no program reads them.
+    textures: [spectralMap, faceMap ?? surfaceMap, colorMap, surfaceMap],
   };
+  const bodyMap = faceMap && renderBodyMap(graphics, scene, parameters.exposureGain, surfaceInputs);
   return {
     shadingCalls: listShadingPrograms(look).map((program) => ({
-      ...shadingInputs,
+      ...surfaceInputs,
       program: declareFaceSlots(program, faces),
+      textures: surfaceInputs.textures.concat(bodyMap ?? surfaceMap, patternMap ?? []),
     })),
     createFinalCalls([materialMap, controlsMap]) {
       const plainCall = {

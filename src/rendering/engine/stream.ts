@@ -90,7 +90,8 @@ export function getScene(stream: Stream): Scene {
     stream.visionResult,
     `${stream.visionRevision}`,
   );
-  stream.scene = { source, analysis, faces: stream.visionResult?.faces ?? [], ...subjectMaps };
+  const key = `${stream.sourceRevision}/${stream.visionRevision}`;
+  stream.scene = { key, source, analysis, faces: stream.visionResult?.faces ?? [], ...subjectMaps };
   return stream.scene;
 }
 

@@ -11,6 +11,7 @@ import { MATERIAL_MAIN_SKSL, MATERIAL_SKSL } from './material';
 import { MATH_SKSL } from './math';
 import { NOISE_SKSL } from './noise';
 import { OPTICS_SKSL } from './optics';
+import { BODY_SKSL } from './subjectModel';
 import { SURFACE_SKSL } from './surface';
 import type { Program } from '../graphics/drawProgram';
 import type { LookDefinition } from '../looks/lookDefinition';
@@ -39,18 +40,20 @@ const PATTERN_SAMPLER_SKSL = `
   }
 `;
 
+const SURFACE_PARTS = [PRELUDE_SKSL, FACE_SAMPLER_SKSL, SURFACE_SKSL];
+
+export const BODY_PROGRAM: Program = { key: 'body', sksl: SURFACE_PARTS.concat(BODY_SKSL) };
+
 function declareBaseSaturation(look: LookDefinition): string {
   return `const float BASE_SATURATION = float(${look.baseSaturation});`;
 }
 
 function listSurfaceParts(look: LookDefinition): string[] {
-  return [
+  return SURFACE_PARTS.concat(
     declareBaseSaturation(look),
-    PRELUDE_SKSL,
+    'uniform shader bodyMap;',
     look.pattern ? PATTERN_SAMPLER_SKSL : '',
-    FACE_SAMPLER_SKSL,
-    SURFACE_SKSL,
-  ];
+  );
 }
 
 export function createMaterialProgram(look: LookDefinition): Program {

@@ -71,7 +71,8 @@ function interceptPasses(): void {
     checkCall(call),
   );
   vi.mocked(programs.renderProgram).mockImplementation((graphics, target, call) => {
-    const isBaked = target.contentKey !== undefined && graphics.programs.has(call.program.key);
+    const { key } = call.program;
+    const isBaked = /^(pattern|sprites)/.test(key) && graphics.programs.has(key);
     if (!isBaked) checkCall(call);
     return renderProgram(graphics, { ...target, size: limitSize(target.size, SIZE) }, call);
   });

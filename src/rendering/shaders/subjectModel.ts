@@ -18,11 +18,6 @@ const HEAD_SKSL = `
     return rotatePoint(offset, axis.yx) / (dot(axis, axis) + 1e-6);
   }
 
-  float3 sampleNearHead(Head head, float2 point) {
-    float2 position = head.center + rotatePoint(point, float2(head.axis.y, -head.axis.x));
-    return sampleColor(clamp(position, 0.02 - halfExtent, halfExtent - 0.02));
-  }
-
   Head findNearestHead(float2 position) {
     Head head = Head(float2(0), float2(0), float2(9), 0.0, 0.0, 1.0, -9.0);
     float nearestRadius = 99.0;
@@ -30,7 +25,7 @@ const HEAD_SKSL = `
       if (faceOpacities[index] > 0.0) {
         float4 face = faceAxes[index];
         // Shoulders follow only part of a head's roll.
-        float2 axis = length(face.zw) * normalizeSafely(face.zw + float2(0, 0.7 * length(face.zw)));
+        float2 axis = length(face.zw) * normalizeSafely(face.zw + float2(0, 1.1 * length(face.zw)));
         float2 point = toHeadSpace(position - headCenters[index], axis);
         float neckOffset = 0.7 * toHeadSpace(headCenters[index] - face.xy - 0.5 * face.zw, axis).x;
         float lateral = abs(point.x - neckOffset);
@@ -53,19 +48,13 @@ const HEAD_SKSL = `
   }
 `;
 
-const PARTS_SKSL = `
-  // 0 at the centre of the picture, and 1 at the middle of each side.
-  float computeFrameRadius(float2 position) {
-    return length(position / halfExtent);
-  }
+/** The program of the body map, which holds the weights of skin, torso and hair. */
+export const BODY_SKSL = `
+  ${HEAD_SKSL}
 
-  float computeChroma(float3 color) {
-    return getMaxChannel(color) + getMaxChannel(-color);
-  }
-
-  // 1 on colours that are more saturated than any skin or hair.
-  float computeVividness(Surface surface) {
-    return smoothstep(0.42, 0.75, computeChroma(surface.color)) * (1.0 - surface.faceWeight);
+  float3 sampleNearHead(Head head, float2 point) {
+    float2 position = head.center + rotatePoint(point, float2(head.axis.y, -head.axis.x));
+    return sampleColor(clamp(position, 0.02 - halfExtent, halfExtent - 0.02));
   }
 
   float3 computeChromaticity(float3 color) {
@@ -81,7 +70,7 @@ const PARTS_SKSL = `
     float mismatch = distance(computeChromaticity(surface.color), nose);
     float outlineDistance = min(neckDistance, length(head.point * float2(1.0, 1.5)) - 0.13);
     float tinted = smoothstep(0.025, 0.1, max(nose.g, nose.b) - nose.r)
-      * (1.0 - smoothstep(0.3, 0.44, outlineDistance + 0.6 * mismatch));
+      * (1.0 - smoothstep(0.3, 0.44, outlineDistance + 0.3 * mismatch));
     // The colour test is blurred, and would leave a line of a white collar uncoated.
     float whiteness = smoothstep(0.34, 0.56, surface.luminance) * saturate(1.15 - 7.0 * (surface.color.r - surface.color.b));
     float skin = max(surface.skinWeight * (1.0 - whiteness), surface.faceWeight);
@@ -107,12 +96,13 @@ const PARTS_SKSL = `
     float3 color = surface.color + clamp(surface.smoothTone - surface.tone, -0.12, 0.12) / exposureGain;
     float margin = measureColorDistance(color, head, mirror * float2(0.8, 0.3), mirror * float2(1.25, 0.6))
       - measureColorDistance(color, head, chest - float2(0.42, 0), chest + float2(0.42, 0));
+    // The average outline is least reliable at the arms, below the chest, and under a turned or rolled head.
+    float outlineError = 4.0 * abs(head.neckOffset) + 3.5 * abs(normalizeSafely(head.axis).x)
+      + 0.6 * saturate(head.point.y - 1.4);
     // The backdrop samples change sides at the neck.
     float neckClearance = min(3.0 * (abs(lateral) + max(head.point.y - 1.3, 0.0)), 1.0);
-    float confidence = smoothstep(0.06, 0.6, abs(margin)) * head.dominance * neckClearance;
-    // The average outline is least reliable at the arms, and below a turned or rolled head.
-    float poseError = 4.0 * abs(head.neckOffset) + 2.5 * abs(normalizeSafely(head.axis).x);
-    float maxRetreat = 0.85 * lateral * lateral + poseError;
+    float confidence = smoothstep(0.06, 0.62, abs(margin) * (1.0 + outlineError)) * head.dominance * neckClearance;
+    float maxRetreat = 0.85 * lateral * lateral + outlineError;
     float shift = confidence * (margin > 0.0 ? 0.35 * saturate(2.6 - head.point.y) : -maxRetreat);
     float softness = 0.17 - 0.09 * confidence;
     return head.opacity * smoothstep(-softness, softness, head.torsoDepth + shift);
@@ -125,6 +115,29 @@ const PARTS_SKSL = `
     // The shine at the hairline is outside the face mesh, and neither dark nor skin-coloured.
     float hairline = 1.0 - smoothstep(0.28, 0.44, distance(head.point, float2(-head.neckOffset, -0.38)));
     return max(hair, head.opacity * hairline * (1.0 - smoothstep(0.5, 0.75, surface.luminance)));
+  }
+
+  float4 main(float2 position) {
+    Surface surface = sampleSurface(position);
+    Head head = findNearestHead(position);
+    float torso = estimateTorso(surface, head);
+    return float4(estimateSkin(surface, head), torso, estimateHair(surface, head, torso), 1);
+  }
+`;
+
+const SCENE_SKSL = `
+  // 0 at the centre of the picture, and 1 at the middle of each side.
+  float computeFrameRadius(float2 position) {
+    return length(position / halfExtent);
+  }
+
+  float computeChroma(float3 color) {
+    return getMaxChannel(color) + getMaxChannel(-color);
+  }
+
+  // 1 on colours that are more saturated than any skin or hair.
+  float computeVividness(Surface surface) {
+    return smoothstep(0.42, 0.75, computeChroma(surface.color)) * (1.0 - surface.faceWeight);
   }
 
   // A scene's subject is usually central or vivid, so its backdrop is the frame and the sky.
@@ -143,7 +156,7 @@ const PARTS_SKSL = `
  */
 export const SUBJECT_MODEL_SKSL = `
   ${HEAD_SKSL}
-  ${PARTS_SKSL}
+  ${SCENE_SKSL}
 
   struct Subject {
     Head head;
@@ -170,8 +183,9 @@ export const SUBJECT_MODEL_SKSL = `
     for (int index = 0; index < FACE_SLOT_COUNT; index++) {
       portrait = max(portrait, faceOpacities[index] * smoothstep(0.14, 0.28, length(faceAxes[index].zw)));
     }
-    float skin = estimateSkin(surface, head);
-    float torso = estimateTorso(surface, head);
+    float3 body = hasFace > 0.0 ? float3(bodyMap.eval(surface.position).rgb) : float3(0);
+    float skin = body.r;
+    float torso = body.g;
 
     // Two backdrops are as dark as hair: foliage, and the frame of a dim picture.
     float greenness = (surface.color.g - max(surface.color.r, 0.55 * surface.color.b)) / (surface.color.g + 0.1);
@@ -179,7 +193,7 @@ export const SUBJECT_MODEL_SKSL = `
     float dimFrame = smoothstep(1.8, 3.2, exposureGain) * smoothstep(0.6, 1.15, computeFrameRadius(surface.position))
       * (1.0 - computeHeadProximity(head, 0.55, 0.85)) * (1.0 - max(skin, 0.7 * torso));
     float fill = max(max(foliage * saturate(3.0 * surface.tone), dimFrame), computeVividness(surface));
-    float hair = (1.0 - skin) * (1.0 - max(foliage, dimFrame)) * estimateHair(surface, head, torso);
+    float hair = (1.0 - skin) * (1.0 - max(foliage, dimFrame)) * body.b;
     float surroundings = (1.0 - skin - hair) * (1.0 - torso);
 
     Subject subject;

@@ -10,6 +10,7 @@ import type { TestPicture } from './testPictures';
 export function createTestScene(host: CpuHost, picture: TestPicture): Scene {
   const source = createSource(host.loadFrame(picture), 0, FULL_FRAMING);
   return {
+    key: crypto.randomUUID(),
     source,
     analysis: analyzeFrame(host, source),
     faces: [],

@@ -2,7 +2,7 @@ import type * as programs from '@/rendering/graphics/drawProgram';
 import { getPixelsPerUnit, scaleSize } from '@/rendering/graphics/pictureSpace';
 
 const MAX_PIXELS_PER_UNIT = 16;
-const SLOW_PROGRAM_KEYS = /^(pattern|sprites|material|controls|analysis\/(slope|smoothing))/;
+const SLOW_PROGRAM_KEYS = /^(pattern|sprites|body|material|controls|analysis\/(slope|smoothing))/;
 
 /**
  * A `vi.mock` factory for the module `drawProgram`. CPU Skia takes seconds to bake or shade an effect,
