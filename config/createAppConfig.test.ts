@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { colors } from '@/ui/tokens';
 
@@ -15,16 +15,16 @@ const STORE_VARIABLES = {
 };
 
 describe('createAppConfig', () => {
-  it('names no host when no variable is set or a variable is empty', () => {
+  test('names no host when no variable is set or a variable is empty', () => {
     expect(JSON.stringify(createAppConfig('.', { BACKEND_URL: '' }))).not.toContain('://');
   });
 
-  it('uses the package version and the background colour of the design tokens', () => {
+  test('uses the package version and the background colour of the design tokens', () => {
     const expected = { version: packageJson.version, backgroundColor: colors.background };
     expect(createAppConfig('.', {})).toMatchObject(expected);
   });
 
-  it('passes the settings of a store build to the app', () => {
+  test('passes the settings of a store build to the app', () => {
     const variables = { BACKEND_URL: 'https://acme.test/api/', YEARLY_PRODUCT_ID: 'holo.year' };
     expect(createAppConfig('.', { ...STORE_VARIABLES, ...variables })).toMatchObject({
       ios: { bundleIdentifier: 'com.acme.holo-camera' },
@@ -33,7 +33,7 @@ describe('createAppConfig', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['IOS_BUNDLE_ID', 'com.acme.holo_camera'],
     ['ANDROID_PACKAGE', 'com.acme.holo-camera'],
     ['MONTHLY_PRODUCT_ID', 'Pro Monthly'],
@@ -47,7 +47,7 @@ describe('createAppConfig', () => {
     expect(() => createAppConfig('.', { [name]: value })).toThrow(`${name} (${value}) must`);
   });
 
-  it.each([
+  test.each([
     ['IOS_BUNDLE_ID', undefined],
     ['ANDROID_PACKAGE', 'com.example.camera'],
     ['TERMS_URL', undefined],

@@ -106,8 +106,8 @@ function checkIosProject(directory: string): void {
 }
 
 function checkAutolinking(directory: string, platform: string, className: string): void {
-  const args = ['resolve', '--platform', platform, '--json'];
-  const output = runCommand('expo-modules-autolinking', args, directory);
+  const commandArguments = ['resolve', '--platform', platform, '--json'];
+  const output = runCommand('expo-modules-autolinking', commandArguments, directory);
   assert.ok(output.includes(`"${className}"`), `${className} is not autolinked for ${platform}`);
 }
 

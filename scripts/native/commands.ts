@@ -8,8 +8,12 @@ import { ROOT_DIRECTORY } from '../directories';
 const COMMAND_TIMEOUT_MS = 15 * 60_000;
 
 /** Returns standard output. A failure throws with the command's whole output. */
-export function runCommand(command: string, args: string[], cwd = ROOT_DIRECTORY): string {
-  const { error, status, stdout, stderr } = spawnSync(command, args, {
+export function runCommand(
+  command: string,
+  commandArguments: string[],
+  cwd = ROOT_DIRECTORY,
+): string {
+  const { error, status, stdout, stderr } = spawnSync(command, commandArguments, {
     cwd,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
@@ -21,7 +25,9 @@ export function runCommand(command: string, args: string[], cwd = ROOT_DIRECTORY
   }
   if (status !== 0) {
     const cause = error?.message ?? `exit status ${status}`;
-    throw new Error(`${[command, ...args].join(' ')} failed: ${cause}\n${stdout}${stderr}`);
+    throw new Error(
+      `${[command, ...commandArguments].join(' ')} failed: ${cause}\n${stdout}${stderr}`,
+    );
   }
   return stdout;
 }

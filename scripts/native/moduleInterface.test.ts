@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   findSyntaxErrorLines,
@@ -33,11 +33,11 @@ const SOURCES = {
 };
 
 describe.each(['swift', 'kotlin'] as const)('%s', (language) => {
-  it('readNativeInterface lists exported functions and fields only', () => {
+  test('readNativeInterface lists exported functions and fields only', () => {
     expect(readNativeInterface(language, [SOURCES[language]])).toEqual(EXPECTED_INTERFACE);
   });
 
-  it('findSyntaxErrorLines finds a missing and an unexpected token', () => {
+  test('findSyntaxErrorLines finds a missing and an unexpected token', () => {
     const source = SOURCES[language];
     expect(findSyntaxErrorLines(language, source)).toEqual([]);
     expect(findSyntaxErrorLines(language, source.replace('(queue)', '(queue'))).not.toEqual([]);
@@ -45,7 +45,7 @@ describe.each(['swift', 'kotlin'] as const)('%s', (language) => {
   });
 });
 
-it('readTypeScriptInterface lists methods and records', () => {
+test('readTypeScriptInterface lists methods and records', () => {
   const source = `
     interface Size { width: number }
     interface Codec { getName(): string; open(uri: string, size: Size): Promise<void> }`;

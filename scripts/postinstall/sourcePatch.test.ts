@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { applySourcePatch } from './sourcePatch';
 import { createTemporaryDirectory } from '../directories';
@@ -16,14 +16,14 @@ function createPackage(source: string): string {
 }
 
 describe('applySourcePatch', () => {
-  it('replaces every occurrence, and changes nothing the second time', () => {
+  test('replaces every occurrence, and changes nothing the second time', () => {
     const directory = createPackage('old() + old()');
     applySourcePatch(directory, PATCH);
     applySourcePatch(directory, PATCH);
     expect(readFileSync(join(directory, 'A.kt'), 'utf8')).toBe('new() + new()');
   });
 
-  it('names the pattern and the upstream issue when the source no longer matches', () => {
+  test('names the pattern and the upstream issue when the source no longer matches', () => {
     expect(() => applySourcePatch(createPackage('other()'), PATCH)).toThrow(/\*\.kt.*a\/b#1/);
   });
 });

@@ -1,18 +1,18 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { parseConfig } from './config.ts';
 
 const DATABASE_URL = 'postgresql://user@%2Fvar%2Frun%2Fpostgresql/holographic_camera';
 
 describe('parseConfig', () => {
-  it('binds to loopback and trusts no proxy by default', () => {
+  test('binds to loopback and trusts no proxy by default', () => {
     expect(parseConfig({ DATABASE_URL, HOST: '' })).toMatchObject({
       host: '127.0.0.1',
       trustedProxies: undefined,
     });
   });
 
-  it.each([
+  test.each([
     ['DATABASE_URL', undefined],
     ['DATABASE_URL', 'mysql://user:secret@localhost/camera'],
     ['PORT', '65536'],

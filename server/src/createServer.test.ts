@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { nanoid } from 'nanoid';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createTestEvent, createTestEvents } from '../../tests/support/backend/createTestEvent';
 import { createTestServer, setUpTestServer } from '../../tests/support/backend/setUpTestServer';
@@ -18,7 +18,7 @@ const VALID_CONTENTS = [
 ];
 
 describe('POST /events', () => {
-  it('stores every kind of event, and nothing else about the request', async () => {
+  test('stores every kind of event, and nothing else about the request', async () => {
     const installId = nanoid();
     const events = VALID_CONTENTS.map(createTestEvent);
     const response = await postBody(JSON.stringify({ installId, events, deviceName: 'Phone' }));
@@ -33,7 +33,7 @@ describe('POST /events', () => {
     expect(new Set(await database.queryRows('TABLE events'))).toEqual(new Set(expectedRows));
   });
 
-  it('counts a repeated id as a duplicate within one install only', async () => {
+  test('counts a repeated id as a duplicate within one install only', async () => {
     const installId = nanoid();
     const [first, second] = createTestEvents(2);
     await postEvents([first], installId);
@@ -42,7 +42,7 @@ describe('POST /events', () => {
     expect((await postEvents([first])).json().acceptedCount).toBe(1);
   });
 
-  it('accepts each event once from concurrent batches in opposite orders', async () => {
+  test('accepts each event once from concurrent batches in opposite orders', async () => {
     const installId = nanoid();
     const events = createTestEvents(100);
     const batches = [events, events.toReversed(), events, events.toReversed()];
@@ -52,7 +52,7 @@ describe('POST /events', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     { name: 'unknown' },
     { id: 'short' },
     { latitude: 51.5 },
@@ -74,7 +74,7 @@ describe('POST /events', () => {
 
   const emptyBatchJson = JSON.stringify({ installId: nanoid(), events: [] });
 
-  it.each([
+  test.each([
     [400, 'an empty body', ''],
     [400, 'truncated JSON', emptyBatchJson.slice(0, -1)],
     [400, 'no events', JSON.stringify({ installId: nanoid() })],
@@ -87,7 +87,7 @@ describe('POST /events', () => {
     expect(await database.queryRows('TABLE events')).toEqual([]);
   });
 
-  it('has install_id as the first column of every index', async () => {
+  test('has install_id as the first column of every index', async () => {
     const rows = await database.queryRows(
       `SELECT DISTINCT pg_get_indexdef(indexrelid, 1, true) AS first_column
        FROM pg_index WHERE indrelid = 'events'::regclass`,
@@ -137,7 +137,7 @@ describe('POST /events with generated bodies', () => {
       }),
     );
 
-  it('accounts for every event of a well-formed batch', async () => {
+  test('accounts for every event of a well-formed batch', async () => {
     const totals: Record<string, number> = {
       acceptedCount: 0,
       duplicateCount: 0,
@@ -163,7 +163,7 @@ describe('POST /events with generated bodies', () => {
     expect(await database.queryRows('SELECT id FROM events')).toHaveLength(totals.acceptedCount);
   });
 
-  it('answers 200 or 400 to a body with corrupted bytes', async () => {
+  test('answers 200 or 400 to a body with corrupted bytes', async () => {
     const events = VALID_CONTENTS.map((content) =>
       createTestEvent({ ...content, id: 'e'.repeat(21), occurredAt: '2027-01-01T00:00:00.000Z' }),
     );
@@ -177,7 +177,7 @@ describe('POST /events with generated bodies', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['30,000 nested arrays', `${'['.repeat(30_000)}${']'.repeat(30_000)}`],
     ['10,000 nested objects', `${'{"a":'.repeat(10_000)}0${'}'.repeat(10_000)}`],
     ['an infinite number', '{"type":"video","durationMs":1e999}'],
@@ -196,18 +196,18 @@ describe('POST /events with generated bodies', () => {
 describe('GET /gates', () => {
   const url = `/gates?installId=${nanoid()}`;
 
-  it('returns the defaults on a new database', async () => {
+  test('returns the defaults on a new database', async () => {
     expect(await getGates(nanoid())).toEqual({
       paywall_variant: 'a',
       background_only_enabled: true,
     });
   });
 
-  it.each(['/gates', '/gates?installId=%00'])('answers 400 to %s', async (invalidUrl) => {
+  test.each(['/gates', '/gates?installId=%00'])('answers 400 to %s', async (invalidUrl) => {
     expect((await server.inject(invalidUrl)).statusCode).toBe(400);
   });
 
-  it.each([
+  test.each([
     ['', 'http://localhost:8081', true],
     ['', 'http://localhost.example.com', false],
     ['https://a.example, https://b.example', 'https://b.example', true],
@@ -218,7 +218,7 @@ describe('GET /gates', () => {
     expect(headers['access-control-allow-origin']).toBe(isAllowed ? origin : undefined);
   });
 
-  it.each([
+  test.each([
     ['', 429],
     ['127.0.0.1', 200],
   ])(

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { migrateDatabase, runWithConnection } from './database/connection.ts';
 import { createTemporaryDatabase } from '../../scripts/server/databases';
@@ -70,7 +70,7 @@ function startLoad(servers: ServerProcess[]) {
 }
 
 describe('server process', () => {
-  it('stores each acknowledged event once across SIGKILL and terminated connections', async () => {
+  test('stores each acknowledged event once across SIGKILL and terminated connections', async () => {
     await using database = await createTemporaryDatabase();
     await using killedServer = await startServerProcess(database.url);
     await using remainingServer = await startServerProcess(database.url);
@@ -94,7 +94,7 @@ describe('server process', () => {
     expect(remainingServer.getLog()).not.toContain('"statusCode":500');
   });
 
-  it('answers 503 while the database is unreachable, recovers, and logs no client data', async () => {
+  test('answers 503 while the database is unreachable, recovers, and logs no client data', async () => {
     await using database = await createTemporaryDatabase();
     await using proxy = await startDatabaseProxy(database.url);
     proxy.mode = 'reset';
@@ -122,7 +122,7 @@ describe('server process', () => {
     }
   });
 
-  it('completes a request that awaits its commit at SIGTERM, then exits with code 0', async () => {
+  test('completes a request that awaits its commit at SIGTERM, then exits with code 0', async () => {
     await using database = await createTemporaryDatabase();
     await using server = await startServerProcess(database.url);
 
@@ -143,7 +143,7 @@ describe('server process', () => {
     expect(await database.queryRows('TABLE events')).toHaveLength(1);
   });
 
-  it('applies the migrations once when several instances start together', async () => {
+  test('applies the migrations once when several instances start together', async () => {
     await using database = await createTemporaryDatabase();
     await Promise.all(Array.from({ length: 4 }, () => migrateDatabase(database.url)));
     expect(await database.queryRows('SELECT id FROM gates')).toEqual([{ id: 1 }]);

@@ -1,5 +1,5 @@
 import { HttpResponse } from 'msw';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { fetchGates } from './fetchGates';
 import { BACKEND_URL, mockBackend } from '../../tests/support/backend/mockBackend';
@@ -11,7 +11,7 @@ const requestGates = () =>
   fetchGates({ backendUrl: BACKEND_URL, installId: 'install-id' }, new AbortController().signal);
 
 describe('fetchGates', () => {
-  it('returns the gates of the install', async () => {
+  test('returns the gates of the install', async () => {
     const { handleGates } = mockBackend();
     expect(await requestGates()).toEqual({ paywallVariant: 'b', isBackgroundOnlyEnabled: false });
     expect(handleGates.mock.lastCall?.[0].request.url).toBe(
@@ -19,7 +19,7 @@ describe('fetchGates', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['a network error', () => HttpResponse.error()],
     ['an error status', () => HttpResponse.json(VALID_BODY, { status: 503 })],
     ['HTML', () => HttpResponse.html('<h1>Sign in</h1>')],
@@ -31,7 +31,7 @@ describe('fetchGates', () => {
     expect(await requestGates()).toEqual(EXPECTED_DEFAULTS);
   });
 
-  it('returns the defaults when the request times out', async () => {
+  test('returns the defaults when the request times out', async () => {
     const timeoutController = new AbortController();
     using timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
     mockBackend().handleGates.mockImplementation(

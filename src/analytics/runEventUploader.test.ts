@@ -1,5 +1,5 @@
 import { HttpResponse } from 'msw';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { openDatabase } from '@/storage/openDatabase';
 
@@ -43,7 +43,7 @@ async function setUpUploader() {
 }
 
 describe('runEventUploader', () => {
-  it.each([500, 501])(
+  test.each([500, 501])(
     'posts the newest 500 of %i events in order, 100 at a time',
     async (count) => {
       const { backend, addEvents, drainQueue } = await setUpUploader();
@@ -56,7 +56,7 @@ describe('runEventUploader', () => {
     },
   );
 
-  it('deletes only acknowledged events when the queue overflows during a request', async () => {
+  test('deletes only acknowledged events when the queue overflows during a request', async () => {
     const { backend, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(500);
     const acknowledgeBatch = backend.handleEvents.getMockImplementation()!;
@@ -68,7 +68,7 @@ describe('runEventUploader', () => {
     expect(backend.listEvents()).toEqual([...events.slice(0, 100), ...events.slice(130)]);
   });
 
-  it('backs off and keeps every event through an hour of 503', async () => {
+  test('backs off and keeps every event through an hour of 503', async () => {
     const { backend, clock, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(150);
     const acknowledgeBatch = backend.handleEvents.getMockImplementation()!;
@@ -90,7 +90,7 @@ describe('runEventUploader', () => {
     expect(intervalsMs.at(-1)).toBeCloseTo(1000);
   });
 
-  it.each([
+  test.each([
     ['in seconds', 429, () => '3600', 1],
     ['as a date', 503, () => new Date(Date.now() + HOUR_MS).toUTCString(), 1],
     ['up to one day', 503, () => '9'.repeat(30), 24],
@@ -105,7 +105,7 @@ describe('runEventUploader', () => {
     expect(backend.listEvents()).toEqual(events);
   });
 
-  it.each([400, 413, 422])('drops a batch that gets %i and posts the next', async (status) => {
+  test.each([400, 413, 422])('drops a batch that gets %i and posts the next', async (status) => {
     const { backend, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(101);
     backend.handleEvents.mockReturnValueOnce(new HttpResponse(null, { status }));
@@ -113,7 +113,7 @@ describe('runEventUploader', () => {
     expect(backend.listEvents()).toEqual(events.slice(100));
   });
 
-  it.each([
+  test.each([
     ['a network error', () => HttpResponse.error()],
     ['a captive portal page', () => HttpResponse.html('<h1>Sign in</h1>')],
     ['404', () => new HttpResponse(null, { status: 404 })],
@@ -127,7 +127,7 @@ describe('runEventUploader', () => {
     expect(clock.elapsedMs).toBeLessThan(10_000);
   });
 
-  it('continues after a storage error', async () => {
+  test('continues after a storage error', async () => {
     const { backend, queue, addEvents, drainQueue } = await setUpUploader();
     const events = await addEvents(1);
     vi.spyOn(queue, 'deleteEvents').mockRejectedValueOnce(new Error('SQLITE_FULL'));

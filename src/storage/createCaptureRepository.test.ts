@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createCaptureRepository } from './createCaptureRepository';
 import { openDatabase } from './openDatabase';
@@ -15,7 +15,7 @@ async function createFixture(overrides?: Partial<TestServices>) {
 }
 
 describe('CaptureRepository', () => {
-  it('returns a stored capture unchanged', async () => {
+  test('returns a stored capture unchanged', async () => {
     const fixture = await createFixture();
     const capture = await addTestCapture(fixture, {
       type: 'video',
@@ -28,7 +28,7 @@ describe('CaptureRepository', () => {
     expect(fixture.listPaths()).toEqual([capture.sourceUri]);
   });
 
-  it('pages newest first without skipping captures that share createdAt', async () => {
+  test('pages newest first without skipping captures that share createdAt', async () => {
     const fixture = await createFixture();
     for (const [id, year] of Object.entries({ a: 2021, b: 2022, c: 2022, d: 2023 })) {
       await addTestCapture(fixture, { id, createdAt: `${year}-01-01T00:00:00.000Z` });
@@ -38,7 +38,7 @@ describe('CaptureRepository', () => {
     expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual(['d', 'c', 'b', 'a']);
   });
 
-  it('keeps only the latest export file', async () => {
+  test('keeps only the latest export file', async () => {
     const fixture = await createFixture();
     const { id, sourceUri } = await addTestCapture(fixture);
     for (const exportKey of ['first', 'second']) {
@@ -50,7 +50,7 @@ describe('CaptureRepository', () => {
     expect(fixture.listPaths()).toEqual([sourceUri, capture?.lastExportUri]);
   });
 
-  it('discards a thumbnail that arrives while its capture is being deleted', async () => {
+  test('discards a thumbnail that arrives while its capture is being deleted', async () => {
     const fixture = await createFixture();
     const { id } = await addTestCapture(fixture);
     await fixture.services.files.writeFile('temporary/late.jpg', Uint8Array.of(2));
@@ -60,7 +60,7 @@ describe('CaptureRepository', () => {
     expect(fixture.listPaths()).toEqual([]);
   });
 
-  it('marks an interrupted export as failed and deletes its partial file', async () => {
+  test('marks an interrupted export as failed and deletes its partial file', async () => {
     const fixture = await createFixture();
     const { id, sourceUri } = await addTestCapture(fixture);
     await fixture.captureRepository.updateCapture(id, { exportState: 'exporting' });
@@ -70,7 +70,7 @@ describe('CaptureRepository', () => {
     expect(fixture.listPaths()).toEqual([sourceUri]);
   });
 
-  it('keeps source files that an empty database has no row for', async () => {
+  test('keeps source files that an empty database has no row for', async () => {
     const fixture = await createFixture();
     const { sourceUri } = await addTestCapture(fixture);
     const emptyFixture = await createFixture({ files: fixture.services.files });

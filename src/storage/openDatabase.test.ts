@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { openDatabase } from './openDatabase';
 import { createMemoryDatabaseService } from '../../tests/support/createMemoryDatabaseService';
 
 describe('openDatabase', () => {
-  it.each([
+  test.each([
     ['has a user_version from a later release', 'PRAGMA user_version = 999'],
     ['makes a migration fail halfway', 'CREATE TABLE captures (id)'],
   ])('rejects and leaves unchanged a database that %s', async (_description, setupSql) => {

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { computeExposureGain, measureBrightness, measureSceneMotion } from './brightnessGrid';
 import { createFaceInput } from '../../tests/support/vision/createFakeModels';
@@ -8,7 +8,7 @@ function measureSquare(centerX: number, editLevel = (level: number) => level) {
   return measureBrightness({ ...input, pixels: input.pixels.map(editLevel) });
 }
 
-it.each([
+test.each([
   [255, 1],
   [75, 2],
   [0, 3],
@@ -16,7 +16,7 @@ it.each([
   expect(computeExposureGain(measureSquare(96, (level) => level && peakLevel))).toBe(expectedGain);
 });
 
-it('measureSceneMotion tells a movement of 1% of the width from a change of 3 levels', () => {
+test('measureSceneMotion tells a movement of 1% of the width from a change of 3 levels', () => {
   const grid = measureSquare(96);
   expect(measureSceneMotion(grid, measureSquare(98))).toBe(1);
   expect(

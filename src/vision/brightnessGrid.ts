@@ -7,7 +7,7 @@ export type BrightnessGrid = Float32Array;
 const GRID_DIMENSION = 16;
 const SAMPLES_PER_CELL_SIDE = 6;
 const TARGET_PEAK_LEVEL = 150;
-const MAXIMUM_EXPOSURE_GAIN = 3;
+const MAX_EXPOSURE_GAIN = 3;
 /** Changes of a cell, in levels of 255, that count as noise and as certain motion. */
 const NOISE_LEVELS = 3;
 const MOTION_LEVELS = 9;
@@ -31,7 +31,7 @@ export function measureBrightness({ pixels, width, height }: VisionInput): Brigh
 export function computeExposureGain(grid: BrightnessGrid): number {
   'worklet';
   const peakLevel = grid.reduce((peak, level) => Math.max(peak, level), 1);
-  return clampValue(TARGET_PEAK_LEVEL / peakLevel, 1, MAXIMUM_EXPOSURE_GAIN);
+  return clampValue(TARGET_PEAK_LEVEL / peakLevel, 1, MAX_EXPOSURE_GAIN);
 }
 
 /** Returns 0 for a still scene and 1 when anything has clearly moved. */

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import type { FaceMesh } from '@/domain/vision';
 
@@ -35,7 +35,7 @@ function createStream() {
 const getCenterX = (face: FaceMesh) => face.positions[LANDMARKS.chin * 2] * INPUT_DIMENSION_PX;
 
 describe('analyzeFrame', () => {
-  it('tracks at most three faces, at full opacity on the first frame', () => {
+  test('tracks at most three faces, at full opacity on the first frame', () => {
     const { faces } = createStream().analyze([
       [40, 40],
       [150, 40],
@@ -46,7 +46,7 @@ describe('analyzeFrame', () => {
     expect(faces.map((face) => Math.round(getCenterX(face)))).toEqual([40, 150, 40]);
   });
 
-  it('follows a moving face with the landmark model alone', () => {
+  test('follows a moving face with the landmark model alone', () => {
     const { analyze, calledModels } = createStream();
     analyze([[40, 96]]);
     calledModels.length = 0;
@@ -55,39 +55,39 @@ describe('analyzeFrame', () => {
     expect(calledModels).toEqual(Array(10).fill('face-landmarks'));
   });
 
-  it('finds a second face within one second', () => {
+  test('finds a second face within one second', () => {
     const { analyze } = createStream();
     analyze([CENTER]);
     expect(analyze([CENTER, [30, 30]], { elapsedMs: 1000 }).faces).toHaveLength(2);
   });
 
-  it('keeps the opacity of a face that jumps out of its crop', () => {
+  test('keeps the opacity of a face that jumps out of its crop', () => {
     const { analyze } = createStream();
     analyze([[40, 96]]);
     const { faces } = analyze([[150, 96]]);
     expect(faces.map((face) => [Math.round(getCenterX(face)), face.opacity])).toEqual([[150, 1]]);
   });
 
-  it('fades a new face in, and holds a lost face before fading it out', () => {
+  test('fades a new face in, and holds a lost face before fading it out', () => {
     const { listOpacities } = createStream();
     listOpacities([], 4);
     expect(listOpacities([CENTER], 5)).toEqual([0.2, 0.4, 0.6, 0.8, 1]);
     expect(listOpacities([], 8)).toEqual([1, 1, 1, 0.8, 0.6, 0.4, 0.2, 0]);
   });
 
-  it('bridges one missed frame at any inference rate', () => {
+  test('bridges one missed frame at any inference rate', () => {
     const { analyze } = createStream();
     analyze([CENTER]);
     expect(analyze([], { elapsedMs: 900 }).faces[0].opacity).toBe(1);
   });
 
-  it.each([-1, 5000])('restarts tracking after a time step of %i ms', (elapsedMs) => {
+  test.each([-1, 5000])('restarts tracking after a time step of %i ms', (elapsedMs) => {
     const { analyze } = createStream();
     analyze([CENTER]);
     expect(analyze([], { elapsedMs }).faces).toEqual([]);
   });
 
-  it('runs segmentation only while needsPersonMask is set', () => {
+  test('runs segmentation only while needsPersonMask is set', () => {
     const { analyze, calledModels } = createStream();
     expect(analyze([CENTER]).personMask).toBeNull();
     expect(calledModels).not.toContain('person-segmentation');
@@ -96,7 +96,7 @@ describe('analyzeFrame', () => {
     expect(isPersonDetected).toBe(true);
   });
 
-  it('rejects pixels that do not match the size', () => {
+  test('rejects pixels that do not match the size', () => {
     const task = createFrameAnalyzer().analyzeFrame(0, { ...createFaceInput([], 0), width: 10 });
     expect(() => task.next()).toThrow('pixels.length (147456) must be 4 * 10 * 192');
   });

@@ -25,7 +25,7 @@ interface SessionState extends Pick<VisionInput, 'width' | 'height' | 'timeMs'> 
 }
 
 /** After a longer gap, such as a seek, the previous frame says nothing about this one. */
-const MAXIMUM_FRAME_GAP_MS = 2000;
+const MAX_FRAME_GAP_MS = 2000;
 
 /** The models that analysing `input` may call. */
 export function listRequiredModels(input: VisionInput): ModelName[] {
@@ -37,7 +37,7 @@ function isContinuation(state: SessionState, input: VisionInput): boolean {
   'worklet';
   const elapsedMs = input.timeMs - state.timeMs;
   const hasSameSize = state.width === input.width && state.height === input.height;
-  return hasSameSize && elapsedMs >= 0 && elapsedMs <= MAXIMUM_FRAME_GAP_MS;
+  return hasSameSize && elapsedMs >= 0 && elapsedMs <= MAX_FRAME_GAP_MS;
 }
 
 export function createFrameAnalyzer(): FrameAnalyzer {

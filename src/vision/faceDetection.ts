@@ -18,8 +18,8 @@ const ANCHOR_GRID_DIMENSION = 48;
 /** Centre, size and six keypoints, of which the first two are the eyes. */
 const VALUES_PER_ANCHOR = 16;
 /** A probability of 0.5. The landmark model rejects the false positives. */
-const MINIMUM_SCORE_LOGIT = 0;
-const SAME_FACE_MINIMUM_OVERLAP = 0.5;
+const MIN_SCORE_LOGIT = 0;
+const SAME_FACE_MIN_OVERLAP = 0.5;
 
 /** Whether the boxes share more than half of the smaller one. */
 export function isSameFace(first: FaceBox, second: FaceBox): boolean {
@@ -29,7 +29,7 @@ export function isSameFace(first: FaceBox, second: FaceBox): boolean {
     Math.max(0, Math.min(1, ((first.size + second.size) / 2 - Math.abs(distance)) / smallerSize));
   const overlap =
     computeOverlap(first.centerX - second.centerX) * computeOverlap(first.centerY - second.centerY);
-  return overlap > SAME_FACE_MINIMUM_OVERLAP;
+  return overlap > SAME_FACE_MIN_OVERLAP;
 }
 
 /** Weighted non-maximum suppression. Returns one mean box for each face, best score first. */
@@ -65,7 +65,7 @@ export function* detectFaces(source: TensorSource): ModelTask<FaceBox[]> {
   const getAnchorOffset = (cell: number) => ((cell + 0.5) / ANCHOR_GRID_DIMENSION - 0.5) * extent;
   const detections: Detection[] = [];
   for (let anchor = 0; anchor < logits.length; anchor++) {
-    if (logits[anchor] <= MINIMUM_SCORE_LOGIT) continue;
+    if (logits[anchor] <= MIN_SCORE_LOGIT) continue;
     const [x, y, width, height, leftEyeX, leftEyeY, rightEyeX, rightEyeY] = values.subarray(
       anchor * VALUES_PER_ANCHOR,
     );

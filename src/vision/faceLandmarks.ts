@@ -14,7 +14,7 @@ export interface FaceLandmarks {
 
 /** The model was trained on crops with a margin of 25% on each side of the face. */
 const CROP_SCALE = 1.5;
-const MINIMUM_PRESENCE_LOGIT = 0;
+const MIN_PRESENCE_LOGIT = 0;
 
 function computeFaceBox(points: LandmarkPoints): FaceBox {
   'worklet';
@@ -55,7 +55,7 @@ export function* locateLandmarks(
   const extent = size * CROP_SCALE;
   const region = { centerX, centerY, width: extent, height: extent, angleRadians };
   const [values, presenceLogits] = yield createModelCall('face-landmarks', source, region);
-  if (presenceLogits[0] <= MINIMUM_PRESENCE_LOGIT) return null;
+  if (presenceLogits[0] <= MIN_PRESENCE_LOGIT) return null;
 
   const { dimensionPx } = MODEL_INPUTS['face-landmarks'];
   const scale = extent / dimensionPx;

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createFaceMesh } from './faceMesh';
 import { LANDMARK_COUNT, LANDMARKS, VERTEX_COUNT } from './faceTopology';
@@ -10,7 +10,7 @@ const landmarks = createNeutralLandmarks([200, 200], 200);
 const mesh = createFaceMesh(landmarks, INPUT_SIZE, 1);
 
 describe('createFaceMesh', () => {
-  it('returns unit normals that point away from the head', () => {
+  test('returns unit normals that point away from the head', () => {
     for (let vertex = 0; vertex < VERTEX_COUNT; vertex++) {
       expect(computeLength(getVector(mesh.normals, vertex))).toBeCloseTo(1);
     }
@@ -20,7 +20,7 @@ describe('createFaceMesh', () => {
     expect(getVector(mesh.normals, LANDMARKS.forehead)[2]).toBeGreaterThan(0.8);
   });
 
-  it('continues the forehead upward as a dome', () => {
+  test('continues the forehead upward as a dome', () => {
     const getY = (vertex: number) => mesh.positions[vertex * 2 + 1];
     expect(getY(LANDMARK_COUNT)).toBeLessThan(getY(LANDMARKS.forehead) - 0.05);
     expect(getVector(mesh.normals, LANDMARK_COUNT)[1]).toBeLessThan(
@@ -28,7 +28,7 @@ describe('createFaceMesh', () => {
     );
   });
 
-  it('omits the far side of a turned head', () => {
+  test('omits the far side of a turned head', () => {
     const turnedLandmarks = landmarks.map((value, index) =>
       index % 3 === 0 ? (value + landmarks[index + 2]) * Math.SQRT1_2 : value,
     );
@@ -39,7 +39,7 @@ describe('createFaceMesh', () => {
     expect(triangleIndices).toContain(LANDMARKS.leftEar);
   });
 
-  it('stays finite when all landmarks coincide', () => {
+  test('stays finite when all landmarks coincide', () => {
     const { positions, normals } = createFaceMesh(createNeutralLandmarks([9, 9], 0), INPUT_SIZE, 1);
     expect([...positions, ...normals].every(Number.isFinite)).toBe(true);
   });

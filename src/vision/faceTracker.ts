@@ -18,7 +18,7 @@ export interface FaceTracking {
 }
 
 /** Limits the landmark model calls that false detections can cause in one frame. */
-const MAXIMUM_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 const DETECTION_INTERVAL_WITHOUT_FACES_MS = 200;
 const DETECTION_INTERVAL_WITH_FACES_MS = 1000;
 const FADE_DURATION_MS = 250;
@@ -30,7 +30,7 @@ function* findNewFaces(source: TensorSource, known: FaceLandmarks[]): ModelTask<
   const faces = known.slice();
   const isKnown = (box: FaceBox) => faces.some((face) => isSameFace(face.box, box));
   const candidates = yield* detectFaces(source);
-  for (const box of candidates.slice(0, MAXIMUM_CANDIDATE_COUNT)) {
+  for (const box of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     if (faces.length === MAXIMUM_FACE_COUNT || isKnown(box)) continue;
     const estimate = yield* locateLandmarks(source, box);
     // The second fit sees the crop that tracking would use, so a photo matches its preview.

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createModelCall, type Region } from './inputTensor';
 
@@ -26,16 +26,16 @@ function sampleGradient(region: Region, column: number, row: number): number[] {
 describe('createModelCall', () => {
   const region = { centerX: 50, centerY: 30, width: 40, height: 20, angleRadians: 0 };
 
-  it('maps the corners of the region to the corners of the tensor', () => {
+  test('maps the corners of the region to the corners of the tensor', () => {
     expect(sampleGradient(region, 0, 0)).toEqual([60, 80, 255]);
     expect(sampleGradient(region, 191, 191)).toEqual([140, 160, 255]);
   });
 
-  it('turns the region clockwise', () => {
+  test('turns the region clockwise', () => {
     expect(sampleGradient({ ...region, angleRadians: Math.PI / 2 }, 0, 0)).toEqual([120, 40, 255]);
   });
 
-  it('repeats the edge pixels outside the picture', () => {
+  test('repeats the edge pixels outside the picture', () => {
     const oversized = { ...region, width: 400, height: 400 };
     expect(sampleGradient(oversized, 0, 0)).toEqual([1, 2, 255]);
     expect(sampleGradient(oversized, 191, 191)).toEqual([199, 238, 255]);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { filterJitter } from './jitterFilter';
 import { createNeutralLandmarks } from '../../tests/support/vision/createFakeModels';
@@ -9,7 +9,7 @@ const filterFrame = (previous: typeof restingFace, measured: typeof restingFace)
   filterJitter(previous, measured, FACE_SIZE_PX, 33);
 
 describe('filterJitter', () => {
-  it('reduces jitter of half a pixel to less than a quarter of it', () => {
+  test('reduces jitter of half a pixel to less than a quarter of it', () => {
     let filtered = restingFace;
     for (let frame = 0; frame < 30; frame++) {
       filtered = filterFrame(
@@ -20,12 +20,12 @@ describe('filterJitter', () => {
     }
   });
 
-  it('follows a head movement of 2% of the face size in one frame', () => {
+  test('follows a head movement of 2% of the face size in one frame', () => {
     const movedFace = createNeutralLandmarks([4, 0], FACE_SIZE_PX);
     expect(filterFrame(restingFace, movedFace)[0]).toBeCloseTo(movedFace[0], 1);
   });
 
-  it('follows a single landmark, as in a blink, in one frame', () => {
+  test('follows a single landmark, as in a blink, in one frame', () => {
     const blinkingFace = restingFace.with(1, restingFace[1] + 10);
     expect(filterFrame(restingFace, blinkingFace)[1]).toBeCloseTo(blinkingFace[1], 1);
   });

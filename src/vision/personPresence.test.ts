@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { advancePersonPresence, createPersonPresence, isPersonMissing } from './personPresence';
 
 describe('advancePersonPresence', () => {
-  it.each([
+  test.each([
     [499, 1, false],
     [500, 1, true],
     [650, 0.5, true],
@@ -13,7 +13,7 @@ describe('advancePersonPresence', () => {
     expect([presence.weight, isPersonMissing(presence)]).toEqual([expectedWeight, isMissing]);
   });
 
-  it('restarts the delay at each detection', () => {
+  test('restarts the delay at each detection', () => {
     const presence = [false, true, false].reduce(
       (state, isDetected) => advancePersonPresence(state, isDetected, 400),
       createPersonPresence(1),
@@ -21,7 +21,7 @@ describe('advancePersonPresence', () => {
     expect(presence.weight).toBe(1);
   });
 
-  it('fades in without a delay', () => {
+  test('fades in without a delay', () => {
     expect(advancePersonPresence(createPersonPresence(0), true, 150).weight).toBe(0.5);
   });
 });

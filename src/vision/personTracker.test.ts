@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { updatePersonTracking, type PersonTracking } from './personTracker';
 
@@ -26,26 +26,26 @@ function trackOutputs(
 const EMPTY_OUTPUT = createOutput({ confidence: 0 });
 
 describe('updatePersonTracking', () => {
-  it('keeps an edge steady whose confidence alternates between 0.45 and 0.55', () => {
+  test('keeps an edge steady whose confidence alternates between 0.45 and 0.55', () => {
     const outputs = [0.45, 0.55, 0.45, 0.55, 0.45].map((edgeConfidence) =>
       createOutput({ edgeConfidence }),
     );
     expect(trackOutputs(outputs).map(({ mask }) => mask.values[60])).toEqual(Array(5).fill(115));
   });
 
-  it('keeps a pixel on its side for two contrary outputs in a still scene', () => {
+  test('keeps a pixel on its side for two contrary outputs in a still scene', () => {
     const contrary = createOutput({ edgeConfidence: 1 });
     const { mask } = trackOutputs([createOutput(), contrary, contrary], { sceneMotion: 0 })[2];
     expect(mask.values[60]).toBeLessThan(128);
   });
 
-  it('ignores one empty output and accepts the second', () => {
+  test('ignores one empty output and accepts the second', () => {
     const [first, second, third] = trackOutputs([createOutput(), EMPTY_OUTPUT, EMPTY_OUTPUT]);
     expect([second.mask, second.isDetected]).toEqual([first.mask, true]);
     expect([Math.max(...third.mask.values), third.isDetected]).toEqual([0, false]);
   });
 
-  it.each([1, 0.7])(
+  test.each([1, 0.7])(
     'follows a jump of 20%% of the width at confidence %f within 3 masks',
     (confidence) => {
       const moved = createOutput({ left: 40, right: 80, confidence });
@@ -54,7 +54,7 @@ describe('updatePersonTracking', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['a large, confident mask', createOutput(), false, true],
     ['an uncertain mask', createOutput({ confidence: 0.9 }), false, false],
     ['a small mask', createOutput({ right: 30 }), false, false],
@@ -69,7 +69,7 @@ describe('updatePersonTracking', () => {
     expect(trackOutputs([output], { hasFace })[0].isDetected).toBe(expected);
   });
 
-  it('keeps a detected person whose mask shrinks', () => {
+  test('keeps a detected person whose mask shrinks', () => {
     expect(trackOutputs([createOutput(), createOutput({ right: 32 })])[1].isDetected).toBe(true);
   });
 });

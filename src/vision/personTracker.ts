@@ -25,10 +25,10 @@ interface MaskStatistics {
 }
 
 /** The model also responds to animals and objects, so a mask without a face must be convincing. */
-const MINIMUM_WITHOUT_FACE: MaskStatistics = { coverage: 0.15, confidence: 0.95 };
+const MIN_WITHOUT_FACE: MaskStatistics = { coverage: 0.15, confidence: 0.95 };
 /** Keeps a person who turns away or steps back. */
-const MINIMUM_WHILE_DETECTED: MaskStatistics = { coverage: 0.08, confidence: 0.93 };
-const MINIMUM_WITH_FACE: MaskStatistics = { coverage: 0.005, confidence: 0 };
+const MIN_WHILE_DETECTED: MaskStatistics = { coverage: 0.08, confidence: 0.93 };
+const MIN_WITH_FACE: MaskStatistics = { coverage: 0.005, confidence: 0 };
 /** An output with less than this fraction of the previous coverage is ignored once. */
 const DROPOUT_COVERAGE_RATIO = 0.25;
 /** Differences up to `NOISE_LEVELS` of 255 are ignored, and from `MOTION_LEVELS` taken in full. */
@@ -85,8 +85,8 @@ export function updatePersonTracking(
   if (previous?.isDetected && coverage < previous.coverage * DROPOUT_COVERAGE_RATIO) {
     return { mask: previous.mask, coverage, isDetected: true };
   }
-  const minimumWithoutFace = previous?.isDetected ? MINIMUM_WHILE_DETECTED : MINIMUM_WITHOUT_FACE;
-  const minimum = hasFace ? MINIMUM_WITH_FACE : minimumWithoutFace;
+  const minimumWithoutFace = previous?.isDetected ? MIN_WHILE_DETECTED : MIN_WITHOUT_FACE;
+  const minimum = hasFace ? MIN_WITH_FACE : minimumWithoutFace;
   const dimensionPx = Math.sqrt(confidences.length);
   const maximumGain = interpolateLinear(STILL_SCENE_GAIN, 1, sceneMotion);
   const values = smoothMask(confidences, previous?.mask.values, maximumGain);

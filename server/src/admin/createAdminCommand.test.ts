@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
 import { nanoid } from 'nanoid';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createAdminCommand } from './createAdminCommand.ts';
 import { parseVariantSplit } from './gateSettings.ts';
@@ -23,13 +23,13 @@ const getPastTimestamp = (ageDays: number) =>
   new Date(Date.now() - ageDays * 86_400_000).toISOString();
 
 describe('admin gates', () => {
-  it('changes the kill switch for the next request', async () => {
+  test('changes the kill switch for the next request', async () => {
     await runAdmin('gates set background_only_enabled false');
     expect(await getGates(nanoid())).toMatchObject({ background_only_enabled: false });
     expect(await runAdmin('gates list')).toContain('background_only_enabled false');
   });
 
-  it('splits installs by percentage, and keeps them in a variant that grows', async () => {
+  test('splits installs by percentage, and keeps them in a variant that grows', async () => {
     const installIds = Array.from({ length: 400 }, (_, index) => String(index).padStart(21, '0'));
     async function listInstallsOfVariantB() {
       const responses = await Promise.all(installIds.map(getGates));
@@ -45,7 +45,7 @@ describe('admin gates', () => {
     expect(await listInstallsOfVariantB()).toEqual(installIds);
   });
 
-  it.each(['', 'a=50,b=49', 'a,b', 'a=50.5,b=49.5', 'a=110,b=-10'])(
+  test.each(['', 'a=50,b=49', 'a,b', 'a=50.5,b=49.5', 'a=110,b=-10'])(
     'rejects the split "%s"',
     (split) => {
       expect(() => parseVariantSplit(split)).toThrow(/share|sum of percentages/);
@@ -54,7 +54,7 @@ describe('admin gates', () => {
 });
 
 describe('admin delete-events', () => {
-  it('deletes by arrival time', async () => {
+  test('deletes by arrival time', async () => {
     const oldEvent = createTestEvent();
     const recentEvent = createTestEvent({ occurredAt: getPastTimestamp(1000) });
     await postEvents([oldEvent, recentEvent]);
@@ -66,7 +66,7 @@ describe('admin delete-events', () => {
     expect(await database.queryRows('SELECT id FROM events')).toEqual([{ id: recentEvent.id }]);
   });
 
-  it('exits with status 1 and deletes nothing for an age of 0', async () => {
+  test('exits with status 1 and deletes nothing for an age of 0', async () => {
     await postEvents([createTestEvent()]);
     const result = spawnSync(
       process.execPath,
@@ -79,7 +79,7 @@ describe('admin delete-events', () => {
 });
 
 describe('admin report', () => {
-  it('counts installs, looks and exports, and attributes conversion at arrival', async () => {
+  test('counts installs, looks and exports, and attributes conversion at arrival', async () => {
     const [firstId, secondId, thirdId] = [nanoid(), nanoid(), nanoid()];
     const [firstDay, secondDay] = [getPastTimestamp(3), getPastTimestamp(2)];
     const postEvent = (installId: string, name: string, properties = {}, occurredAt = secondDay) =>

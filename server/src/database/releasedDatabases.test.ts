@@ -1,7 +1,7 @@
 // A fixture is never edited. Add one for each release that has a new migration.
 import { readFile } from 'node:fs/promises';
 
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { migrateDatabase, runWithConnection } from './connection';
 import { createTemporaryDatabase } from '../../../scripts/server/databases';
@@ -18,7 +18,7 @@ const SCHEMA_SQL = `
   UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
   ORDER BY entry`;
 
-it('migrates the database of release 1.0.0, and keeps its events, gates and variants', async () => {
+test('migrates the database of release 1.0.0, and keeps its events, gates and variants', async () => {
   await using database = await createTemporaryDatabase();
   await database.queryRows(await readFile(FIXTURE_URL, 'utf8'));
   await using server = await createTestServer(database.url);

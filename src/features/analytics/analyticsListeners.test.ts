@@ -4,8 +4,8 @@ import {
   beforeEach,
   describe,
   expect,
-  it,
   onTestFinished,
+  test,
   vi,
   type MockInstance,
 } from 'vitest';
@@ -68,7 +68,7 @@ function setAppStates({ services }: TestApp, ...appStates: AppState[]) {
 }
 
 describe('analytics', () => {
-  it('posts the six events in one batch that matches the server schema', async () => {
+  test('posts the six events in one batch that matches the server schema', async () => {
     const { store } = await launchApp();
     store.dispatch(lookSelected('oil-slick'));
     store.dispatch(captureStored({ id: 'photo-id', type: 'photo', durationMs: null }));
@@ -91,7 +91,7 @@ describe('analytics', () => {
     ]);
   });
 
-  it('emits app_open after the background, and not after a system prompt', async () => {
+  test('emits app_open after the background, and not after a system prompt', async () => {
     const app = await launchApp();
     await waitUntil(async () => expect(await app.eventQueue.listOldestEvents(1)).toEqual([]));
     setAppStates(app, 'inactive', 'active', 'inactive', 'background', 'inactive', 'active');
@@ -99,7 +99,7 @@ describe('analytics', () => {
     expect(listEventNames()).toEqual(['app_open', 'app_open']);
   });
 
-  it('posts unacknowledged events after a relaunch', async () => {
+  test('posts unacknowledged events after a relaunch', async () => {
     backend.handleEvents.mockImplementationOnce(createPendingResponse);
     const app = await launchApp();
     app.store.dispatch(paywallViewed());
@@ -110,7 +110,7 @@ describe('analytics', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['before onboarding ends', { onboardingDone: false }, BACKEND_URL],
     ['with analytics off', { onboardingDone: true, analyticsEnabled: false }, BACKEND_URL],
     ['without a backendUrl', { onboardingDone: true }, null],
@@ -124,7 +124,7 @@ describe('analytics', () => {
     expect(fetchSpy).not.toHaveBeenCalled();
   });
 
-  it('aborts requests in flight and discards the queue when turned off', async () => {
+  test('aborts requests in flight and discards the queue when turned off', async () => {
     backend.handleEvents.mockImplementationOnce(createPendingResponse);
     backend.handleGates.mockImplementationOnce(createPendingResponse);
     const { store } = await launchApp();
@@ -144,7 +144,7 @@ describe('analytics', () => {
     expect(listEventNames()).toEqual(['paywall_view']);
   });
 
-  it('posts nothing when turned off while a batch is being read', async () => {
+  test('posts nothing when turned off while a batch is being read', async () => {
     const { store, eventQueue } = await launchApp();
     const { listOldestEvents } = eventQueue;
     const readBatch = vi
@@ -158,7 +158,7 @@ describe('analytics', () => {
     expect(fetchSpy).not.toHaveBeenCalledWith(`${BACKEND_URL}/events`, expect.anything());
   });
 
-  it('fetches gates at launch and on foreground, and resets them on failure or opt-out', async () => {
+  test('fetches gates at launch and on foreground, and resets them on failure or opt-out', async () => {
     const app = await launchApp();
     const waitForGates = (expectedGates: Gates) =>
       waitUntil(() => expect(app.store.getState().gates).toEqual(expectedGates));

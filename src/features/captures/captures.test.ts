@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
 import { selectToast } from '@/features/toast/toastSlice';
@@ -35,7 +35,7 @@ afterEach(() => {
 });
 
 describe('captureEdited', () => {
-  it('writes consecutive edits once, and renders the thumbnail again', async () => {
+  test('writes consecutive edits once, and renders the thumbnail again', async () => {
     const app = await launchTestStore();
     const { id } = await addTestCapture(app);
     expect(await readThumbnailIntensity(app, id)).toBe(70);
@@ -49,7 +49,7 @@ describe('captureEdited', () => {
     expect(await readThumbnailIntensity(app, id)).toBe(30);
   });
 
-  it('writes without a timer when the app leaves the foreground', async () => {
+  test('writes without a timer when the app leaves the foreground', async () => {
     const app = await launchTestStore();
     const { id } = await addTestCapture(app);
     editIntensity(app, id, 10);
@@ -59,7 +59,7 @@ describe('captureEdited', () => {
     expect((await app.captureRepository.getCapture(id))?.editedEffect?.intensity).toBe(10);
   });
 
-  it('reports a failed write', async () => {
+  test('reports a failed write', async () => {
     const app = await launchTestStore();
     const { id } = await addTestCapture(app);
     vi.spyOn(app.captureRepository, 'updateCapture').mockRejectedValue(new Error('disk full'));
@@ -71,7 +71,7 @@ describe('captureEdited', () => {
 });
 
 describe('thumbnails', () => {
-  it('renders none in the background, and the missing ones at launch', async () => {
+  test('renders none in the background, and the missing ones at launch', async () => {
     const app = await launchTestStore();
     app.services.appState.setAppState('background');
     const { id } = await addTestCapture(app);
@@ -80,11 +80,12 @@ describe('thumbnails', () => {
     expect(await readThumbnailIntensity(await app.relaunchStore(), id)).toBe(70);
   });
 
-  it('includes an edit that is written during rendering', async () => {
+  test('includes an edit that is written during rendering', async () => {
     const app = await launchTestStore();
     const decoding = Promise.withResolvers<void>();
     const { decodePhoto } = app.services.media;
-    app.services.media.decodePhoto = (...args) => decoding.promise.then(() => decodePhoto(...args));
+    app.services.media.decodePhoto = (...parameters) =>
+      decoding.promise.then(() => decodePhoto(...parameters));
     const { id } = await addTestCapture(app);
     await flushPromises();
     editIntensity(app, id, 10);
@@ -94,7 +95,7 @@ describe('thumbnails', () => {
     expect(await readThumbnailIntensity(app, id)).toBe(10);
   });
 
-  it('continues after a damaged source', async () => {
+  test('continues after a damaged source', async () => {
     const app = await launchTestStore();
     const damaged = await addTestCapture(app, {}, new Uint8Array());
     const intact = await addTestCapture(app);
@@ -105,7 +106,7 @@ describe('thumbnails', () => {
 });
 
 describe('derived captures', () => {
-  it('keeps an animated photo whole when its photo is deleted', async () => {
+  test('keeps an animated photo whole when its photo is deleted', async () => {
     const app = await launchTestStore();
     const photo = await addTestCapture(app, {}, Uint8Array.of(7));
     const clipId = await app.store.dispatch(addAnimatedPhoto(photo));
@@ -117,7 +118,7 @@ describe('derived captures', () => {
     expect(await readThumbnailIntensity(app, clipId)).toBe(70);
   });
 
-  it('leaves no record or file for a rejected import, and releases the picked file', async () => {
+  test('leaves no record or file for a rejected import, and releases the picked file', async () => {
     const app = await launchTestStore();
     const file = {
       uri: `${FAKE_URI_PREFIX}missing.jpg`,

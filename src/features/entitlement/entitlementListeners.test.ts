@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import type { ProductId } from '@/domain/entitlement';
 import { selectToast, toastExpired } from '@/features/toast/toastSlice';
@@ -36,7 +36,7 @@ async function selectAfterForeground(
 }
 
 describe('purchase', () => {
-  it.each(['cancelled', 'failed', 'unavailable', 'pending'] as const)(
+  test.each(['cancelled', 'failed', 'unavailable', 'pending'] as const)(
     'stays free after outcome %s',
     async (outcome) => {
       const { store } = await launchAndPurchase('yearly', outcome);
@@ -45,7 +45,7 @@ describe('purchase', () => {
     },
   );
 
-  it.each([
+  test.each([
     [true, 'pro'],
     [false, 'free'],
   ])(
@@ -59,7 +59,7 @@ describe('purchase', () => {
     },
   );
 
-  it('finishes an unfinished transaction at launch without counting it again', async () => {
+  test('finishes an unfinished transaction at launch without counting it again', async () => {
     const { services, store, relaunchStore } = await launchTestStore();
     services.purchases.finishTransaction = () => new Promise(() => {});
     await store.dispatch(purchaseProduct('lifetime'));
@@ -73,7 +73,7 @@ describe('purchase', () => {
     expect(selectToast(app.store.getState())).toBeNull();
   });
 
-  it('leaves a transaction unfinished until its entitlement is stored', async () => {
+  test('leaves a transaction unfinished until its entitlement is stored', async () => {
     using logError = vi.spyOn(console, 'error').mockReturnValue();
     const { services, store, prefsRepository } = await launchTestStore();
     await flushPromises();
@@ -85,7 +85,7 @@ describe('purchase', () => {
     expect(logError).toHaveBeenCalledOnce();
   });
 
-  it('is not undone by a store query that started before it', async () => {
+  test('is not undone by a store query that started before it', async () => {
     const { services, store } = await launchTestStore();
     const query = Promise.withResolvers<PurchaseQueryResult>();
     services.purchases.queryPurchases = () => query.promise;
@@ -99,19 +99,19 @@ describe('purchase', () => {
 });
 
 describe('verification', () => {
-  it('falls back to free on foreground after expiry', async () => {
+  test('falls back to free on foreground after expiry', async () => {
     const app = await launchAndPurchase('monthly');
     app.services.clock.offsetMs = 31 * DAY_MS;
     expect(await selectAfterForeground(app, selectEntitlementStatus)).toBe('free');
   });
 
-  it('falls back to free on foreground after a refund', async () => {
+  test('falls back to free on foreground after a refund', async () => {
     const app = await launchAndPurchase('lifetime');
     app.services.purchases.updateState({ transactions: [] });
     expect(await selectAfterForeground(app, selectEntitlementStatus)).toBe('free');
   });
 
-  it('ignores cached store answers offline, and confirms Pro on reconnection', async () => {
+  test('ignores cached store answers offline, and confirms Pro on reconnection', async () => {
     const app = await launchAndPurchase('lifetime');
     const cachedResult = await app.services.purchases.queryPurchases();
     app.services.purchases.queryPurchases = async () => cachedResult;
@@ -126,7 +126,7 @@ describe('verification', () => {
     expect(selectTier(app.store.getState())).toBe('pro');
   });
 
-  it('restores a purchase, and keeps it when a later restore fails', async () => {
+  test('restores a purchase, and keeps it when a later restore fails', async () => {
     const { services, store } = await launchTestStore();
     await flushPromises();
     services.purchases.addOwnedPurchase('yearly');

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
 import { AppError } from '@/domain/errors';
@@ -34,7 +34,7 @@ afterEach(() => {
 });
 
 describe('export queue', () => {
-  it('saves one watermarked file for two simultaneous requests', async () => {
+  test('saves one watermarked file for two simultaneous requests', async () => {
     const app = await setUpExport({ createdAt: '2027-01-07T22:15:30.123Z' });
     await Promise.all([app.requestExport(), app.requestExport()]);
 
@@ -46,7 +46,7 @@ describe('export queue', () => {
     expect([await app.getExportState(), app.getJob()]).toEqual(['done', undefined]);
   });
 
-  it('reuses lastExportUri until an edit, a tier change or the loss of the file', async () => {
+  test('reuses lastExportUri until an edit, a tier change or the loss of the file', async () => {
     const app = await setUpExport();
     const exportAndCountPaths = async () => {
       await app.requestExport();
@@ -65,7 +65,7 @@ describe('export queue', () => {
     expect(app.listExportPaths()).toHaveLength(1);
   });
 
-  it('adds the unprocessed photo with saveOriginal, only for the library', async () => {
+  test('adds the unprocessed photo with saveOriginal, only for the library', async () => {
     const app = await setUpExport();
     await app.dispatch(prefsChanged({ saveOriginal: true }));
     await app.requestExport('library');
@@ -79,7 +79,7 @@ describe('export queue', () => {
     expect(app.listExportPaths()).toEqual([app.outputFiles[0].path]);
   });
 
-  it('runs one job at a time with a wake lock, and starts the next after a cancellation', async () => {
+  test('runs one job at a time with a wake lock, and starts the next after a cancellation', async () => {
     const app = await setUpExport(CLIP);
     const photo = await addTestCapture(app);
     const resumeEncoder = app.suspendEncoder();
@@ -99,7 +99,7 @@ describe('export queue', () => {
     expect([await app.getExportState(), app.wakeLocks.count]).toEqual(['none', 0]);
   });
 
-  it('records a failure with its cause, and succeeds on a retry', async () => {
+  test('records a failure with its cause, and succeeds on a retry', async () => {
     const app = await setUpExport(CLIP);
     vi.spyOn(app.services.files, 'moveFile').mockRejectedValueOnce(
       new AppError('storage-full', ''),
@@ -117,7 +117,7 @@ describe('export queue', () => {
     expect(app.attempts.map(({ result }) => result)).toEqual(['failed', 'success']);
   });
 
-  it.each([
+  test.each([
     ['library', 'success'],
     ['share', 'cancelled'],
   ] as const)('ends a detached %s job with result %s', async (target, result) => {
@@ -131,7 +131,7 @@ describe('export queue', () => {
     expect(app.outputFiles).toHaveLength(result === 'success' ? 1 : 0);
   });
 
-  it('reports an incomplete detached job in a toast', async () => {
+  test('reports an incomplete detached job in a toast', async () => {
     const app = await setUpExport(CLIP);
     app.services.photoLibrary.saveFile = async () => 'denied';
     await Promise.all([app.requestExport(), app.dispatch(exportDetached(app.captureId))]);
@@ -139,7 +139,7 @@ describe('export queue', () => {
     expect([app.getJob(), app.getToast()]).toEqual([undefined, strings.exporting.notCompleted]);
   });
 
-  it.each(['deleteCapture', 'deleteAllCaptures'] as const)(
+  test.each(['deleteCapture', 'deleteAllCaptures'] as const)(
     'cancels the running job on %s',
     async (method) => {
       const app = await setUpExport(CLIP);
@@ -157,7 +157,7 @@ describe('export queue', () => {
 });
 
 describe('export lock', () => {
-  it.each(['library', 'share', 'stories'] as const)(
+  test.each(['library', 'share', 'stories'] as const)(
     'blocks %s, and continues it on Pro',
     async (target) => {
       const app = await setUpExport(CLIP);
@@ -172,7 +172,7 @@ describe('export lock', () => {
     },
   );
 
-  it('does not continue a blocked job that was cancelled while it was planned', async () => {
+  test('does not continue a blocked job that was cancelled while it was planned', async () => {
     const app = await setUpExport(LONG_CLIP);
     await Promise.all([app.requestExport(), app.dispatch(exportCancelled(app.captureId))]);
     await app.setTier('pro');
@@ -180,7 +180,7 @@ describe('export lock', () => {
     expect([app.getJob(), app.outputFiles]).toEqual([undefined, []]);
   });
 
-  it('does not continue a blocked job after Review has closed', async () => {
+  test('does not continue a blocked job after Review has closed', async () => {
     const app = await setUpExport(LONG_CLIP);
     await app.requestExport();
     await app.dispatch(exportDetached(app.captureId));
@@ -189,7 +189,7 @@ describe('export lock', () => {
     expect([app.attempts.length, app.outputFiles]).toEqual([1, []]);
   });
 
-  it('delivers nothing if Pro expires while a locked effect renders', async () => {
+  test('delivers nothing if Pro expires while a locked effect renders', async () => {
     const app = await setUpExport(CLIP);
     await app.editCapture(BOKEH_EDIT);
     await app.setTier('pro');
@@ -201,7 +201,7 @@ describe('export lock', () => {
     expect([app.getJob()?.status, app.outputFiles]).toEqual(['locked', []]);
   });
 
-  it('exports the whole frame while the background-only gate is off', async () => {
+  test('exports the whole frame while the background-only gate is off', async () => {
     const app = await setUpExport(CLIP);
     await app.editCapture({ editedEffect: { ...DEFAULT_EFFECT_SETTINGS, backgroundOnly: true } });
     await app.dispatch(gatesChanged({ paywallVariant: 'a', isBackgroundOnlyEnabled: false }));
@@ -214,7 +214,7 @@ describe('export lock', () => {
 });
 
 describe('export delivery', () => {
-  it('keeps the export when library access is denied', async () => {
+  test('keeps the export when library access is denied', async () => {
     const app = await setUpExport(CLIP);
     vi.spyOn(app.services.photoLibrary, 'saveFile').mockResolvedValueOnce('denied');
     await app.requestExport();
@@ -224,7 +224,7 @@ describe('export delivery', () => {
     expect([app.outputFiles.length, app.services.media.writtenVideos.length]).toEqual([1, 1]);
   });
 
-  it('saves the file where no share sheet exists', async () => {
+  test('saves the file where no share sheet exists', async () => {
     const app = await setUpExport();
     app.services.share.shareFile = async () => 'unavailable';
     await app.requestExport('share');
@@ -233,7 +233,7 @@ describe('export delivery', () => {
     expect(app.getToast()).toBe(strings.exporting.savedInstead);
   });
 
-  it.each(['not-installed', 'not-configured'] as const)(
+  test.each(['not-installed', 'not-configured'] as const)(
     'opens the share sheet if Stories is %s',
     async (availability) => {
       const app = await setUpExport(CLIP);
@@ -245,7 +245,7 @@ describe('export delivery', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['active', ['share-sheet']],
     ['background', []],
   ] as const)(
@@ -263,7 +263,7 @@ describe('export delivery', () => {
     },
   );
 
-  it('blocks a 30 s output for Stories before rendering, and accepts 20 s', async () => {
+  test('blocks a 30 s output for Stories before rendering, and accepts 20 s', async () => {
     const app = await setUpExport(LONG_CLIP);
     await app.setTier('pro');
     await app.editCapture({ speed: 0.5 });

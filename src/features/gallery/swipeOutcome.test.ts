@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { resolveSwipe } from './swipeOutcome';
 
-it.each([
+test.each([
   [-30, 0, 'close'],
   [-35, 0, 'reveal'],
   [-20, -5000, 'reveal'],

@@ -1,10 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import type { Product } from '@/services/PurchaseService';
 
 import { computeYearlySavingPercent, getPreselectedProductId } from './productSelection';
 
-it('getPreselectedProductId treats an unknown variant as variant a', () => {
+test('getPreselectedProductId treats an unknown variant as variant a', () => {
   expect(['a', 'b', 'unknown'].map(getPreselectedProductId)).toEqual([
     'yearly',
     'lifetime',
@@ -12,7 +12,7 @@ it('getPreselectedProductId treats an unknown variant as variant a', () => {
   ]);
 });
 
-it.each([
+test.each([
   [3.99, 19.99, 58],
   [1, 12, null],
   [null, 12, null],

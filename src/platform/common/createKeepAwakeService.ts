@@ -14,7 +14,7 @@ export function createKeepAwakeService(
       Promise.all([keepAwake.activateKeepAwakeAsync(tag), released])
         .then(() => keepAwake.deactivateKeepAwake(tag))
         // The system may refuse a lock, for example in power-saving mode. The screen then dims.
-        .catch(() => {});
+        .catch(() => undefined);
       return () => releaseLock();
     },
   };

@@ -22,7 +22,7 @@ function computeGravity(betaDegrees: number, gammaDegrees: number): GravityVecto
 export function createWebMotionService(browser: MotionApis): MotionService {
   function requestMotionPermission(): void {
     // After a refusal no samples arrive, as on a device without the sensor.
-    browser.DeviceOrientationEvent?.requestPermission?.().catch(() => {});
+    browser.DeviceOrientationEvent?.requestPermission?.().catch(() => undefined);
   }
 
   return {

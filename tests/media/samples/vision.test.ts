@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { interpolateLinear } from '@/domain/math';
 import type { FaceMesh } from '@/domain/vision';
@@ -55,7 +55,7 @@ function listSkinPoints({ positions }: FaceMesh): number[][] {
 }
 
 describe('person mask', () => {
-  it.each(listPhotos('masks/model-predicted'))(
+  test.each(listPhotos('masks/model-predicted'))(
     'of %s is at least as good as the raw mask',
     async (path) => {
       const { renderedIou, modelIou, isPersonDetected } = await measureIou(path, '-alpha.png');
@@ -65,13 +65,16 @@ describe('person mask', () => {
   );
 
   // COCO's polygons are too coarse to reward a finer edge.
-  it.each(listPhotos('masks'))('of %s is within 0.02 of the raw mask, or absent', async (path) => {
-    const { renderedIou, modelIou, isPersonDetected } = await measureIou(path, '-mask.png');
-    if (isPersonDetected) expect(renderedIou).toBeGreaterThan(modelIou - 0.02);
-    else expect(renderedIou).toBe(0);
-  });
+  test.each(listPhotos('masks'))(
+    'of %s is within 0.02 of the raw mask, or absent',
+    async (path) => {
+      const { renderedIou, modelIou, isPersonDetected } = await measureIou(path, '-mask.png');
+      if (isPersonDetected) expect(renderedIou).toBeGreaterThan(modelIou - 0.02);
+      else expect(renderedIou).toBe(0);
+    },
+  );
 
-  it.each(PORTRAITS)(
+  test.each(PORTRAITS)(
     'of %s with sensor noise changes under 0.005 of the pixels per frame',
     async (path) => {
       const filterGraph = `movie=${getSamplePath(path)},scale=-2:720,format=yuv420p,loop=5:1,setpts=N/25/TB,noise=alls=8:allf=t`;
@@ -97,7 +100,7 @@ describe('person mask', () => {
 });
 
 describe('person detection', () => {
-  it.each(PORTRAITS)(
+  test.each(PORTRAITS)(
     'finds the person and every face in %s, and leaves the skin unchanged',
     async (path) => {
       const { result, matte, width, height } = await observeSample(path);
@@ -110,7 +113,7 @@ describe('person detection', () => {
     },
   );
 
-  it('has at most one false positive in photos without a person', async () => {
+  test('has at most one false positive in photos without a person', async () => {
     const falsePositives: string[] = [];
     for (const path of PHOTOS.filter((photo) => !PORTRAITS.includes(photo))) {
       const { result, matte } = await observeSample(path);
@@ -123,7 +126,7 @@ describe('person detection', () => {
   });
 });
 
-it('keeps the face and the mask in every frame while a head turns', async () => {
+test('keeps the face and the mask in every frame while a head turns', async () => {
   const filterGraph = `movie=${getSamplePath('clips/person-long-hair-head-turns.mp4')},scale=512:-2`;
   const frames = decodeFrames(generateClip(getFixturePath('head-turns.mp4'), filterGraph));
   const observations = await observeFrames(frames, 1000 / 12);
@@ -136,7 +139,7 @@ it('keeps the face and the mask in every frame while a head turns', async () => 
   expect(Math.min(...ious)).toBeGreaterThan(0.85);
 });
 
-it('loads LiteRT and the models only in the worker, and only from the origin', async () => {
+test('loads LiteRT and the models only in the worker, and only from the origin', async () => {
   await observeSample(PORTRAITS[0]);
   const mainThreadUrls = await visionPage.evaluate(() =>
     performance.getEntriesByType('resource').map((entry) => entry.name),

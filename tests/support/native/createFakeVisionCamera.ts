@@ -54,7 +54,7 @@ export interface FakeVisionCamera {
 /** A start-of-image marker and a frame header for 4032x3024: sensors are mounted in landscape. */
 const SENSOR_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xc0, 0, 17, 8, 0x0b, 0xd0, 0x0f, 0xc0);
 
-const toListenerAdder =
+const createListenerAdder =
   <T>(emitter: Emitter<T>) =>
   (listener: (value: T) => void) => ({ remove: emitter.subscribe(listener) });
 
@@ -170,9 +170,9 @@ export function createFakeVisionCamera(
         }
         fake.isRunning = false;
       },
-      addOnStartedListener: toListenerAdder(starts),
-      addOnErrorListener: toListenerAdder(createEmitter<Error>()),
-      addOnInterruptionStartedListener: toListenerAdder(interruptions),
+      addOnStartedListener: createListenerAdder(starts),
+      addOnErrorListener: createListenerAdder(createEmitter<Error>()),
+      addOnInterruptionStartedListener: createListenerAdder(interruptions),
     });
 
   const library: VisionCameraLibrary = {

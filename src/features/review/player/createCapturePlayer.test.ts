@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import type { Capture } from '@/domain/capture';
 import { createSessionOptions } from '@/export/captureRendering';
@@ -59,7 +59,7 @@ describe('createCapturePlayer', () => {
     vi.unstubAllGlobals();
   });
 
-  it('presents a photo once per change of its inputs', async () => {
+  test('presents a photo once per change of its inputs', async () => {
     const { changeInputs, collectRequests } = await setUpPlayer();
     expect(await collectRequests(1000)).toMatchObject([
       { effect: { intensity: 70 }, hasWatermark: true },
@@ -71,14 +71,14 @@ describe('createCapturePlayer', () => {
     ]);
   });
 
-  it('loops the trim range at the selected speed', async () => {
+  test('loops the trim range at the selected speed', async () => {
     const { collectRequests } = await setUpPlayer(ANIMATED_PHOTO);
     const timesMs = (await collectRequests(700)).map(({ timeMs }) => timeMs);
 
     expect(timesMs).toEqual([1200, 1400, 1600, 1800, 1200, 1400]);
   });
 
-  it('applies only the last of several seeks within one frame', async () => {
+  test('applies only the last of several seeks within one frame', async () => {
     const { player, source, changeInputs, collectRequests } = await setUpPlayer(ANIMATED_PHOTO);
     changeInputs({ isPlaying: false });
     await collectRequests(1000);
@@ -90,7 +90,7 @@ describe('createCapturePlayer', () => {
     expect(seekPlayer).toHaveBeenCalledExactlyOnceWith(2300);
   });
 
-  it('presents nothing while hidden, and releases everything on close', async () => {
+  test('presents nothing while hidden, and releases everything on close', async () => {
     const { player, session, media, changeInputs, collectRequests } =
       await setUpPlayer(ANIMATED_PHOTO);
     await collectRequests(300);
@@ -101,7 +101,7 @@ describe('createCapturePlayer', () => {
     expect([session.isClosed, media.openResourceCount]).toEqual([true, 0]);
   });
 
-  it('reports a decoding error once, and stops', async () => {
+  test('reports a decoding error once, and stops', async () => {
     const { session, source, onError, collectRequests } = await setUpPlayer(ANIMATED_PHOTO);
     const error = new Error('decoder failed');
     source.readCurrentFrame = () => Promise.reject(error);

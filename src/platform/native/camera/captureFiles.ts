@@ -57,7 +57,7 @@ export async function startRecorder(
     if (!canStop) return;
     canStop = false;
     // Android rejects if the recording has just ended by itself, and still reports that end.
-    recorder.stopRecording().catch(() => {});
+    recorder.stopRecording().catch(() => undefined);
   }
 
   // iOS reports an interruption as an error, although the file is playable.

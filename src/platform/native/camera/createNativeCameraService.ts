@@ -26,7 +26,7 @@ import {
   isMicrophoneInterruption,
   startSession,
   subscribeToFailures,
-  toCameraError,
+  convertToCameraError,
 } from './sessionLifecycle';
 import type { VisionCameraLibrary } from './VisionCameraLibrary';
 
@@ -74,7 +74,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
 
   /** Captures share the queue, so that the session is never reconfigured under one. */
   const runCameraTask = <T>(task: () => Promise<T>) =>
-    enqueueTask(task).catch((error: unknown) => Promise.reject(toCameraError(error)));
+    enqueueTask(task).catch((error: unknown) => Promise.reject(convertToCameraError(error)));
 
   function handleFailure(error: AppError) {
     wasMicrophoneInterrupted = isMicrophoneInterruption(error);
@@ -88,7 +88,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     recording = null;
     stop();
     // A recorder that does not respond must not keep the camera open.
-    await awaitWithTimeout(finished, FINALIZE_TIMEOUT_MS, 'finishRecording').catch(() => {});
+    await awaitWithTimeout(finished, FINALIZE_TIMEOUT_MS, 'finishRecording').catch(() => undefined);
   }
 
   async function releaseCamera() {
@@ -171,7 +171,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
       return await openCamera(configuration);
     } catch (error) {
       await closeCamera();
-      throw toCameraError(error);
+      throw convertToCameraError(error);
     }
   }
 
@@ -179,7 +179,7 @@ export function createNativeCameraService(dependencies: CameraDependencies): Cam
     if (!activeCamera) return;
     activeCamera.zoomFactor = clampValue(zoomFactor, 1, activeCamera.maxZoom);
     // Android rejects each call that a newer one supersedes.
-    await activeCamera.controller.setZoom(activeCamera.zoomFactor).catch(() => {});
+    await activeCamera.controller.setZoom(activeCamera.zoomFactor).catch(() => undefined);
   }
 
   async function capturePhoto(outputPath: string) {

@@ -25,7 +25,7 @@ export function isMicrophoneInterruption(error: unknown): boolean {
   );
 }
 
-export function toCameraError(error: unknown): AppError {
+export function convertToCameraError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   return new AppError('camera-failed', getErrorMessage(error), { cause: error });
 }
@@ -35,7 +35,7 @@ export function subscribeToFailures(
   listener: (error: AppError) => void,
 ): Unsubscribe {
   const subscriptions = [
-    session.addOnErrorListener((error) => listener(toCameraError(error))),
+    session.addOnErrorListener((error) => listener(convertToCameraError(error))),
     session.addOnInterruptionStartedListener((reason) => {
       // iOS resumes the session by itself in the foreground.
       if (reason === 'video-device-not-available-in-background') return;

@@ -20,6 +20,6 @@ export function createNativeHapticsService(library: HapticsLibrary): HapticsServ
   };
   return {
     // Feedback is optional, so a failure does not reach the action that asked for it.
-    playHaptic: (pattern) => void players[pattern]().catch(() => {}),
+    playHaptic: (pattern) => void players[pattern]().catch(() => undefined),
   };
 }

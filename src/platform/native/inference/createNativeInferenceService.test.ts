@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createFrameAnalyzer } from '@/vision/createFrameAnalyzer';
 import type { ModelName } from '@/vision/models';
@@ -52,7 +52,7 @@ function createFixture(unloadableModelName?: ModelName) {
 }
 
 describe('createNativeInferenceService', () => {
-  it('computes the results of the shared code on the inference runtime', async () => {
+  test('computes the results of the shared code on the inference runtime', async () => {
     const { service, modelRuntimeNames } = createFixture();
     const session = service.openSession();
     const analyzer = createFrameAnalyzer();
@@ -65,7 +65,7 @@ describe('createNativeInferenceService', () => {
     expect([...modelRuntimeNames]).toEqual(['inference']);
   });
 
-  it('loads each model once, when a frame first needs it', async () => {
+  test('loads each model once, when a frame first needs it', async () => {
     const { service, loadedModels } = createFixture();
     service.openSession().close();
     expect(loadedModels).toEqual([]);
@@ -75,13 +75,13 @@ describe('createNativeInferenceService', () => {
     expect(loadedModels.slice(2)).toEqual(['person-segmentation']);
   });
 
-  it('still tracks faces when the segmentation model fails to load', async () => {
+  test('still tracks faces when the segmentation model fails to load', async () => {
     const session = createFixture('person-segmentation').service.openSession();
     await expect(session.analyzeFrame(createFaceInput([], 0, true))).rejects.toThrow('TFLite');
     expect((await session.analyzeFrame(createFaceInput([[96, 96]], 50))).faces).toHaveLength(1);
   });
 
-  it('captures only worklets and defined values', () => {
+  test('captures only worklets and defined values', () => {
     const visionModule = loadModule<Record<string, unknown>>('@/vision/createFrameAnalyzer');
     expect(findClosureFaults(visionModule.createFrameAnalyzer)).toEqual([]);
   });

@@ -66,12 +66,12 @@ export function createNativeInferenceService({
   let runtime: Worklets.WorkletRuntime | undefined;
   let nextSessionId = 0;
 
-  function runWorklet<Args extends unknown[], Result>(
-    worklet: (...args: Args) => Result,
-    ...args: Args
+  function runWorklet<Values extends unknown[], Result>(
+    worklet: (...parameters: Values) => Result,
+    ...parameters: Values
   ): Promise<Result> {
     runtime ??= worklets.createWorkletRuntime({ name: 'inference' });
-    return worklets.runOnRuntimeAsync(runtime, worklet, ...args);
+    return worklets.runOnRuntimeAsync(runtime, worklet, ...parameters);
   }
 
   async function loadModel(modelName: ModelName): Promise<void> {

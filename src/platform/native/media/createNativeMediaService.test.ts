@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { computeCropRect, FULL_FRAMING } from '@/domain/geometry';
 
@@ -15,7 +15,7 @@ const READER_OPTIONS = { uri: CLIP_URI, cropRect: FULL_FRAMING.cropRect, maxDime
 afterEach(() => vi.useRealTimers());
 
 describe('decodePhoto', () => {
-  it('returns a scaled temporary file that release deletes, and deletes earlier leftovers', async () => {
+  test('returns a scaled temporary file that release deletes, and deletes earlier leftovers', async () => {
     const { codec, files, media } = setUpNativeMedia();
     codec.photos.set(PHOTO_URI, { width: 4000, height: 3000, byteCount: 3e6 });
     await files.writeFile('decoded-photos/7.jpg', new Uint8Array(1));
@@ -30,7 +30,7 @@ describe('decodePhoto', () => {
     expect(remainingUris.map((uri) => ({ kind: 'file', uri }))).toEqual([second.payload]);
   });
 
-  it.each([
+  test.each([
     [{ width: 20_000, height: 12_501, byteCount: 1e6 }, '250 MP'],
     [{ width: 0, height: 0, byteCount: 200e6 + 1 }, '200 MB'],
   ])('refuses %o before decoding and names the limit of %s', async (header, limit) => {
@@ -45,7 +45,7 @@ describe('decodePhoto', () => {
     expect(convertPhoto).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     [10e9, 'media-undecodable'],
     [0, 'storage-full'],
   ])('with %d bytes free, fails with %s and leaves no file', async (availableBytes, code) => {
@@ -62,7 +62,7 @@ describe('decodeAudio', () => {
   const pcmBytes = new Uint8Array(Int16Array.of(8192, -8192, 16384, -32768).buffer);
   const audio = { sampleRate: 1000, channelCount: 2, startMs: 100, pcmBytes };
 
-  it.each([
+  test.each([
     [99, 103, [0, 0, 0.25, -0.25, 0.5, -1, 0, 0]],
     [101, 102, [0.5, -1]],
     [100, 101, [0.25, -0.25]],
@@ -77,13 +77,13 @@ describe('decodeAudio', () => {
     },
   );
 
-  it('returns null without an audio track', async () => {
+  test('returns null without an audio track', async () => {
     expect(await setUpNativeMedia().media.decodeAudio(CLIP_URI, 0, 1000)).toBeNull();
   });
 });
 
 describe('openVideoReader', () => {
-  it('crops natively to an even size without resampling', async () => {
+  test('crops natively to an even size without resampling', async () => {
     const { codec, media } = setUpNativeMedia();
     const cropRect = computeCropRect({ width: 1080, height: 1440 }, 390 / 844);
     const reader = await media.openVideoReader({ uri: CLIP_URI, cropRect, maxDimensionPx: 1920 });
@@ -93,7 +93,7 @@ describe('openVideoReader', () => {
     expect(reader.cropRect).toEqual(FULL_FRAMING.cropRect);
   });
 
-  it('returns one object per source frame, and seeks only backward or far forward', async () => {
+  test('returns one object per source frame, and seeks only backward or far forward', async () => {
     const { codec, media } = setUpNativeMedia();
     const reader = await media.openVideoReader(READER_OPTIONS);
 
@@ -104,7 +104,7 @@ describe('openVideoReader', () => {
     expect(codec.seekTimesMs).toEqual([500, 200, 5000]);
   });
 
-  it('replaces a decoder that the system revoked', async () => {
+  test('replaces a decoder that the system revoked', async () => {
     const { codec, media } = setUpNativeMedia();
     const reader = await media.openVideoReader(READER_OPTIONS);
     await reader.readFrame(0);
@@ -114,7 +114,7 @@ describe('openVideoReader', () => {
     expect([...codec.openReaders.keys()]).toEqual([2]);
   });
 
-  it('rejects a missing file and a track without frames, and leaves no decoder open', async () => {
+  test('rejects a missing file and a track without frames, and leaves no decoder open', async () => {
     const { codec, media } = setUpNativeMedia({ frameTimesMs: [] });
     const missingFile = media.openVideoReader({ ...READER_OPTIONS, uri: 'file:///missing.mp4' });
     await expect(missingFile).rejects.toMatchObject({ code: 'media-undecodable' });
@@ -124,7 +124,7 @@ describe('openVideoReader', () => {
     expect(codec.openReaders.size).toBe(0);
   });
 
-  it('closes after the read in flight, and opens no decoder afterwards', async () => {
+  test('closes after the read in flight, and opens no decoder afterwards', async () => {
     const { codec, media } = setUpNativeMedia();
     const reader = await media.openVideoReader(READER_OPTIONS);
 
@@ -134,7 +134,7 @@ describe('openVideoReader', () => {
     expect(codec.openReaders.size).toBe(0);
   });
 
-  it('times out when the decoder never answers', async () => {
+  test('times out when the decoder never answers', async () => {
     vi.useFakeTimers();
     const { codec, media } = setUpNativeMedia();
     codec.readFrame = () => new Promise(() => {});
@@ -152,7 +152,7 @@ describe('openVideoWriter', () => {
   const options = { outputPath: 'exports/a.mp4', size, framesPerSecond: 30, audio: null };
   const frame = { ...size, payload: { kind: 'pixels', pixels: new Uint8Array(32) } };
 
-  it('writes clipped 16-bit audio and frames in call order, then releases the encoder', async () => {
+  test('writes clipped 16-bit audio and frames in call order, then releases the encoder', async () => {
     const { codec, media } = setUpNativeMedia();
     const samples = Float32Array.of(0.5, 1, 1.5, -1.5);
     const audio = { sampleRate: 48_000, channelCount: 1, samples };
@@ -170,7 +170,7 @@ describe('openVideoWriter', () => {
     });
   });
 
-  it('cancels after the frame in flight without finishing the file', async () => {
+  test('cancels after the frame in flight without finishing the file', async () => {
     const { codec, media } = setUpNativeMedia();
     const writer = await media.openVideoWriter(options);
 
@@ -180,7 +180,7 @@ describe('openVideoWriter', () => {
     expect(codec.writers[0]).toMatchObject(expected);
   });
 
-  it('reports a failure on a full disk as storage-full, and releases the encoder', async () => {
+  test('reports a failure on a full disk as storage-full, and releases the encoder', async () => {
     const { codec, files, media } = setUpNativeMedia();
     const writer = await media.openVideoWriter(options);
     files.availableBytes = 0;
@@ -191,7 +191,7 @@ describe('openVideoWriter', () => {
     await expect(writer.cancel()).resolves.toBeUndefined();
   });
 
-  it.each([641, 0, -2, NaN])(
+  test.each([641, 0, -2, NaN])(
     'rejects a width of %d before it reaches the encoder',
     async (width) => {
       const { codec, media } = setUpNativeMedia();

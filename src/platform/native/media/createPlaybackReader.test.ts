@@ -1,5 +1,5 @@
 import type { VideoRef } from 'react-native-video';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { FULL_FRAMING } from '@/domain/geometry';
 import type { PlaybackState } from '@/services/MediaService';
@@ -36,13 +36,13 @@ describe('openPlaybackReader', () => {
   beforeEach(() => void vi.useFakeTimers());
   afterEach(() => vi.useRealTimers());
 
-  it('decodes at 960 px', async () => {
+  test('decodes at 960 px', async () => {
     const { reader } = await setUpPlayback();
     const expected = { frame: { width: 720, height: 960 }, sourceTimeMs: 2000 };
     expect(await reader.readCurrentFrame()).toMatchObject(expected);
   });
 
-  it.each([
+  test.each([
     [0, 20],
     [0.5, 22],
     [2, 28],
@@ -51,7 +51,7 @@ describe('openPlaybackReader', () => {
     expect([await readIndexAfter(0), await readIndexAfter(400)]).toEqual([20, expectedIndex]);
   });
 
-  it('holds the picture without a seek when a report lags the clock', async () => {
+  test('holds the picture without a seek when a report lags the clock', async () => {
     const { codec, reader, readIndexAfter } = await setUpPlayback();
     await readIndexAfter(500);
     codec.seekTimesMs.length = 0;
@@ -62,7 +62,7 @@ describe('openPlaybackReader', () => {
     expect(codec.seekTimesMs).toEqual([]);
   });
 
-  it('stops at the end of the loop, and restarts each loop without waiting for a seek', async () => {
+  test('stops at the end of the loop, and restarts each loop without waiting for a seek', async () => {
     const { codec, reader, readIndexAfter } = await setUpPlayback();
     for (let loopIndex = 0; loopIndex < 3; loopIndex++) {
       await readIndexAfter(0);
@@ -70,7 +70,7 @@ describe('openPlaybackReader', () => {
 
       const seekGate = Promise.withResolvers<void>();
       const { seekReader } = codec;
-      codec.seekReader = (...args) => seekGate.promise.then(() => seekReader(...args));
+      codec.seekReader = (...parameters) => seekGate.promise.then(() => seekReader(...parameters));
       reader.setPlaybackState(PLAYING);
       expect(await readIndexAfter(0)).toBe(20);
       seekGate.resolve();
@@ -78,7 +78,7 @@ describe('openPlaybackReader', () => {
     expect(codec.openReaders.size).toBe(2);
   });
 
-  it('follows a trim handle backward with one decoder while paused', async () => {
+  test('follows a trim handle backward with one decoder while paused', async () => {
     const { codec, reader, readIndexAfter } = await setUpPlayback({ rate: 0 });
     await readIndexAfter(0);
 
@@ -88,7 +88,7 @@ describe('openPlaybackReader', () => {
     expect(codec.openReaders.size).toBe(1);
   });
 
-  it('never queues a read behind the one in flight', async () => {
+  test('never queues a read behind the one in flight', async () => {
     const { reader } = await setUpPlayback();
     const firstRead = reader.readCurrentFrame();
     vi.advanceTimersByTime(300);
@@ -96,7 +96,7 @@ describe('openPlaybackReader', () => {
     expect(await reader.readCurrentFrame()).toBe(await firstRead);
   });
 
-  it('releases both decoders, also when closed during a read', async () => {
+  test('releases both decoders, also when closed during a read', async () => {
     const { codec, reader, readIndexAfter } = await setUpPlayback();
     await readIndexAfter(0);
     reader.setPlaybackState({ ...PLAYING, positionMs: 2500, loopStartMs: 2500 });

@@ -8,10 +8,10 @@ import type { PurchaseService, PurchaseUpdate } from '@/services/PurchaseService
 
 import type { NativePlatform } from '../NativePlatform';
 import {
-  toErrorUpdate,
-  toOwnedPurchase,
-  toProduct,
-  toPurchaseRequest,
+  convertToErrorUpdate,
+  convertToOwnedPurchase,
+  convertToProduct,
+  convertToPurchaseRequest,
   type StoreProductIds,
   type StorePurchase,
 } from './storeRecords';
@@ -57,10 +57,10 @@ export function createNativePurchaseService(dependencies: {
   function deliverPurchase(purchase: StorePurchase) {
     if (purchase.purchaseState === 'pending') return emitUpdate({ status: 'pending' });
     if (purchase.purchaseState !== 'purchased' || deliveredPurchases.has(purchase.id)) return;
-    const owned = toOwnedPurchase(purchase, storeProductIds);
+    const owned = convertToOwnedPurchase(purchase, storeProductIds);
     if (!owned || (purchase.transactionReasonIOS === 'RENEWAL' && !isAwaitingOutcome)) {
       // Refunds and renewals reach the app through queryPurchases, which also retries this call.
-      iap.finishTransaction({ purchase, isConsumable: false }).catch(() => {});
+      iap.finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
       return;
     }
     deliveredPurchases.set(purchase.id, purchase);
@@ -69,7 +69,7 @@ export function createNativePurchaseService(dependencies: {
 
   /** A failed purchase both rejects and emits an event, and a failed query also emits one. */
   function deliverError(error: { code?: string; message: string }) {
-    if (isAwaitingOutcome) emitUpdate(toErrorUpdate(error));
+    if (isAwaitingOutcome) emitUpdate(convertToErrorUpdate(error));
   }
 
   async function queryPurchases() {
@@ -82,7 +82,9 @@ export function createNativePurchaseService(dependencies: {
           );
     unfinishedPurchases.forEach(deliverPurchase);
     return {
-      owned: purchases.flatMap((purchase) => toOwnedPurchase(purchase, storeProductIds) ?? []),
+      owned: purchases.flatMap(
+        (purchase) => convertToOwnedPurchase(purchase, storeProductIds) ?? [],
+      ),
       hasPendingPurchase:
         hasDeferredPayment || purchases.some((purchase) => purchase.purchaseState === 'pending'),
     };
@@ -106,13 +108,13 @@ export function createNativePurchaseService(dependencies: {
   return {
     async fetchProducts() {
       const products = await callStore('fetchProducts', () => fetchStoreProducts(PRODUCT_IDS));
-      return products.map(({ id, storeProduct }) => toProduct(id, storeProduct));
+      return products.map(({ id, storeProduct }) => convertToProduct(id, storeProduct));
     },
     async requestPurchase(productId) {
       // Offer tokens expire, so each purchase fetches its product again.
       const [product] = await callStore('fetchProducts', () => fetchStoreProducts([productId]));
       isAwaitingOutcome = true;
-      iap.requestPurchase(toPurchaseRequest(product.storeProduct)).then((result) => {
+      iap.requestPurchase(convertToPurchaseRequest(product.storeProduct)).then((result) => {
         // For a product that is already owned, StoreKit returns the old transaction without an event.
         const purchase = [result ?? []].flat().at(0);
         if (!isAwaitingOutcome || !purchase) return;
@@ -123,7 +125,7 @@ export function createNativePurchaseService(dependencies: {
     subscribeToUpdates(listener) {
       // An unfinished transaction that was delivered before this listener existed is still due.
       deliveredPurchases.clear();
-      callStore('queryPurchases', queryPurchases).catch(() => {});
+      callStore('queryPurchases', queryPurchases).catch(() => undefined);
       return updates.subscribe(listener);
     },
     async finishTransaction(transactionId) {

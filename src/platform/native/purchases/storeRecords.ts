@@ -15,7 +15,7 @@ export type StoreProductIds = Record<ProductId, string>;
 export type StorePurchase = Purchase & Partial<Omit<PurchaseAndroid & PurchaseIOS, keyof Purchase>>;
 
 /** Returns null for a pending, refunded or replaced purchase, and for an unknown product. */
-export function toOwnedPurchase(
+export function convertToOwnedPurchase(
   purchase: StorePurchase,
   storeProductIds: StoreProductIds,
 ): OwnedPurchase | null {
@@ -38,12 +38,14 @@ function findBasePlanOffer(product: ProductOrSubscription) {
   );
 }
 
-export function toProduct(id: ProductId, storeProduct: ProductOrSubscription): Product {
+export function convertToProduct(id: ProductId, storeProduct: ProductOrSubscription): Product {
   const { displayPrice, price } = findBasePlanOffer(storeProduct) ?? storeProduct;
   return { id, displayPrice, price: price ?? null };
 }
 
-export function toPurchaseRequest(product: ProductOrSubscription): MutationRequestPurchaseArgs {
+export function convertToPurchaseRequest(
+  product: ProductOrSubscription,
+): MutationRequestPurchaseArgs {
   const sku = product.id;
   if (product.type === 'in-app') {
     return { type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } };
@@ -54,7 +56,7 @@ export function toPurchaseRequest(product: ProductOrSubscription): MutationReque
 }
 
 /** `error` is a rejection reason, or the plain object of an error event. */
-export function toErrorUpdate(error: { code?: string; message: string }): PurchaseUpdate {
+export function convertToErrorUpdate(error: { code?: string; message: string }): PurchaseUpdate {
   switch (error.code) {
     case 'user-cancelled':
       return { status: 'cancelled' };

@@ -21,7 +21,7 @@ export function playVideoTrack(
   video.srcObject = new browser.MediaStream([track]);
   // Pending until the first frame, and rejected if `stop` comes first. The camera screen detects a
   // stream without frames.
-  video.play().catch(() => {});
+  video.play().catch(() => undefined);
 
   let callbackId = video.requestVideoFrameCallback(function handleFrame() {
     callbackId = video.requestVideoFrameCallback(handleFrame);

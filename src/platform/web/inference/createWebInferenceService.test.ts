@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import type { VisionResult } from '@/domain/vision';
 
@@ -22,7 +22,7 @@ function createFixture() {
 describe('createWebInferenceService', () => {
   beforeEach(() => void vi.stubGlobal('location', new URL('http://localhost/review/1')));
 
-  it('starts the worker at the first frame and transfers the pixels', () => {
+  test('starts the worker at the first frame and transfers the pixels', () => {
     const { service, createWorker, getWorker } = createFixture();
     service.openSession().close();
     expect(createWorker).not.toHaveBeenCalled();
@@ -34,7 +34,7 @@ describe('createWebInferenceService', () => {
     expect(transferList).toContain(input.pixels.buffer);
   });
 
-  it('delivers each response to its own session', async () => {
+  test('delivers each response to its own session', async () => {
     const { service, respond } = createFixture();
     const calls = [0, 1].map(() => service.openSession().analyzeFrame(createFaceInput([], 0)));
     respond({ sessionId: 1, result: RESULT });
@@ -43,7 +43,7 @@ describe('createWebInferenceService', () => {
     await expect(calls[1]).resolves.toEqual(RESULT);
   });
 
-  it('rejects when the worker fails, and starts another for the next frame', async () => {
+  test('rejects when the worker fails, and starts another for the next frame', async () => {
     const { service, createWorker, getWorker } = createFixture();
     const session = service.openSession();
     const call = session.analyzeFrame(createFaceInput([], 0));
