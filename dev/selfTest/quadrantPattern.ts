@@ -12,7 +12,7 @@ export const QUADRANT_COLORS = [
 /** Neither side is a multiple of 16, so codecs have to pad and crop. */
 export const PATTERN_SIZE = { width: 360, height: 600 };
 
-/** Chromium's conversion to RGBA is 8 levels off in blue. A wrong matrix or range is 12 or more. */
+/** A wrong matrix or range is 12 levels off, or more. */
 const COLOR_TOLERANCE_LEVELS = 10;
 /** Padding that a codec fails to crop turns the last pixel green or black. */
 const EDGE_TOLERANCE_LEVELS = 16;
