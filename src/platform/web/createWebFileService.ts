@@ -6,6 +6,11 @@ import { getErrorName } from './getErrorName';
 /** Separates the app's files from expo-sqlite's, which share the origin private file system. */
 export const APP_DIRECTORY_NAME = 'app';
 
+/** TypeScript's DOM library lacks `move`, which Chromium, Firefox and Safari offer in OPFS. */
+type MovableFileHandle = FileSystemFileHandle & {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
 function splitPath(path: string): { directoryPath: string; name: string } {
   const segments = path.split('/').filter(Boolean);
   return { directoryPath: segments.slice(0, -1).join('/'), name: segments.at(-1) ?? '' };
@@ -19,6 +24,11 @@ async function ignoreMissingEntry<T>(operation: Promise<T>): Promise<T | null> {
     if (getErrorName(error) === 'NotFoundError') return null;
     throw error;
   }
+}
+
+function translateWriteError(cause: unknown, description: string): unknown {
+  if (getErrorName(cause) !== 'QuotaExceededError') return cause;
+  return new AppError('storage-full', `No space for ${description}`, { cause });
 }
 
 /** Stores files in the origin private file system (OPFS). */
@@ -72,8 +82,7 @@ export function createWebFileService(
       revokeObjectUrls(path);
     } catch (cause) {
       if (isNewFile) await deletePath(path);
-      if (getErrorName(cause) !== 'QuotaExceededError') throw cause;
-      throw new AppError('storage-full', `No space for ${blob.size} bytes at ${path}`, { cause });
+      throw translateWriteError(cause, `${blob.size} bytes at ${path}`);
     }
   }
 
@@ -87,8 +96,15 @@ export function createWebFileService(
     hasFile,
     writeFile: (path, bytes) => writeBlob(path, new Blob([bytes])),
     async moveFile(sourcePath, destinationPath) {
-      await copyFile(sourcePath, destinationPath);
-      await deletePath(sourcePath);
+      const file = (await openFile(sourcePath)) as MovableFileHandle;
+      const { directoryPath, name } = splitPath(destinationPath);
+      await deletePath(destinationPath);
+      try {
+        await file.move(await openDirectory(directoryPath, true), name);
+      } catch (cause) {
+        throw translateWriteError(cause, destinationPath);
+      }
+      revokeObjectUrls(sourcePath);
     },
     async listDirectory(path) {
       const directory = await ignoreMissingEntry(openDirectory(path));
