@@ -68,7 +68,7 @@ test('a photo goes from a fresh install to the Gallery by keyboard, with no axe 
 
   await pressButton(page, 'Gallery');
   await checkScreen(page, 'Today');
-  await pressByKeyboard(page.getByRole('button', { name: /^Delete Pearl/ }));
+  await pressByKeyboard(page.getByRole('button', { name: /^Delete Photo, Pearl/ }));
   await checkScreen(page, 'Delete this photo?');
   await pressButton(page, 'Delete');
   await checkScreen(page, 'Nothing captured yet');

@@ -3,7 +3,7 @@ import { listStoredFiles } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { saveCapture, waitForReviewPicture } from '../support/reviewSteps';
 import { enterCamera, getButton, returnToCamera, selectOption, takePhoto } from '../support/steps';
-import { swipeFrom } from '../support/touch';
+import { dragFingers } from '../support/touch';
 import {
   MAX_UNMARKED_OPACITY,
   measureWatermarkOpacity,
@@ -32,7 +32,8 @@ test('acceptance 10: a swipe deletes one of two captures with its files', async 
   // Each has a source and a thumbnail, and the newer one has an export.
   expect([olderPaths.length, paths.length]).toEqual([2, 5]);
 
-  await swipeFrom(items.first().getByRole('button', { name: /^Delete/ }), [-240, 0]);
+  const { x, y, width, height } = (await items.first().boundingBox())!;
+  await dragFingers(page, { from: [x + width - 4, y + height / 2], to: [1, y + height / 2] });
 
   await expect(items).toHaveCount(1);
   await expect.poll(() => listStoredFiles(page)).toEqual(olderPaths);

@@ -41,7 +41,8 @@ export const CaptureTile = memo(function CaptureTile(props: CaptureTileProps) {
   const effectText = describeEffect(capture);
   const mediaText = describeMedia(capture);
   const timeText = describeCreationTime(capture, clock.getEpochMs());
-  const description = [effectText, mediaText, timeText].join(', ');
+  // In the order of the visible texts, by which voice control finds the tile.
+  const description = [mediaText, effectText, timeText].join(', ');
 
   return (
     <View testID="gallery-item" style={[styles.tile, { height }]}>
