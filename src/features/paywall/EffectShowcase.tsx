@@ -2,11 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DEFAULT_EFFECT_SETTINGS } from '@/domain/effects';
+import { getGlowName, getLookName } from '@/features/effects/effectNames';
 import { selectAppState } from '@/features/shell/lifecycleSlice';
-import { GLOWS } from '@/rendering/glows';
-import { LOOKS } from '@/rendering/looks';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { strings } from '@/ui/strings';
@@ -16,15 +16,23 @@ import { colors, gradients, radii, spacing } from '@/ui/tokens';
 import { SHOWCASE_SCENE, useShowcaseSession } from './useShowcaseSession';
 
 const SLIDE_DURATION_MS = 2800;
+const MIN_VISIBLE_HEIGHT = 170;
 
-const PRO_GLOWS = GLOWS.filter((glow) => !glow.isFree);
-const SLIDES = LOOKS.filter((look) => !look.isFree).map((look, index) => {
-  const glow = PRO_GLOWS[index % PRO_GLOWS.length];
-  return {
-    name: strings.effects.formatEffectName(look.name, glow.name),
-    effect: { ...DEFAULT_EFFECT_SETTINGS, intensity: 90, lookId: look.id, glowId: glow.id },
-  };
-});
+/** Each Pro glow, on a Pro look that suits it. */
+const PAIRINGS = [
+  { lookId: 'aurora', glowId: 'stars' },
+  { lookId: 'liquid-gold', glowId: 'glint' },
+  { lookId: 'soap-film', glowId: 'bubbles' },
+  { lookId: 'hologram', glowId: 'streaks' },
+  { lookId: 'prism', glowId: 'dust' },
+  { lookId: 'frost', glowId: 'flakes' },
+  { lookId: 'silk', glowId: 'bokeh' },
+] as const;
+
+const SLIDES = PAIRINGS.map(({ lookId, glowId }) => ({
+  name: strings.effects.formatEffectName(getLookName(lookId), getGlowName(glowId)),
+  effect: { ...DEFAULT_EFFECT_SETTINGS, intensity: 90, lookId, glowId },
+}));
 
 function LiveSlides() {
   const { PreviewView } = useServices().views;
@@ -54,10 +62,16 @@ function LiveSlides() {
 
 /** Cycles through the Pro looks and glows, rendered live on the bundled scene while it is visible. */
 export function EffectShowcase() {
+  const topInset = useSafeAreaInsets().top;
   const isFocused = useIsFocused();
   const isInBackground = useAppSelector(selectAppState) === 'background';
   return (
-    <View accessible role="img" aria-label={strings.paywall.showcase} style={styles.showcase}>
+    <View
+      accessible
+      role="img"
+      aria-label={strings.paywall.showcase}
+      style={[styles.showcase, { minHeight: topInset + MIN_VISIBLE_HEIGHT }]}
+    >
       <Image source={SHOWCASE_SCENE} resizeMode="cover" style={styles.picture} />
       {isFocused && !isInBackground && <LiveSlides />}
       <View style={[styles.picture, styles.fade]} />
@@ -66,7 +80,7 @@ export function EffectShowcase() {
 }
 
 const styles = StyleSheet.create({
-  showcase: { flexGrow: 1, minHeight: 170, alignItems: 'center', justifyContent: 'flex-end' },
+  showcase: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
   picture: { position: 'absolute', width: '100%', height: '100%' },
   fade: { backgroundImage: gradients.backgroundFade },
   caption: {

@@ -14,6 +14,7 @@ import { IconButton } from '@/ui/IconButton';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
 import { colors, sizes, spacing } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import { ActivePlanNotice } from './ActivePlanNotice';
 import { BenefitList } from './BenefitList';
@@ -24,6 +25,7 @@ import { PurchaseForm } from './PurchaseForm';
 export function PaywallScreen() {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const isFocused = useIsFocused();
   const isPro = useAppSelector(selectTier) === 'pro';
   const isRestoring = useAppSelector(selectPurchaseStatus) === 'restoring';
@@ -62,8 +64,8 @@ export function PaywallScreen() {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <EffectShowcase />
-        <View style={styles.body}>
-          <Text role="heading" variant="display" style={styles.title}>
+        <View style={[styles.body, isShortWindow && styles.shortBody]}>
+          <Text role="heading" variant={isShortWindow ? 'title' : 'display'} style={styles.title}>
             {isPro ? strings.paywall.proTitle : strings.paywall.title}
           </Text>
           <BenefitList />
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
   opaque: { backgroundColor: colors.background },
   restoreButton: { backgroundColor: colors.overlay },
   content: { flexGrow: 1 },
-  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  shortBody: { gap: spacing.sm },
   title: { textAlign: 'center' },
 });

@@ -27,7 +27,7 @@ export function ProductCard({ product, savingPercent, isSelected, onSelect }: Pr
         <Text variant="label" color={isSelected ? 'text' : 'textSecondary'}>
           {name}
         </Text>
-        <Text variant="headline" adjustsFontSizeToFit numberOfLines={1}>
+        <Text variant="title" adjustsFontSizeToFit numberOfLines={1}>
           {product.displayPrice}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -50,13 +50,12 @@ const styles = StyleSheet.create({
     flex: 1,
     padding: spacing.xxs,
     borderRadius: radii.lg,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   selectedOutline: { backgroundImage: gradients.iridescent },
   card: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,

@@ -40,17 +40,17 @@ export function PurchaseForm() {
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products.at(0);
   if (!selectedProduct) {
     return (
-      <>
+      <View style={styles.form}>
         {isUnconfirmed && <Notice icon={WifiOff} {...strings.paywall.unconfirmed} />}
         <Notice icon={WifiOff} isError {...strings.errors['store-unavailable']} />
         <Button variant="primary" label={strings.common.retry} onPress={reloadProducts} />
-      </>
+      </View>
     );
   }
 
   const productStrings = strings.paywall.products[selectedProduct.id];
   return (
-    <>
+    <View style={styles.form}>
       <View role="radiogroup" aria-label={strings.paywall.plans} style={styles.products}>
         {products.map((product) => (
           <ProductCard
@@ -75,13 +75,14 @@ export function PurchaseForm() {
       <Text variant="caption" color="textSecondary" style={styles.terms}>
         {productStrings.formatTerms(selectedProduct.displayPrice)}
       </Text>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // As tall as the loaded form, so that the screen does not shift when the prices arrive.
   placeholder: { height: 202 },
+  form: { gap: spacing.md },
   products: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },
   terms: { minHeight: 28, textAlign: 'center' },
 });

@@ -58,6 +58,8 @@ export function SettingsScreen() {
             isOn={prefs.analyticsEnabled}
             onChange={(analyticsEnabled) => dispatch(prefsChanged({ analyticsEnabled }))}
           />
+        </ListSection>
+        <ListSection>
           <LinkRow icon={Info} href="/settings/about" label={settings.about} />
         </ListSection>
       </ScreenScrollView>

@@ -1,5 +1,5 @@
 export const paywall = {
-  title: 'Every look, in motion',
+  title: 'Film it all with Pro',
   proTitle: 'You have Pro',
   benefits: {
     formatLooks: (lookCount: number) => `Export clips with all ${lookCount} looks`,

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { Capture } from '@/domain/capture';
+import { useFileUri } from '@/features/captures/useFileUri';
 import { useRenderStatus } from '@/features/effects/useRenderStatus';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import type { RenderOutput } from '@/services/RenderService';
@@ -16,6 +17,7 @@ export function Filmstrip({ capture, output }: { capture: Capture; output: Rende
   const { hasFrame } = useRenderStatus(output);
   const services = useServices();
   const policy = useAppSelector(selectExportPolicy);
+  const thumbnailUri = useFileUri(capture.thumbUri);
   const [frameUris, setFrameUris] = useState<string[]>([]);
 
   const renderFrames = useEffectEvent((signal: AbortSignal) =>
@@ -37,11 +39,11 @@ export function Filmstrip({ capture, output }: { capture: Capture; output: Rende
   return (
     <View aria-hidden testID="filmstrip" style={styles.filmstrip}>
       {Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, frameIndex) => {
-        // The newest frame stands in for those that are not rendered yet.
-        const uri = frameUris.at(frameIndex) ?? frameUris.at(-1);
+        // The newest frame, or the thumbnail, stands in for those that are not rendered yet.
+        const uri = frameUris.at(frameIndex) ?? frameUris.at(-1) ?? thumbnailUri;
         return (
           <View key={frameIndex} style={styles.frame}>
-            {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+            {uri !== null && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
           </View>
         );
       })}
