@@ -1,10 +1,11 @@
 'worklet';
 
 import { renderBodyMap } from './bodyMap';
+import type { FaceMap } from './faceMap';
 import { computeTexelSize } from './frameAnalysis';
-import { disableFiltering, type ProgramCall, type Texture } from './graphics/drawProgram';
+import type { ProgramCall, Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
-import { getPixelsPerUnit } from './graphics/pictureSpace';
+import { getPixelsPerUnit, listSurroundingRects } from './graphics/pictureSpace';
 import type { Lighting } from './lighting';
 import type { LookOutput } from './lookOutput';
 import { prefilterPattern, renderPattern } from './lookPattern';
@@ -24,18 +25,11 @@ export interface LookParameters extends Lighting {
   opacity: number;
 }
 
-/** The full-resolution draw calls of a look. */
-export interface LookCalls {
-  composite: ProgramCall;
-  /** Removes the detail from faces. As a layer, it spares every other pixel a read of the face map. */
-  faceLayer: ProgramCall | null;
-}
-
 export interface LookPlan {
   /** The low-resolution calls: the material, then the controls if the look has them. */
   shadingCalls: ProgramCall[];
-  /** `shadingMaps` are the results of `shadingCalls`. */
-  createFinalCalls(shadingMaps: Texture[]): LookCalls;
+  /** `shadingMaps` are the results of `shadingCalls`. The calls cover at least `area`. */
+  createFinalCalls(shadingMaps: Texture[], area: ProgramCall['area']): ProgramCall[];
 }
 
 /** Returns the values of the uniforms that every per-frame stage declares first. */
@@ -52,21 +46,34 @@ function listLookUniforms(
   );
 }
 
+function listDetailCalls(
+  look: LookDefinition,
+  detailCall: ProgramCall,
+  plainCall: ProgramCall,
+): ProgramCall[] {
+  const { extent, area } = detailCall;
+  if (area || !look.computeClearRect) return [detailCall];
+  const clearRect = look.computeClearRect(extent);
+  return [
+    { ...detailCall, area: listSurroundingRects(extent, clearRect) },
+    { ...plainCall, area: [clearRect] },
+  ];
+}
+
+/** Removes the detail from faces. As a layer, it spares every other pixel a read of the face map. */
 function createFaceLayer(
-  { faceMap }: Scene,
+  faceMap: FaceMap,
   look: LookDefinition,
   plainCall: ProgramCall,
-): ProgramCall | null {
-  return (
-    faceMap && {
-      program: createFaceLayerProgram(look),
-      extent: plainCall.extent,
-      uniforms: plainCall.uniforms.concat(look.faceDetailFade ?? 0),
-      textures: plainCall.textures.concat(faceMap),
-      area: [look.faceDetailFade ? faceMap.faceBounds : faceMap.featureBounds],
-      isBlended: true,
-    }
-  );
+): ProgramCall {
+  return {
+    program: createFaceLayerProgram(look),
+    extent: plainCall.extent,
+    uniforms: plainCall.uniforms.concat(look.faceDetailFade ?? 0),
+    textures: plainCall.textures.concat(faceMap),
+    area: [look.faceDetailFade ? faceMap.faceBounds : faceMap.featureBounds],
+    isBlended: true,
+  };
 }
 
 export function planLook(
@@ -98,25 +105,28 @@ export function planLook(
       program: declareFaceSlots(program, faces),
       textures: surfaceInputs.textures.concat(bodyMap ?? surfaceMap, patternMap ?? []),
     })),
-    createFinalCalls([materialMap, controlsMap]) {
+    createFinalCalls([materialMap, controlsMap], area) {
       const plainCall = {
         program: createPlainProgram(look),
         extent,
         uniforms: [parameters.opacity],
         textures: [output.sourceMap, materialMap],
+        area,
       };
-      if (!look.detail) return { composite: plainCall, faceLayer: null };
-      const composite = {
+      if (!look.detail) return [plainCall];
+      const detailCall = {
+        ...plainCall,
         program: createDetailProgram(look, look.detail),
-        extent,
         uniforms: uniforms.concat(plainCall.uniforms, 1 / getPixelsPerUnit(output.size)),
-        textures: [disableFiltering(spectralMap)].concat(
+        textures: [spectralMap].concat(
           plainCall.textures,
           patternMap ? prefilterPattern(graphics, look.id, patternMap, extent, output) : [],
           controlsMap ?? [],
         ),
       };
-      return { composite, faceLayer: createFaceLayer(scene, look, plainCall) };
+      return listDetailCalls(look, detailCall, plainCall).concat(
+        faceMap ? createFaceLayer(faceMap, look, plainCall) : [],
+      );
     },
   };
 }

@@ -97,11 +97,10 @@ export function planFrame(
   return {
     shadingCalls,
     createFinalPass(shadingMaps) {
-      const { composite, faceLayer } = createFinalCalls(shadingMaps);
+      const lookCalls = createFinalCalls(shadingMaps, personLayer?.effectArea);
       return (canvas) => {
         const drawCall = (call: ProgramCall) => drawProgram(graphics, canvas, output.size, call);
-        drawCall({ ...composite, area: personLayer?.effectArea });
-        if (faceLayer) drawCall(faceLayer);
+        lookCalls.forEach(drawCall);
         drawGlow?.(canvas);
         personLayer?.calls.forEach(drawCall);
       };

@@ -158,7 +158,7 @@ describe('face map', () => {
       FULL_FRAMING,
     );
     commands.setVisionResult(1, { faces: [face], personMask: null, isPersonDetected: true });
-    using _ = vi.spyOn(looks, 'getLookDefinition').mockReturnValue({
+    using getLook = vi.spyOn(looks, 'getLookDefinition').mockReturnValue({
       id: 'black',
       name: 'Black',
       baseSaturation: 1,
@@ -167,6 +167,7 @@ describe('face map', () => {
       faceDetailFade: 0.5,
     });
     const output = commands.renderVideoFrame(1, createFrameParameters({ intensity: 100 }), SIZE);
+    expect(getLook).toHaveBeenCalled();
     const readRed = (x: number, y: number) =>
       readColor(output as TestPicture, Math.floor(x * SIZE.width), Math.floor(y * SIZE.height))[0] /
       SKIN_COLOR[0];

@@ -35,6 +35,18 @@ export function createFullRect(size: Size): Rect {
   return { x: 0, y: 0, width: size.width, height: size.height };
 }
 
+/** Returns the four parts of a picture of `extent` that lie around `rect`. */
+export function listSurroundingRects(extent: Size, { x, y, width, height }: Rect): Rect[] {
+  const left = -extent.width / 2;
+  const top = -extent.height / 2;
+  return [
+    { x: left, y: top, width: extent.width, height: y - top },
+    { x: left, y, width: x - left, height },
+    { x: x + width, y, width: -left - x - width, height },
+    { x: left, y: y + height, width: extent.width, height: -top - y - height },
+  ];
+}
+
 /** Maps the pixels of an image of `size`, which covers the whole picture, to picture space. */
 export function computeCoverTransform(size: Size, extent: Size): AffineTransform {
   const { width, height } = extent;

@@ -94,18 +94,22 @@ export const bismuth: LookDefinition = {
   `,
   detail: `
     ${METAL_LAYERS_SKSL}
-    // The second order of the oxide: gold, pink, violet, blue and teal.
-    const float MIN_THICKNESS_NM = 131.0;
-    const float MAX_THICKNESS_NM = 200.0;
-    const float3 METAL_COLOR = float3(1.06, 0.9, 1.04);
+
+    // The second order of the oxide: gold, pink, violet, blue and teal. It fits one interference
+    // minimum per channel to sampleMetalOxide from 131 to 200 nm, which would be a fifth read.
+    float3 computeOxideColor(float growth) {
+      float3 offset = growth - float3(0.75, 0.41, 0.03);
+      float3 cancellation = float3(0.0608, 0.0539, 0.0334) / (float3(0.0476, 0.0833, 0.0455) + offset * offset);
+      return max(float3(1.187, 0.969, 1.078) - cancellation, 0.0);
+    }
 
     float3 shadeDetail(Detail detail) {
       float growth = abs(2.0 * fract(1.4 * detail.pattern.r + huePhase) - 1.0);
-      float3 oxide = sampleMetalOxide(mix(MIN_THICKNESS_NM, MAX_THICKNESS_NM, growth), 1.0);
+      float3 oxide = computeOxideColor(growth);
       float gleam = computeBump(3.0 * (detail.pattern.g - detail.controls.r));
       float brightness = detail.pattern.b * (1.2 + 0.6 * gleam);
       // Only the bevels and the terraces that mirror the light exceed 1 and turn white.
-      return blendMetalLayers(detail, oxide * METAL_COLOR * brightness + max(brightness - 1.1, 0.0));
+      return blendMetalLayers(detail, oxide * brightness + max(brightness - 1.1, 0.0));
     }
   `,
 };

@@ -1,6 +1,17 @@
+import type { Size } from '@/domain/geometry';
+
 import type { LookDefinition } from './lookDefinition';
+import type { Rect } from '../graphics/pictureSpace';
 import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
+
+/** The rectangle between four corners of the table that `bakePattern` draws. */
+function computeClearRect(extent: Size): Rect {
+  'worklet';
+  const width = 0.61 * (0.25 + 0.75 * extent.width);
+  const height = 0.44 * (0.25 + 0.75 * extent.height);
+  return { x: -width / 2, y: -height / 2 - 0.12 * (extent.height - 1), width, height };
+}
 
 /** The view through a brilliant-cut gem: a clear table, ringed by facets that refract and disperse. */
 export const crystal: LookDefinition = {
@@ -83,6 +94,7 @@ export const crystal: LookDefinition = {
       return float4(0.5 + 0.5 * flashSlope, 0, subject.foregroundWeight);
     }
   `,
+  computeClearRect,
   detail: `
     const float REFRACTION = 0.09;
     const float3 SHADOW_COLOR = float3(0.2, 0.28, 0.56);

@@ -1,3 +1,7 @@
+import type { Size } from '@/domain/geometry';
+
+import type { Rect } from '../graphics/pictureSpace';
+
 /** A static texture, rendered once from SkSL. */
 export interface LookPattern {
   /** Defines `float4 bakePattern(float2 position)`. Each channel stores 0 to 1 in 8 bits. */
@@ -25,4 +29,6 @@ export interface LookDefinition {
   detail?: string;
   /** The share of `detail` that is removed from a tracked face, from 0 (the default) to 1. */
   faceDetailFade?: number;
+  /** A worklet. Returns a part of picture space that `detail` leaves unchanged, and so can skip. */
+  computeClearRect?(extent: Size): Rect;
 }

@@ -67,6 +67,18 @@ test('consecutive frames differ equally at 0 s, 1 h and 7 days', () => {
   for (const step of laterSteps) expect(step).toBeCloseTo(firstStep, 1);
 });
 
+test.each(LOOKS.map(({ id }) => getLookDefinition(id)).filter((look) => look.computeClearRect))(
+  '$id has no detail in its clear rect',
+  (look) => {
+    const output = renderLook(look.id);
+    using computeClearRect = vi
+      .spyOn(look, 'computeClearRect')
+      .mockReturnValue({ x: 0, y: 0, width: 0, height: 0 });
+    expect(output).toEqual(renderLook(look.id));
+    expect(computeClearRect).toHaveBeenCalled();
+  },
+);
+
 describe.each(LOOKS)('$id', ({ id }) => {
   test('changes the picture, responds to tilt, and is continuous across the hue wrap', () => {
     const upright = renderLook(id, 0.125);
