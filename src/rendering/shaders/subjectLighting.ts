@@ -51,7 +51,8 @@ export const SUBJECT_LIGHTING_SKSL = `
   // shading. It spares skin colours, which may be an arm, vivid objects, which would turn muddy, and
   // dark or coloured clothes, which already stand out.
   Material coatSubject(Material material, Surface surface, Subject subject, float3 color) {
-    float skinLikelihood = smoothstep(0.06, 0.15, surface.skinWeight);
+    // skinWeight is blurred, so alone it would spare a pale line along the collar.
+    float skinLikelihood = smoothstep(0.06, 0.15, min(surface.skinWeight, 1.5 * exposureGain * (surface.color.r - surface.color.b)));
     float saturation = computeChroma(surface.color) / (getMaxChannel(surface.color) + 0.1);
     float paleness = smoothstep(0.2, 0.55, surface.tone) * saturate(2.4 - 7.0 * saturation);
     float opacity = subject.clothingWeight * paleness * (0.9 - 0.8 * skinLikelihood)
