@@ -28,12 +28,20 @@ const MIN_EFFECT_DIFFERENCE = 12;
 const MAX_REVIEW_DIFFERENCE = 6;
 
 const FRAME_DURATION_MS = 1000 / 30;
+/** A pan gesture ignores the movement before its activation. This is half a touch target. */
+const MAX_DRAG_ERROR_PX = 22;
 
+/** Drags the handle near `trimEndMs`. A drag is not exact to one frame, so keys set the value. */
 async function dragTrimEnd(page: Page, trimEndMs: number): Promise<void> {
   const handle = page.getByRole('slider', { name: 'Trim end' });
-  const durationMs = Number(await handle.getAttribute('aria-valuemax'));
+  const readTrimEndMs = async () => Number(await handle.getAttribute('aria-valuenow'));
+  const durationMs = await readTrimEndMs();
   const { width } = (await page.getByTestId('filmstrip').boundingBox())!;
   await swipeFrom(handle, [width * (trimEndMs / durationMs - 1), 0]);
+  await expect
+    .poll(async () => (Math.abs((await readTrimEndMs()) - trimEndMs) * width) / durationMs)
+    .toBeLessThan(MAX_DRAG_ERROR_PX);
+  await trimClip(page, trimEndMs);
 }
 
 async function readFirstSourceFrame(page: Page): Promise<Buffer> {
