@@ -74,15 +74,16 @@ export function EffectShowcase() {
     >
       <Image source={SHOWCASE_SCENE} resizeMode="cover" style={styles.picture} />
       {isFocused && !isInBackground && <LiveSlides />}
-      <View style={[styles.picture, styles.fade]} />
+      <View style={styles.fade} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  showcase: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
-  fade: { backgroundImage: gradients.backgroundFade },
+  showcase: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  // The scene's subject is above its centre, so the bottom is cropped.
+  picture: { position: 'absolute', top: 0, width: '100%', height: '140%' },
+  fade: { position: 'absolute', inset: 0, backgroundImage: gradients.backgroundFade },
   caption: {
     zIndex: 1,
     marginBottom: spacing.md,
