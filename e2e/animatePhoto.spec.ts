@@ -1,6 +1,5 @@
 import { extractClipFrames, probeClip } from './support/clips';
 import { expect, test } from './support/fixtures';
-import { computeMeanDifference, decodeImage } from './support/images';
 import {
   createScenePhoto,
   editEffect,
@@ -10,6 +9,7 @@ import {
   waitForReviewPicture,
 } from './support/reviewSteps';
 import { getButton, selectGlow } from './support/steps';
+import { computeMeanDifference, decodeImage } from '../tests/support/images';
 
 const FRAME_COUNT = 120;
 

@@ -5,7 +5,6 @@ import { extractClipFrames, probeClip } from './support/clips';
 import { PRO_PRESET } from './support/fakes';
 import { listStoredFiles } from './support/files';
 import { expect, test } from './support/fixtures';
-import { compareImageFiles, decodeImage } from './support/images';
 import { capturePreview } from './support/preview';
 import { saveCapture } from './support/reviewSteps';
 import {
@@ -17,6 +16,7 @@ import {
   takePhoto,
 } from './support/steps';
 import { dragFingers } from './support/touch';
+import { compareImageFiles, decodeImage } from '../tests/support/images';
 
 /** Mean differences in levels of 255. */
 const MAX_MATCHING_DIFFERENCE = 4;

@@ -1,6 +1,5 @@
 import { listStoredFiles, readStoredFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { compareImageFiles } from './support/images';
 import {
   createScenePhoto,
   editEffect,
@@ -10,6 +9,7 @@ import {
   waitForReviewPicture,
 } from './support/reviewSteps';
 import { getButton, selectOption } from './support/steps';
+import { compareImageFiles } from '../tests/support/images';
 
 /** Mean differences, in levels of 255. */
 const MAX_SCALING_DIFFERENCE = 3;

@@ -2,7 +2,6 @@ import sharp from 'sharp';
 
 import { listStoredFiles } from './support/files';
 import { expect, test } from './support/fixtures';
-import { computeMeanDifference, decodeImage } from './support/images';
 import {
   createScenePhoto,
   editEffect,
@@ -11,6 +10,7 @@ import {
   SCENE_PHOTO_SIZE,
 } from './support/reviewSteps';
 import { getButton, setIntensityToZero } from './support/steps';
+import { computeMeanDifference, decodeImage } from '../tests/support/images';
 
 test.beforeEach(({ openApp }) => openApp({}, '/gallery'));
 

@@ -2,15 +2,15 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, test } from './support/fixtures';
+import { editEffect, saveCapture } from './support/reviewSteps';
+import { enterCamera, selectGlow, takePhoto } from './support/steps';
 import {
   computeGreyLevels,
   computeMeanDifference,
   decodeDataUrl,
   decodeImage,
   selectPixels,
-} from './support/images';
-import { editEffect, saveCapture } from './support/reviewSteps';
-import { enterCamera, selectGlow, takePhoto } from './support/steps';
+} from '../tests/support/images';
 
 test.use({ viewport: { width: 390, height: 844 } });
 

@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import { extractClipFrames, probeClip } from './support/clips';
 import { listStoredFiles, readStoredFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { compareImageFiles } from './support/images';
 import { getButton } from './support/steps';
+import { compareImageFiles } from '../tests/support/images';
 
 test.beforeEach(async ({ page, openApp }) => {
   // This screen leaves the camera to the test.

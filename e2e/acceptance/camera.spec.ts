@@ -2,11 +2,11 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
+import { computeMeanDifference, decodeImage } from '../../tests/support/images';
 import { probeClip } from '../support/clips';
 import { getFakeState, PRO_PRESET } from '../support/fakes';
 import { readCaptureSource } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { computeMeanDifference, decodeImage } from '../support/images';
 import { readCanvases } from '../support/preview';
 import { enterCamera, getButton, selectOption, setIntensityToZero } from '../support/steps';
 import { swipeFrom } from '../support/touch';

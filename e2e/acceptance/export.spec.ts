@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { MICROPHONE_TONE_HZ } from '../../dev/fakes/camera/createToneStream';
+import { compareImageFiles, mirrorImageFile } from '../../tests/support/images';
 import { extractClipFrames, measureClipAudio, probeClip } from '../support/clips';
 import { getFakeState, PRO_PRESET } from '../support/fakes';
 import { listStoredFiles, readCaptureSource } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { compareImageFiles, mirrorImageFile } from '../support/images';
 import { editEffect, readReviewPicture, saveCapture } from '../support/reviewSteps';
 import {
   enterCamera,

@@ -3,7 +3,7 @@ import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 
 import type { Size } from '@/domain/geometry';
 
-import { decodeDataUrl } from './images';
+import { decodeDataUrl } from '../../tests/support/images';
 
 export interface ClipInfo extends Size {
   /** The end of the longest track. */

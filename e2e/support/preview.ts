@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { decodeDataUrl } from './images';
+import { decodeDataUrl } from '../../tests/support/images';
 
 const PREVIEW_ONLY_STYLE = `
   body * { visibility: hidden !important; transition: none !important; }

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { BRAND_SYMBOL_PATH } from '@/domain/brandSymbol';
 
-import { computeGreyLevels, decodeImage, type RgbImage } from './images';
+import { computeGreyLevels, decodeImage, type RgbImage } from '../../tests/support/images';
 
 /** Detail behind a symbol of 11 pixels moves the estimate by up to about 0.25. */
 export const MIN_WATERMARK_OPACITY = 0.4;

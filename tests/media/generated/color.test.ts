@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { computeColorError, readImageFile, getPixel } from '../../support/images';
 import { decodeFrames, generateClip, probeClip } from '../support/ffmpeg';
-import { computeColorError, decodeImage, getPixel } from '../support/images';
 import { getFixturePath, renderFile } from '../support/renderFiles';
 
 const PATCH_COLORS = [
@@ -31,7 +31,7 @@ test('the first frame, last frame and still of a white clip are white, also in a
   const images = [
     ...decodeFrames(await renderFile(inputPath, 'mp4', { intensity: 0 })),
     ...decodeFrames(await renderFile(inputPath, 'mp4', { intensity: 0 })),
-    await decodeImage(await renderFile(inputPath, 'jpg', { intensity: 0 })),
+    await readImageFile(await renderFile(inputPath, 'jpg', { intensity: 0 })),
   ];
   expect(images).toHaveLength(73);
   for (const { pixels } of images) expect(Math.min(...pixels)).toBeGreaterThan(250);

@@ -5,6 +5,7 @@ import { GLOW_IDS } from '@/domain/effects';
 import { readEdgeMap } from '@/rendering/tracking/edgeMap';
 import { updateParticleField } from '@/rendering/tracking/particleField';
 
+import { computeMeanDifference, readImageFile } from '../../support/images';
 import { loadCpuSkia } from '../../support/loadCpuSkia';
 import { createCpuHost } from '../../support/rendering/createCpuHost';
 import { createTestScene } from '../../support/rendering/createTestScene';
@@ -13,7 +14,6 @@ import {
   createSquarePainter,
   type Painter,
 } from '../../support/rendering/testPictures';
-import { computeMeanDifference, decodeImage } from '../support/images';
 import { getFixturePath, renderFile } from '../support/renderFiles';
 
 const SIZE = { width: 400, height: 400 };
@@ -30,7 +30,7 @@ async function createInput(name: string, paint: Painter, noiseLevels: number) {
   await sharp(picture.payload, { raw: { ...SIZE, channels: 4 } }).toFile(path);
   // A rendered file does not hold its particles, so their positions come from CPU Skia.
   const edgeMap = readEdgeMap(host, createTestScene(host, picture), false);
-  return { path, image: await decodeImage(path), getEdgeMap: () => edgeMap };
+  return { path, image: await readImageFile(path), getEdgeMap: () => edgeMap };
 }
 
 /** Negative inside the square. All values are fractions of the picture's width. */
@@ -48,7 +48,9 @@ const noise = await createInput('noise', () => [60, 60, 60], 8);
 
 describe.each(GLOW_IDS)('%s', (glowId) => {
   const renderGlow = async (path: string, randomSeed: number) =>
-    decodeImage(await renderFile(path, 'png', { intensity: 0, glowId, randomSeed, timeMs: 1234 }));
+    readImageFile(
+      await renderFile(path, 'png', { intensity: 0, glowId, randomSeed, timeMs: 1234 }),
+    );
 
   test('spawns at least 90% of its particles within 2% of the edge of a square', () => {
     const distances = RANDOM_SEEDS.flatMap(

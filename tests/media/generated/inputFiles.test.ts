@@ -3,8 +3,8 @@ import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import { computeColorError, readImageFile, getPixel } from '../../support/images';
 import { generateClip } from '../support/ffmpeg';
-import { computeColorError, decodeImage, getPixel } from '../support/images';
 import { getFixturePath, renderFile } from '../support/renderFiles';
 
 const UNDECODABLE_MESSAGE = 'damaged or in a format that this device cannot open';
@@ -22,7 +22,7 @@ test.each(['ФОТО 写真 #1.JPG', 'photo.mp4', 'photo.svg', 'photo'])(
   'a PNG named "%s" is read by its content',
   async (fileName) => {
     const inputPath = writeFixture(fileName, await createImage(3, 1).png().toBuffer());
-    const image = await decodeImage(await renderFile(inputPath, 'png', { intensity: 0 }));
+    const image = await readImageFile(await renderFile(inputPath, 'png', { intensity: 0 }));
     expect([...image.pixels]).toEqual([...COLOR, ...COLOR, ...COLOR]);
   },
 );
@@ -39,7 +39,7 @@ test('a 72 MP photo is turned upright and scaled down as it is decoded', async (
     .extend({ left: 6000, background: 'white' })
     .withMetadata({ orientation: 6 });
   const inputPath = writeFixture('panorama.jpg', await image.jpeg().toBuffer());
-  const output = await decodeImage(await renderFile(inputPath, 'jpg', { intensity: 0 }));
+  const output = await readImageFile(await renderFile(inputPath, 'jpg', { intensity: 0 }));
   expect([output.width, output.height]).toEqual([455, 8192]);
   expect(computeColorError(getPixel(output, 454, 0), [255, 255, 255])).toBeLessThanOrEqual(4);
   expect(computeColorError(getPixel(output, 454, 8191), COLOR)).toBeLessThanOrEqual(4);

@@ -2,8 +2,13 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
+import {
+  computeColorError,
+  computeMeanDifference,
+  readImageFile,
+  getPixel,
+} from '../../support/images';
 import { decodeFrames, generateClip, probeClip } from '../support/ffmpeg';
-import { computeColorError, computeMeanDifference, decodeImage, getPixel } from '../support/images';
 import { getFixturePath, renderFile } from '../support/renderFiles';
 
 const SCENE = 'testsrc2=192x256:r=30:d=3,gblur=2,eq=saturation=0.3';
@@ -32,7 +37,7 @@ test.each([
 
     async function compareWithStill(changes: object) {
       const stillPath = await renderFile(inputPath, 'png', { ...fields, ...changes });
-      return computeMeanDifference(frame, await decodeImage(stillPath));
+      return computeMeanDifference(frame, await readImageFile(stillPath));
     }
     const codingError = await compareWithStill({});
     expect(codingError).toBeLessThan(4);

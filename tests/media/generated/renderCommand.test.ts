@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 
 import { GLOWS } from '@/rendering/glows';
 
-import { decodeImage } from '../support/images';
+import { readImageFile } from '../../support/images';
 import { getFixturePath } from '../support/renderFiles';
 
 const PHOTO_BYTES = await sharp({
@@ -59,7 +59,7 @@ test('flags describe one job, here a sheet of every glow', async () => {
   const flags = '--contact-sheet glows --roll-degrees -20 --has-watermark';
   const result = runCommand(`--input-path photo.png --output-path sheets/glows.jpg ${flags}`);
   expect(result).toMatchObject({ status: 0, stderr: '' });
-  const { width, height } = await decodeImage(getFixturePath('sheets/glows.jpg'));
+  const { width, height } = await readImageFile(getFixturePath('sheets/glows.jpg'));
   expect([width, height]).toEqual([
     8 + Math.min(4, GLOWS.length) * 48,
     8 + Math.ceil(GLOWS.length / 4) * 58,

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { SPEEDS } from '@/domain/capture';
 import { getErrorMessage } from '@/domain/errors';
 
+import { computeMeanDifference } from '../../support/images';
 import { decodeFrames, decodeMonoAudio, probeClip } from '../support/ffmpeg';
-import { computeMeanDifference } from '../support/images';
 import { FRAME_DURATION_MS, getSamplePath, renderFile } from '../support/renderFiles';
 
 const SPEECH_PATH = getSamplePath('clips/person-talking-speech-240p.mp4');

@@ -4,8 +4,13 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { LOOKS } from '@/rendering/looks';
 
 import type { RenderJobInput } from '../../../scripts/render/renderJob';
+import {
+  computeMeanDifference,
+  readImageFile,
+  getPixel,
+  type RgbImage,
+} from '../../support/images';
 import { createPicture } from '../../support/rendering/testPictures';
-import { computeMeanDifference, decodeImage, getPixel, type RgbImage } from '../support/images';
 import { getFixturePath, getSamplePath, renderFile } from '../support/renderFiles';
 
 const SIZE = { width: 360, height: 540 };
@@ -35,7 +40,7 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
       .resize(3 * width, 3 * height)
       .toFile(getPath('large'));
     await sharp(getPath('large')).resize(SIZE).toFile(getPath('small'));
-    const image = await decodeImage(getPath('small'));
+    const image = await readImageFile(getPath('small'));
     const paint = (x: number, y: number) =>
       getPixel(image, Math.floor(x * width), Math.floor(y * height));
     for (const seed of [1, 2]) {
@@ -46,9 +51,9 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
 
   test('intensity 0 is within 0.3 of the source', async () => {
     const output = await renderVariant('small', { intensity: 0 });
-    expect(computeMeanDifference(output, await decodeImage(getPath('small')))).toBeLessThanOrEqual(
-      0.3,
-    );
+    expect(
+      computeMeanDifference(output, await readImageFile(getPath('small'))),
+    ).toBeLessThanOrEqual(0.3);
   });
 
   test('the same time and randomSeed give identical pixels', async () => {
@@ -75,7 +80,7 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
       scale: computeMeanDifference(upright, await renderVariant('large', { lookId })),
       noiseGain:
         (await measureNoise((variant) => renderVariant(variant, { lookId }))) /
-        (await measureNoise((variant) => decodeImage(getPath(variant)))),
+        (await measureNoise((variant) => readImageFile(getPath(variant)))),
     };
     await annotate(
       Object.entries(figures)

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { computeMeanDifference, decodeImage, type RgbImage } from '../support/images';
+import { computeMeanDifference, readImageFile, type RgbImage } from '../../support/images';
 import { getSamplePath, listSamples, renderFile } from '../support/renderFiles';
 
 const HEIC_SAMPLE = 'formats/city-skyline.heic';
@@ -22,9 +22,10 @@ async function decodeLinearPng(path: string): Promise<RgbImage> {
 
 /** libvips assumes a print profile for untagged CMYK, and ignores a PNG's gamma of 1. */
 function decodeReference(sample: string): Promise<RgbImage> {
-  if (sample === 'formats/cmyk.jpg') return decodeImage(getSamplePath('formats/baseline-srgb.jpg'));
+  if (sample === 'formats/cmyk.jpg')
+    return readImageFile(getSamplePath('formats/baseline-srgb.jpg'));
   if (sample === 'formats/rgba-16-bit-32px.png') return decodeLinearPng(getSamplePath(sample));
-  return decodeImage(getSamplePath(sample));
+  return readImageFile(getSamplePath(sample));
 }
 
 test.each(SAMPLES.filter((sample) => sample !== HEIC_SAMPLE))(
@@ -32,7 +33,7 @@ test.each(SAMPLES.filter((sample) => sample !== HEIC_SAMPLE))(
   async (sample) => {
     const outputPath = await renderFile(getSamplePath(sample), 'png', { intensity: 0 });
     const expected = await decodeReference(sample);
-    expect(computeMeanDifference(await decodeImage(outputPath), expected)).toBeLessThan(2);
+    expect(computeMeanDifference(await readImageFile(outputPath), expected)).toBeLessThan(2);
   },
 );
 
@@ -45,10 +46,10 @@ test('a HEIC photo is refused with the cause', async () => {
 test.each(SAMPLES.filter((sample) => sample.includes('portrait')))(
   '%s gets the effect at its own size',
   async (sample) => {
-    const output = await decodeImage(
+    const output = await readImageFile(
       await renderFile(getSamplePath(sample), 'jpg', { glowId: 'sparkles' }),
     );
-    const source = await decodeImage(getSamplePath(sample));
+    const source = await readImageFile(getSamplePath(sample));
     expect(computeMeanDifference(output, source)).toBeGreaterThan(4);
   },
 );

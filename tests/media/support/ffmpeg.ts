@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import type { RgbImage } from './images';
+import type { RgbImage } from '../../support/images';
 
 export const ANALYSIS_SAMPLE_RATE = 48_000;
 

@@ -3,10 +3,10 @@ import { afterAll } from 'vitest';
 
 import type { Size } from '@/domain/geometry';
 
-import type { RgbImage } from './images';
 import { getSamplePath } from './renderFiles';
 import type { FrameObservation } from './visionPage';
 import { launchBundledSite } from '../../../scripts/browser/launchBundledSite';
+import type { RgbImage } from '../../support/images';
 
 const site = await launchBundledSite('tests/media/support/visionPage.ts');
 export const visionPage = await site.openPage();
