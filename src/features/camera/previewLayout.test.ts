@@ -23,6 +23,15 @@ test('the preview keeps its aspect ratio and stays inside the viewport at every 
   fc.assert(property, { seed: 1 });
 });
 
+test('a scaled preview moves up only if its bottom edge would cross the shutter', () => {
+  const viewportSize = { width: 400, height: 800 };
+  const insets = { statusBar: 40, topBar: 100, shutter: 140 };
+  const topOffsets = [0.69, 0.71].map(
+    (scale) => computePreviewLayout(viewportSize, 0.5, scale, insets).top,
+  );
+  expect(topOffsets).toEqual([100, 70]);
+});
+
 test('studio light covers 35%, 45% and 55% of the screen', () => {
   const litPercentages = STUDIO_LIGHT_POWERS.map((power) =>
     Math.round(100 * (1 - computePreviewScale({ on: true, colour: 'pink', power }) ** 2)),

@@ -9,7 +9,7 @@ export interface PreviewLayout extends Size {
 const FREE_HEIGHT_FRACTION_ABOVE = 0.25;
 
 /** Distances from the edges of the viewport. */
-export interface ControlInsets {
+interface ControlInsets {
   statusBar: number;
   topBar: number;
   shutter: number;

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 
 import type { Capture } from '@/domain/capture';
 import { Icon } from '@/ui/Icon';
-import { colors } from '@/ui/tokens';
+import { colors, gradients } from '@/ui/tokens';
 
 import { useFileUri } from './useFileUri';
 
@@ -19,9 +19,7 @@ export function CaptureThumbnail({ capture, style }: CaptureThumbnailProps) {
   const uri = useFileUri(capture.thumbUri);
   return (
     <View aria-hidden testID="capture-thumbnail" style={[styles.frame, style]}>
-      {capture.thumbUri === null && (
-        <Icon icon={capture.type === 'photo' ? ImageIcon : Film} color="textSecondary" />
-      )}
+      {capture.thumbUri === null && <Icon icon={capture.type === 'photo' ? ImageIcon : Film} />}
       {uri !== null && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>
   );
@@ -33,5 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.surfaceRaised,
+    backgroundImage: gradients.placeholder,
   },
 });

@@ -1,5 +1,5 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { prefsChanged, selectPrefs } from '@/features/prefs/prefsSlice';
@@ -11,14 +11,12 @@ import { strings } from '@/ui/strings';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import { GateActions } from './GateActions';
 import { LensIllustration } from './LensIllustration';
 import { PermissionRow } from './PermissionRow';
 import { selectPermissions, type PermissionStatuses } from './permissionsSlice';
-
-/** Below this window height, a smaller title keeps the analytics switch on screen. */
-const COMPACT_HEIGHT = 660;
 
 function getHeading({ camera, microphone }: PermissionStatuses) {
   const { cameraDenied, microphoneMissing, welcome } = strings.permissions.headings;
@@ -29,7 +27,8 @@ function getHeading({ camera, microphone }: PermissionStatuses) {
 export function PermissionGate() {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  // A smaller title keeps the analytics switch on screen.
+  const isCompact = useIsShortWindow();
   const { statuses } = useAppSelector(selectPermissions);
   const { analyticsEnabled, onboardingDone } = useAppSelector(selectPrefs);
   if (!statuses) return <LoadingIndicator />;
