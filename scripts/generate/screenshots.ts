@@ -19,7 +19,14 @@ const GAP_PX = 24;
 const TIMEOUT_MS = 240_000;
 /** Lets the glow particles and the filmstrip settle. */
 const SETTLING_MS = 3000;
-const PHOTO_LOOK_NAMES = ['Opal', 'Silk', 'Compact Disc', 'Hologram', 'Liquid Gold', 'Prism'];
+const PHOTO_LOOK_NAMES = [
+  'Dichroic Glass',
+  'Silk',
+  'Compact Disc',
+  'Hologram',
+  'Liquid Gold',
+  'Prism',
+];
 
 /** Waits until every canvas that is on screen, and not under a sheet, has been drawn. */
 async function waitForCanvases(page: Page): Promise<void> {
@@ -69,7 +76,7 @@ async function captureLibraryScreens(page: Page): Promise<Buffer[]> {
 async function captureCameraScreens(page: Page): Promise<Buffer[]> {
   await page.goto('/');
   await getButton(page, 'Continue').click();
-  await selectOption(page, 'Dichroic Glass');
+  await selectOption(page, 'Opal');
   const camera = await captureScreen(page);
   await getButton(page, 'All looks').click();
   await page.getByRole('dialog').waitFor();
