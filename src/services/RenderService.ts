@@ -83,7 +83,7 @@ export interface RenderSession extends RenderOutput {
    * it. Call it at most one frame ahead. The frame's pixels are not read again.
    */
   prefetchFrame(request: RenderRequest): Promise<void>;
-  /** Awaits inference. The result is for `VideoWriter` and is valid until the next call. */
+  /** Awaits inference. The result is for `VideoWriter`, and stays valid through the next call. */
   renderVideoFrame(request: RenderRequest, outputSize: Size): Promise<FrameHandle>;
   /** Awaits inference, and returns an sRGB file without metadata. */
   encodeImage(
@@ -104,12 +104,12 @@ export interface PreviewViewProps {
   output: RenderOutput;
   style?: StyleProp<ViewStyle>;
   testID?: string;
+  /** A paused view keeps its last picture and costs no rendering time. */
+  isPaused?: boolean;
 }
 
 interface EffectTileViewProps extends PreviewViewProps {
   effect: EffectSettings;
-  /** A paused tile keeps its last picture and costs no rendering time. */
-  isPaused?: boolean;
 }
 
 /** Each view scales its picture to cover its bounds, and updates without a React render. */

@@ -18,7 +18,7 @@ import { selectStudioLight } from './captureSettingsSlice';
 import { SHUTTER_AREA_HEIGHT } from './controls/BottomBar';
 import { TOP_BAR_HEIGHT } from './controls/TopBar';
 import { computePreviewLayout } from './previewLayout';
-import { selectVisibleAspectRatio } from './session/cameraSelectors';
+import { selectIsPreviewPaused, selectVisibleAspectRatio } from './session/cameraSelectors';
 import { selectIsCameraOn, selectIsPreviewLive } from './session/cameraSlice';
 import { usePreviewGesture } from './usePreviewGesture';
 
@@ -40,6 +40,7 @@ export function Viewfinder({ viewportSize }: { viewportSize: Size }) {
   const isMotionReduced = useReducedMotion();
   const studioLight = useAppSelector(selectStudioLight);
   const aspectRatio = useAppSelector(selectVisibleAspectRatio);
+  const isPaused = useAppSelector(selectIsPreviewPaused);
   const isSaving = useAppSelector(selectIsSaving);
   const isAwaitingFrame = useAppSelector(selectIsAwaitingFrame);
   const gesture = usePreviewGesture();
@@ -75,6 +76,7 @@ export function Viewfinder({ viewportSize }: { viewportSize: Size }) {
             <views.PreviewView
               testID="camera-preview"
               output={render.preview}
+              isPaused={isPaused}
               style={StyleSheet.absoluteFill}
             />
             <Fade isVisible={isSaving} style={styles.shade} />

@@ -4,8 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IntensitySlider } from '@/features/effects/IntensitySlider';
 import { LookGridButton } from '@/features/effects/LookGridButton';
 import { LookStrip } from '@/features/effects/LookStrip';
+import { useAppSelector } from '@/store/hooks';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
+import { selectIsPreviewPaused } from '../session/cameraSelectors';
 import { openCameraSheet } from '../sheets/sheetRoutes';
 import { useCaptureSetting } from '../useCaptureSetting';
 import { useEffectControlProps } from '../useEffectControlProps';
@@ -18,12 +20,18 @@ const openLookGrid = () => openCameraSheet('looks');
  */
 export function LookControls({ isPaused, children }: PropsWithChildren<{ isPaused: boolean }>) {
   const { output, ...controlProps } = useEffectControlProps();
+  const isPreviewPaused = useAppSelector(selectIsPreviewPaused);
   const isWideWindow = useWindowDimensions().width > sizes.contentWidth;
   const isLit = useCaptureSetting('studioLight').on;
   const hasPanel = isWideWindow || isLit;
   return (
     <View style={[styles.controls, hasPanel && styles.panel, isLit && styles.opaque]}>
-      <LookStrip output={output} isPaused={isPaused} onOpenGrid={openLookGrid} {...controlProps} />
+      <LookStrip
+        output={output}
+        isPaused={isPaused || isPreviewPaused}
+        onOpenGrid={openLookGrid}
+        {...controlProps}
+      />
       <View style={[styles.toolbar, !hasPanel && styles.pill]}>
         <LookGridButton variant="plain" disabled={controlProps.disabled} onPress={openLookGrid} />
         <IntensitySlider {...controlProps} />

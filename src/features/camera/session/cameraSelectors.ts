@@ -12,8 +12,14 @@ import { selectAppState } from '@/features/shell/lifecycleSlice';
 import type { CameraConfiguration } from '@/services/CameraService';
 import type { RootState } from '@/store/types';
 
+import { selectRecording } from '../capture/recordingSlice';
 import { selectCaptureSettings } from '../captureSettingsSlice';
-import { selectIsCameraRunning, selectIsPreviewLive, selectViewportSize } from './cameraSlice';
+import {
+  selectIsCameraRunning,
+  selectIsPreviewLive,
+  selectPendingReviewId,
+  selectViewportSize,
+} from './cameraSlice';
 
 const FIXED_ASPECT_RATIOS: Record<Exclude<AspectRatio, 'full'>, number> = {
   '9:16': 9 / 16,
@@ -36,6 +42,11 @@ export function selectCanContinueCapture(state: RootState): boolean {
 
 export function selectCanStartCapture(state: RootState): boolean {
   return selectCanContinueCapture(state) && selectIsPreviewLive(state);
+}
+
+/** From the end of a capture until Review opens, preview frames would only delay the save. */
+export function selectIsPreviewPaused(state: RootState): boolean {
+  return selectRecording(state).status === 'saving' || selectPendingReviewId(state) !== null;
 }
 
 /** Returns width / height of the region that preview, photo and clip show. */
