@@ -1,5 +1,6 @@
 import type { FrameHandle } from '@/services/RenderService';
 
 export function getFramePixels(frame: FrameHandle): Uint8Array {
-  return frame.payload as Uint8Array;
+  const readPixels = frame.payload as () => Uint8ClampedArray;
+  return new Uint8Array(readPixels().buffer);
 }

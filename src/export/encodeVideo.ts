@@ -51,6 +51,7 @@ async function transferFrames(
   const { frameTimings, outputSize } = plan;
   let request = await prefetchRequest(frameTimings[0]);
   let pendingWrite = Promise.resolve();
+  let writePreviousFrame = () => Promise.resolve();
   for (const [frameIndex, { outputTimeMs }] of frameTimings.entries()) {
     const nextTiming = frameTimings.at(frameIndex + 1);
     const pendingRequest = nextTiming ? prefetchRequest(nextTiming) : Promise.resolve(request);
@@ -61,10 +62,13 @@ async function transferFrames(
     onProgress?.(frameIndex / frameTimings.length);
 
     const renderedFrame = await session.renderVideoFrame(request, outputSize);
-    pendingWrite = writer.writeFrame(renderedFrame, outputTimeMs);
+    // The GPU can still be drawing `renderedFrame`, and writing it now would wait for that.
+    pendingWrite = writePreviousFrame();
+    writePreviousFrame = () => writer.writeFrame(renderedFrame, outputTimeMs);
     request = nextRequest;
   }
   await pendingWrite;
+  await writePreviousFrame();
 }
 
 export async function encodeVideo(

@@ -84,7 +84,7 @@ test.each([0, 0.5, 149 / 150])('cancelling at progress %d leaves no file', async
     onProgress: (fraction) => fraction >= limit && controller.abort(),
   });
   expect(outcome).toBe('cancelled');
-  expect(services.media.writtenVideos[0].frames).toHaveLength(Math.round(limit * 150) + 1);
+  expect(services.render.sessions[0].requests).toHaveLength(Math.round(limit * 150) + 1);
   expect(await services.files.hasFile(OUTPUT_PATH)).toBe(false);
 });
 

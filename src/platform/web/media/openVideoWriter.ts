@@ -21,7 +21,8 @@ const AUDIO_QUALITY = new Quality({ bitrate: 128_000 });
 
 /** The encoder converts to and tags the frame's colour space, which a canvas fixes to sRGB. */
 function createVideoFrame({ payload, width, height }: FrameHandle): VideoFrame {
-  return new VideoFrame(payload as Uint8ClampedArray, {
+  const readPixels = payload as () => Uint8ClampedArray;
+  return new VideoFrame(readPixels(), {
     format: 'RGBX',
     codedWidth: width,
     codedHeight: height,

@@ -3,7 +3,9 @@ import type { CanvasKit, GrDirectContext, Image, Surface } from 'canvaskit-wasm'
 import { AppError } from '@/domain/errors';
 import { limitSize, type Size } from '@/domain/geometry';
 
-import { createCanvasContext } from '../camera/createCanvasContext';
+import { createCanvasContext } from '../createCanvasContext';
+
+export type Pixels = Uint8ClampedArray<ArrayBuffer>;
 
 /** The app's one WebGL context, created on first use. Without it, calls throw `graphics-unavailable`. */
 export interface WebGlDevice {
@@ -17,8 +19,11 @@ export interface WebGlDevice {
   uploadFrame(source: TexImageSource, size: Size): Image;
   /** Overwrites a result of `uploadFrame` that has the size of `source`. */
   updateFrame(image: Image, source: TexImageSource): void;
-  /** Returns `canvas` as RGBA rows from the bottom up, valid until the next call. */
-  readOutputPixels(): Uint8ClampedArray<ArrayBuffer>;
+  /**
+   * Submits the drawing, and returns a function that waits for the GPU and gives `pixels`, filled
+   * with the RGBA rows of `canvas` from the bottom up. The next use of `canvas` fills them too.
+   */
+  startReadback(pixels: Pixels): () => Pixels;
 }
 
 export interface DeviceListeners {
@@ -61,17 +66,25 @@ function scaleFrame(source: TexImageSource, size: Size): OffscreenCanvas {
   return context.canvas;
 }
 
+function readDrawingBuffer(gl: WebGL2RenderingContext, pixels: Pixels): void {
+  const skiaFramebuffer = gl.getParameter(gl.READ_FRAMEBUFFER_BINDING);
+  gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null);
+  gl.readPixels(0, 0, gl.canvas.width, gl.canvas.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
+  gl.bindFramebuffer(gl.READ_FRAMEBUFFER, skiaFramebuffer);
+}
+
 export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListeners): WebGlDevice {
   const canvas = new OffscreenCanvas(1, 1);
   let connection: Connection | null = null;
   let outputSurface: Surface | null = null;
   let isLost = false;
-  let outputPixels = new Uint8ClampedArray();
+  let finishPendingReadback: (() => Pixels) | null = null;
 
   canvas.addEventListener('webglcontextlost', (event) => {
     // The browser restores the context only if the event is cancelled.
     event.preventDefault();
     isLost = true;
+    finishPendingReadback = null;
     connection?.grContext.releaseResourcesAndAbandonContext();
     listeners.onContextLost(createContextLostError());
     outputSurface?.delete();
@@ -93,6 +106,7 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
 
   function getOutputSurface({ width, height }: Size): Surface {
     const { grContext } = getConnection();
+    finishPendingReadback?.();
     if (outputSurface && canvas.width === width && canvas.height === height) return outputSurface;
     outputSurface?.delete();
     canvas.width = width;
@@ -101,6 +115,22 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
     outputSurface = canvasKit.MakeOnScreenGLSurface(grContext, width, height, SRGB);
     if (outputSurface) return outputSurface;
     throw new AppError('graphics-unavailable', `Allocating a ${width}x${height} canvas failed`);
+  }
+
+  function startReadback(pixels: Pixels): () => Pixels {
+    const { gl } = getConnection();
+    let isFilled = false;
+    gl.flush();
+    finishPendingReadback = function finishReadback() {
+      if (finishPendingReadback === finishReadback) {
+        finishPendingReadback = null;
+        readDrawingBuffer(gl, pixels);
+        isFilled = !gl.isContextLost();
+      }
+      if (!isFilled) throw createContextLostError();
+      return pixels;
+    };
+    return finishPendingReadback;
   }
 
   return {
@@ -113,17 +143,7 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
       // Frames are opaque, so declaring them premultiplied only skips a conversion.
       getOutputSurface(canvas).updateTextureFromSource(image, source as ImageBitmap, true);
     },
-    readOutputPixels() {
-      const { gl } = getConnection();
-      const { width, height } = canvas;
-      if (outputPixels.length !== width * height * 4)
-        outputPixels = new Uint8ClampedArray(width * height * 4);
-      const skiaFramebuffer = gl.getParameter(gl.READ_FRAMEBUFFER_BINDING);
-      gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null);
-      gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, outputPixels);
-      gl.bindFramebuffer(gl.READ_FRAMEBUFFER, skiaFramebuffer);
-      return outputPixels;
-    },
+    startReadback,
     uploadFrame(source, frameSize) {
       const size = limitSize(frameSize, getConnection().maxTextureSize);
       const isScaled = size.width !== frameSize.width || size.height !== frameSize.height;

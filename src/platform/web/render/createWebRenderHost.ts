@@ -1,18 +1,18 @@
 import type { SkImage } from '@shopify/react-native-skia';
-// The package root needs a global CanvasKit at import, and gives each surface its own context.
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { JsiSkImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImage';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import type { CanvasKit } from 'canvaskit-wasm';
 
 import type { Size } from '@/domain/geometry';
-import type { DrawCallback, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
+import type { RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
 import { listBlocks, MAX_BLOCK_LENGTH_PX } from '@/rendering/engine/readPictures';
+import type { DrawCallback } from '@/rendering/graphics/graphicsContext';
 import { createFullRect, type Rect } from '@/rendering/graphics/pictureSpace';
 
 import { createVerticesFactory } from './createVerticesFactory';
-import type { WebGlDevice } from './createWebGlDevice';
-import { createCanvasContext } from '../camera/createCanvasContext';
+import type { Pixels, WebGlDevice } from './createWebGlDevice';
+import { createCanvasContext } from '../createCanvasContext';
 
 export const JPEG_QUALITY = 0.93;
 
@@ -21,11 +21,18 @@ function resizeCanvas(canvas: HTMLCanvasElement, { width, height }: Size): void 
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
 }
 
+function reusePixels(pixels: Pixels | undefined, { width, height }: Size): Pixels {
+  return pixels?.length === width * height * 4 ? pixels : new Uint8ClampedArray(width * height * 4);
+}
+
 export function createWebRenderHost(
   canvasKit: CanvasKit,
   device: WebGlDevice,
   viewCanvases: ReadonlyMap<number, HTMLCanvasElement>,
 ): RenderHost {
+  // Video frames alternate between these two.
+  let videoBuffers: Pixels[] = [];
+
   function renderBitmap(size: Size, draw: DrawCallback): ImageBitmap {
     const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(size));
     draw(surface.getCanvas());
@@ -34,7 +41,7 @@ export function createWebRenderHost(
   }
 
   /** Draws upside down for WebGL's readback, because Skia's own makes three more copies. */
-  function renderPixels(region: Rect, draw: DrawCallback): Uint8ClampedArray<ArrayBuffer> {
+  function renderPixels(region: Rect, draw: DrawCallback, pixels: Pixels): () => Pixels {
     const surface = new JsiSkSurface(canvasKit, device.getOutputSurface(region));
     const canvas = surface.getCanvas();
     canvas.save();
@@ -46,7 +53,7 @@ export function createWebRenderHost(
       canvas.restore();
     }
     surface.flush();
-    return device.readOutputPixels();
+    return device.startReadback(pixels);
   }
 
   function presentView({ size, regions: [{ viewId }] }: ViewLayout, draw: DrawCallback): void {
@@ -91,18 +98,17 @@ export function createWebRenderHost(
     },
     presentViews: (layout, draw) =>
       (layout.type === 'view' ? presentView : presentTiles)(layout, draw),
-    createVideoPayload: (size, draw) => renderPixels(createFullRect(size), draw),
+    createVideoPayload(size, draw) {
+      videoBuffers = [videoBuffers[1], reusePixels(videoBuffers[0], size)];
+      return renderPixels(createFullRect(size), draw, videoBuffers[1]);
+    },
     async encodeImage(size, draw, format) {
       const context = createCanvasContext(size);
+      let pixels: Pixels | undefined;
       for (const block of listBlocks(size, MAX_BLOCK_LENGTH_PX)) {
-        context.putImageData(
-          new ImageData(renderPixels(block, draw), block.width),
-          block.x,
-          block.y,
-        );
+        pixels = renderPixels(block, draw, reusePixels(pixels, block))();
+        context.putImageData(new ImageData(pixels, block.width), block.x, block.y);
       }
-      // A context that was lost during the readback has returned no pixels.
-      device.assertAvailable();
       const blob = await context.canvas.convertToBlob({
         type: `image/${format}`,
         quality: JPEG_QUALITY,
