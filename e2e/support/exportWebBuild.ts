@@ -2,7 +2,8 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const ROOT_DIRECTORY = join(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../../scripts/directories';
+
 const PROJECT_DIRECTORIES = { production: ROOT_DIRECTORY, dev: join(ROOT_DIRECTORY, 'dev') };
 
 export type EntryPoint = keyof typeof PROJECT_DIRECTORIES;

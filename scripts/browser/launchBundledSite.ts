@@ -1,15 +1,13 @@
-import { mkdtempDisposable, symlink, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { chromium, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 
 import { getChromiumLaunchOptions } from './chromium';
 import { serveDirectory } from './serveDirectory';
+import { createTemporaryDirectory, ROOT_DIRECTORY } from '../directories';
 
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url).href);
 const INFERENCE_WORKER_PATH = 'src/platform/web/inference/inference.worker.ts';
 const CANVASKIT_PATH = 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm';
 const PAGE_HTML =
@@ -22,7 +20,7 @@ export interface BundledSite extends AsyncDisposable {
 
 async function buildSite(entryPath: string, outputDirectory: string): Promise<void> {
   await build({
-    absWorkingDir: PROJECT_DIRECTORY,
+    absWorkingDir: ROOT_DIRECTORY,
     entryPoints: {
       page: entryPath,
       'inference.worker': INFERENCE_WORKER_PATH,
@@ -41,13 +39,13 @@ async function buildSite(entryPath: string, outputDirectory: string): Promise<vo
     logLevel: 'silent',
   });
   await writeFile(join(outputDirectory, 'index.html'), PAGE_HTML);
-  await symlink(join(PROJECT_DIRECTORY, 'public'), join(outputDirectory, 'public'), 'junction');
+  await symlink(join(ROOT_DIRECTORY, 'public'), join(outputDirectory, 'public'), 'junction');
 }
 
 /** Bundles `entryPath`, which is relative to the project, serves it and launches Chromium. */
 export async function launchBundledSite(entryPath: string): Promise<BundledSite> {
   await using resources = new AsyncDisposableStack();
-  const directory = resources.use(await mkdtempDisposable(join(tmpdir(), 'holographic-camera-')));
+  const directory = resources.use(createTemporaryDirectory());
   await buildSite(entryPath, directory.path);
   const server = resources.use(await serveDirectory(directory.path));
   const browser = resources.use(await chromium.launch(getChromiumLaunchOptions()));

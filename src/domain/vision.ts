@@ -3,7 +3,7 @@ import type { Size } from './geometry';
 /** Length of the longer side of the picture that inference receives. */
 export const VISION_INPUT_DIMENSION_PX = 512;
 
-export const MAXIMUM_FACE_COUNT = 3;
+export const MAX_FACE_COUNT = 3;
 
 /** The visible picture: upright, cropped and mirrored. */
 export interface VisionInput extends Size {

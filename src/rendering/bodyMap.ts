@@ -1,10 +1,10 @@
 'worklet';
 
+import { declareFaceSlots } from './faceSlots';
 import { renderProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
 import type { Scene } from './scene';
 import { BODY_PROGRAM } from './shaders/lookPrograms';
-import { declareFaceSlots } from './skinRegions';
 
 /** Estimates skin, torso and hair once per scene, for every stage of every look and tile. */
 export function renderBodyMap(

@@ -4,7 +4,9 @@ import type { Size } from '@/domain/geometry';
 import type { FaceMesh } from '@/domain/vision';
 import { LANDMARKS, VERTEX_REGIONS } from '@/vision/faceTopology';
 
+import { locateLandmark, measureFaceHeight } from './faceGeometry';
 import { rasterizeFaces, REGION_LEVELS } from './faceRaster';
+import { declareFaceSlots, listFaceSlots } from './faceSlots';
 import type { FrameAnalysis } from './frameAnalysis';
 import { unrollDiscSamples } from './graphics/discSamples';
 import {
@@ -15,7 +17,6 @@ import {
 } from './graphics/drawProgram';
 import { renderPass, type GraphicsContext } from './graphics/graphicsContext';
 import type { Rect } from './graphics/pictureSpace';
-import { declareFaceSlots, listFaceSlots, locateLandmark } from './skinRegions';
 
 /** In face heights. */
 const SMOOTHING_RADIUS = 0.04;
@@ -87,13 +88,6 @@ const FACE_MAP_PROGRAM: Program = {
       return float4(0.5 + 0.5 * normal, faceWeight, featureWeight);
     }`,
 };
-
-/** From forehead to chin, in picture space. */
-export function measureFaceHeight(face: FaceMesh, extent: Size): number {
-  const forehead = locateLandmark(face, LANDMARKS.forehead, extent);
-  const chin = locateLandmark(face, LANDMARKS.chin, extent);
-  return Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]);
-}
 
 function listFaceUniforms(face: FaceMesh, extent: Size): number[] {
   return [LANDMARKS.leftCheek, LANDMARKS.rightCheek, LANDMARKS.forehead]

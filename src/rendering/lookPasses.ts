@@ -2,6 +2,7 @@
 
 import { renderBodyMap } from './bodyMap';
 import type { FaceMap } from './faceMap';
+import { declareFaceSlots } from './faceSlots';
 import { computeTexelSize } from './frameAnalysis';
 import type { ProgramCall, Texture } from './graphics/drawProgram';
 import type { GraphicsContext } from './graphics/graphicsContext';
@@ -17,7 +18,7 @@ import {
   createPlainProgram,
   listShadingPrograms,
 } from './shaders/lookPrograms';
-import { declareFaceSlots, listSkinRegionUniforms } from './skinRegions';
+import { listSkinRegionUniforms } from './skinRegions';
 import { getSpectralMap } from './spectralMap';
 
 export interface LookParameters extends Lighting {

@@ -6,7 +6,8 @@ import type { Size } from '@/domain/geometry';
 import { clampValue } from '@/domain/math';
 import type { FaceMesh, PersonMask } from '@/domain/vision';
 
-import { measureFaceHeight } from './faceMap';
+import { measureFaceHeight } from './faceGeometry';
+import { declareFaceSlots } from './faceSlots';
 import type { FrameAnalysis } from './frameAnalysis';
 import {
   createPictureTexture,
@@ -27,14 +28,14 @@ import { renderAtlas } from './graphics/renderAtlas';
 import { ALPHA_PREMULTIPLIED, COLOR_ALPHA_8 } from './graphics/skiaConstants';
 import { computePersonZones, type PersonZones } from './personZones';
 import { LOCAL_COLOR_PROGRAM, MATTE_PROGRAM, TRIMAP_PROGRAM } from './shaders/personMatte';
-import { declareFaceSlots, listSkinRegionUniforms } from './skinRegions';
+import { listSkinRegionUniforms } from './skinRegions';
 
 /** Sizes relative to the frame analysis. */
 const MATTE_SCALE = 1 / 2;
 const LOCAL_COLOR_SCALE = 1 / 7;
 /** How far the edge of the matte can be from the edge of the mask, in picture space. */
-const MINIMUM_BAND_RADIUS = 1 / 56;
-const MAXIMUM_BAND_RADIUS = 1 / 32;
+const MIN_BAND_RADIUS = 1 / 56;
+const MAX_BAND_RADIUS = 1 / 32;
 const BAND_RADIUS_PER_FACE_HEIGHT = 0.1;
 const SEARCH_RADIUS_PER_BAND_RADIUS = 2.8;
 
@@ -63,13 +64,9 @@ function createMaskImage(skia: SkiaApi, { width, height, values }: PersonMask): 
 
 /** On a distant person, a wide band would cover the whole head. */
 function computeBandRadius(faces: FaceMesh[], extent: Size): number {
-  if (faces.length === 0) return MAXIMUM_BAND_RADIUS;
+  if (faces.length === 0) return MAX_BAND_RADIUS;
   const faceHeight = Math.max(...faces.map((face) => measureFaceHeight(face, extent)));
-  return clampValue(
-    faceHeight * BAND_RADIUS_PER_FACE_HEIGHT,
-    MINIMUM_BAND_RADIUS,
-    MAXIMUM_BAND_RADIUS,
-  );
+  return clampValue(faceHeight * BAND_RADIUS_PER_FACE_HEIGHT, MIN_BAND_RADIUS, MAX_BAND_RADIUS);
 }
 
 function renderTrimap(

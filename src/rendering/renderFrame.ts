@@ -12,7 +12,7 @@ import { computeLighting, type AnimationLoop } from './lighting';
 import type { LookOutput } from './lookOutput';
 import { planLook } from './lookPasses';
 import { getLookDefinition } from './looks';
-import { createPersonLayer } from './personLayer';
+import { createPersonLayer, type PersonLayer } from './personLayer';
 import type { Scene } from './scene';
 import type { TrackingState } from './tracking/trackingState';
 
@@ -37,9 +37,14 @@ export interface FramePlan {
   createFinalPass(shadingMaps: Texture[]): DrawCallback;
 }
 
-/** Without a visible effect, a frame needs neither analysis nor inference. */
+/** Without a visible effect, a full view needs neither analysis nor inference. */
 export function isEffectVisible(effect: EffectSettings): boolean {
   return effect.intensity > 0 || effect.glowId !== null;
+}
+
+/** Tiles have their own intensity, so they need the person mask at intensity 0 too. */
+export function needsScreenInference(effect: EffectSettings): boolean {
+  return isEffectVisible(effect) || effect.backgroundOnly;
 }
 
 /** Eases out, because a material reads as itself only when little of the source shows through. */
@@ -59,6 +64,17 @@ export function renderSource(
   output: LookOutput,
 ): DrawCallback {
   return (canvas) => drawProgram(graphics, canvas, output.size, createSourceCall(extent, output));
+}
+
+/** Returns null while the effect covers the whole picture. */
+export function planPersonLayer(
+  { source, personMatte }: Scene,
+  { effect, tracking }: Pick<RenderParameters, 'effect' | 'tracking'>,
+  output: LookOutput,
+): PersonLayer | null {
+  const presence = effect.backgroundOnly ? (tracking.personPresence?.weight ?? 0) : 0;
+  if (!personMatte || presence === 0) return null;
+  return createPersonLayer(createSourceCall(source.extent, output), personMatte, presence);
 }
 
 export function planFrame(
@@ -84,11 +100,7 @@ export function planFrame(
     output,
   );
 
-  const presence = effect.backgroundOnly ? (tracking.personPresence?.weight ?? 0) : 0;
-  const personLayer =
-    scene.personMatte && presence > 0
-      ? createPersonLayer(createSourceCall(extent, output), scene.personMatte, presence)
-      : null;
+  const personLayer = planPersonLayer(scene, { effect, tracking }, output);
   const faceZones = listFaceZones(scene.faces, extent);
   const drawGlow =
     particleField &&

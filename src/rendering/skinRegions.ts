@@ -1,10 +1,11 @@
 'worklet';
 
 import type { Size } from '@/domain/geometry';
-import { MAXIMUM_FACE_COUNT, type FaceMesh } from '@/domain/vision';
+import type { FaceMesh } from '@/domain/vision';
 import { LANDMARKS } from '@/vision/faceTopology';
 
-import type { Program } from './graphics/drawProgram';
+import { locateLandmark } from './faceGeometry';
+import { listFaceSlots } from './faceSlots';
 
 /** Colour alone takes wood and warm walls for skin, so it counts fully only on a head and neck. */
 export const SKIN_REGION_SKSL = `
@@ -29,29 +30,6 @@ export const SKIN_REGION_SKSL = `
     return mix(0.15, 1.0, weight);
   }
 `;
-
-/** Returns x and y in picture space. */
-export function locateLandmark({ positions }: FaceMesh, landmark: number, extent: Size): number[] {
-  return [
-    (positions[landmark * 2] - 0.5) * extent.width,
-    (positions[landmark * 2 + 1] - 0.5) * extent.height,
-  ];
-}
-
-/** A picture without a face has one slot too, so that a face can appear without a compilation. */
-export function listFaceSlots(faces: FaceMesh[]): (FaceMesh | undefined)[] {
-  const length = faces.length > 1 ? MAXIMUM_FACE_COUNT : 1;
-  return Array.from({ length }, (_, index) => faces.at(index));
-}
-
-/** Defines `FACE_SLOT_COUNT`, so that only a group picture pays for loops over faces. */
-export function declareFaceSlots({ key, sksl }: Program, faces: FaceMesh[]): Program {
-  const slotCount = listFaceSlots(faces).length;
-  return {
-    key: `${key}/${slotCount}`,
-    sksl: [`const int FACE_SLOT_COUNT = ${slotCount};`].concat(sksl),
-  };
-}
 
 export function listSkinRegionUniforms(faces: FaceMesh[], extent: Size): number[] {
   const slots = listFaceSlots(faces);

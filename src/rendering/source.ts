@@ -6,8 +6,14 @@ import { computeCroppedSize, type Framing, type Size } from '@/domain/geometry';
 import { clampValue } from '@/domain/math';
 
 import { renderProgram, type Program, type Texture } from './graphics/drawProgram';
-import { getImageSize, type GraphicsContext, type PassTarget } from './graphics/graphicsContext';
-import { computeExtent, type AffineTransform, type Rect } from './graphics/pictureSpace';
+import type { GraphicsContext, PassTarget } from './graphics/graphicsContext';
+import { getImageSize } from './graphics/imagePixels';
+import {
+  computeExtent,
+  scaleCropRect,
+  type AffineTransform,
+  type Rect,
+} from './graphics/pictureSpace';
 
 /** One bilinear read averages two texels on each axis, so it represents a little over two. */
 const TEXELS_PER_TAP = 2.2;
@@ -69,12 +75,7 @@ export function createSource(image: SkImage, clockwiseDegrees: number, framing: 
   const imageSize = getImageSize(image);
   const rotation = computeRotation(imageSize, clockwiseDegrees);
   const uprightSize = computeUprightSize(imageSize, clockwiseDegrees);
-  const crop = {
-    x: cropRect.x * uprightSize.width,
-    y: cropRect.y * uprightSize.height,
-    width: cropRect.width * uprightSize.width,
-    height: cropRect.height * uprightSize.height,
-  };
+  const crop = scaleCropRect(cropRect, uprightSize);
   if (!(crop.width > 0 && crop.height > 0)) {
     throw new Error(`cropRect (${cropRect.width}x${cropRect.height}) must have a positive size`);
   }

@@ -1,11 +1,8 @@
 'worklet';
 
 import type { Texture } from './graphics/drawProgram';
-import {
-  createImageFromPixels,
-  getSharedImage,
-  type GraphicsContext,
-} from './graphics/graphicsContext';
+import { getSharedImage, type GraphicsContext } from './graphics/graphicsContext';
+import { createImageFromPixels } from './graphics/imagePixels';
 import { createSpectralTable, SPECTRAL_TABLE_SIZE } from './spectralTable';
 
 /** Returns the texture that `OPTICS_SKSL` reads, and generates it on first use. */

@@ -8,7 +8,7 @@ import { LANDMARKS } from '@/vision/faceTopology';
 
 import { createRenderEngine } from './engine/createRenderEngine';
 import { analyzeFrame } from './frameAnalysis';
-import { readImagePixels } from './graphics/graphicsContext';
+import { readImagePixels } from './graphics/imagePixels';
 import * as looks from './looks';
 import { createSource } from './source';
 import { renderSubjectMaps } from './subjectMaps';

@@ -1,4 +1,4 @@
-import { MAXIMUM_FACE_COUNT } from '@/domain/vision';
+import { MAX_FACE_COUNT } from '@/domain/vision';
 
 import { detectFaces, isSameFace, type FaceBox } from './faceDetection';
 import { locateLandmarks, type FaceLandmarks } from './faceLandmarks';
@@ -31,7 +31,7 @@ function* findNewFaces(source: TensorSource, known: FaceLandmarks[]): ModelTask<
   const isKnown = (box: FaceBox) => faces.some((face) => isSameFace(face.box, box));
   const candidates = yield* detectFaces(source);
   for (const box of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
-    if (faces.length === MAXIMUM_FACE_COUNT || isKnown(box)) continue;
+    if (faces.length === MAX_FACE_COUNT || isKnown(box)) continue;
     const estimate = yield* locateLandmarks(source, box);
     // The second fit sees the crop that tracking would use, so a photo matches its preview.
     const face = estimate && (yield* locateLandmarks(source, estimate.box));
@@ -61,7 +61,7 @@ function advanceTrack(track: FaceTrack, face: FaceLandmarks | null, elapsedMs: n
 function isDetectionDue(faceCount: number, timeSinceDetectionMs: number): boolean {
   'worklet';
   if (faceCount === 0) return timeSinceDetectionMs >= DETECTION_INTERVAL_WITHOUT_FACES_MS;
-  return faceCount < MAXIMUM_FACE_COUNT && timeSinceDetectionMs >= DETECTION_INTERVAL_WITH_FACES_MS;
+  return faceCount < MAX_FACE_COUNT && timeSinceDetectionMs >= DETECTION_INTERVAL_WITH_FACES_MS;
 }
 
 /**

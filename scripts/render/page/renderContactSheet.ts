@@ -4,7 +4,7 @@ import { createSessionOptions } from '@/export/captureRendering';
 import { readRenderRequest, withRenderSession, withSourceReader } from '@/export/captureSource';
 import type { ImagePlan } from '@/export/createExportPlan';
 import type { ExportServices } from '@/export/exportServices';
-import { createCanvasContext } from '@/platform/web/camera/createCanvasContext';
+import { createCanvasContext } from '@/platform/web/createCanvasContext';
 import { GLOWS } from '@/rendering/glows';
 import { LOOKS } from '@/rendering/looks';
 

@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import type { RenderSessionOptions } from '@/services/RenderService';
+import { createFaceMesh } from '@/vision/faceMesh';
 
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import {
@@ -17,6 +18,7 @@ import {
   readColor,
   type TestPicture,
 } from '../../../tests/support/rendering/testPictures';
+import { createNeutralLandmarks } from '../../../tests/support/vision/createFakeModels';
 import { LOOKS } from '../looks';
 import { createRenderEngine } from './createRenderEngine';
 import { PREVIEW_STREAM_ID, type CameraFrame, type FrameParameters } from './engineTypes';
@@ -111,6 +113,23 @@ describe('preview', () => {
     expect(difference).toBeLessThan(2);
     // Sparkles in other positions would raise the difference instead.
     expect(difference).toBeLessThan(0.6 * measureDifference(withoutGlow, picture));
+  });
+
+  test('at intensity 0, tiles drop the last face and still request the person mask', () => {
+    const face = createFaceMesh(createNeutralLandmarks([48, 48], 60), SIZE, 1);
+    const [withoutFace, withStaleFace] = [[], [face]].map((faces) => {
+      const preview = openPreview(NO_EFFECT);
+      const tileEffect = createFrameParameters().effect;
+      const result = { faces, personMask: null, isPersonDetected: true };
+      preview.commands.setViews(PREVIEW_STREAM_ID, [{ viewId: 1, ...SIZE, tileEffect }]);
+      preview.commands.setVisionResult(PREVIEW_STREAM_ID, result);
+      expect(preview.submitFrame(BALL).report.visionInput).toBeNull();
+      return preview.submitFrame(BALL, { timeMs: 100 }).picture;
+    });
+    expect(measureDifference(withStaleFace, withoutFace)).toBe(0);
+
+    const masked = openPreview(createFrameParameters({ intensity: 0, backgroundOnly: true }));
+    expect(masked.submitFrame(BALL).report.visionInput?.needsPersonMask).toBe(true);
   });
 
   test('tiles share one atlas and compile one look per frame, after the first frame', () => {

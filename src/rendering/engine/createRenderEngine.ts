@@ -1,5 +1,7 @@
 'worklet';
 
+import { DEFAULT_SESSION_OPTIONS } from '@/services/RenderService';
+
 import {
   createGraphicsContext,
   MAX_SURFACE_DIMENSION_PX,
@@ -43,10 +45,8 @@ function releaseStream(stream: Stream): void {
 export function createRenderEngine(host: RenderHost, previewRandomSeed: number): RenderEngine {
   const shared = createGraphicsContext(host);
   const previewStream = createStream(shared, {
+    ...DEFAULT_SESSION_OPTIONS,
     randomSeed: previewRandomSeed,
-    trackingSnapshot: null,
-    startTimeMs: 0,
-    loopDurationMs: null,
   });
   const preview = createPreviewEngine(host, previewStream);
   const streams = new Map([[PREVIEW_STREAM_ID, previewStream]]);

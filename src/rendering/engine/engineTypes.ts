@@ -17,8 +17,7 @@ import type { Rect } from '../graphics/pictureSpace';
 export const PREVIEW_STREAM_ID = 0;
 
 export type ImageFormat = 'jpeg' | 'png';
-export type EncodedImage = Uint8Array<ArrayBuffer>;
-export type { DrawCallback };
+type EncodedImage = Uint8Array<ArrayBuffer>;
 export type FrameParameters = Omit<RenderRequest, 'frame' | 'framing'>;
 export type VisionPicture = Omit<VisionInput, 'timeMs' | 'needsPersonMask'>;
 

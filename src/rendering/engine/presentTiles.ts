@@ -3,12 +3,12 @@
 import type { EffectSettings } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
 
+import { declareFaceSlots } from '../faceSlots';
 import { scaleSize } from '../graphics/pictureSpace';
 import { drawInCell, renderAtlas, type Crop } from '../graphics/renderAtlas';
 import { getLookDefinition } from '../looks';
 import { planFrame } from '../renderFrame';
 import { createMaterialProgram } from '../shaders/lookPrograms';
-import { declareFaceSlots } from '../skinRegions';
 import type { FrameParameters, RenderHost, ViewDescription } from './engineTypes';
 import { advanceTracking, getLoop, getScene, type Stream } from './stream';
 import { computeCoverSize, createTileLayout, selectBatch, type TileBatch } from './viewLayout';

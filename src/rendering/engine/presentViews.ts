@@ -2,9 +2,10 @@
 
 import { isPersonMissing } from '@/vision/personPresence';
 
+import { needsScreenInference } from '../renderFrame';
 import type { FrameParameters, FrameReport, RenderHost } from './engineTypes';
 import { presentTiles, selectReadyTiles, type TileView } from './presentTiles';
-import { getSource, renderStream, type Stream } from './stream';
+import { getSource, renderStream, setVisionResult, type Stream } from './stream';
 import { createViewLayout, type TileBatch } from './viewLayout';
 
 /** Draws the stream's current frame to its full views, and to the tiles of `tileBatch`. */
@@ -14,6 +15,10 @@ export function presentViews(
   parameters: FrameParameters,
   tileBatch: TileBatch | null,
 ): FrameReport {
+  // While inference pauses, tiles would keep drawing each face at its last position.
+  const isResultStale = stream.visionResult && stream.visionSourceRevision < stream.sourceRevision;
+  if (isResultStale && !needsScreenInference(parameters.effect)) setVisionResult(stream, null);
+
   for (const view of stream.views) {
     if (view.tileEffect) continue;
     const layout = createViewLayout(view, getSource(stream).size);

@@ -6,8 +6,8 @@ import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { VisionInput } from '@/domain/vision';
 import { zoomCropRect } from '@/domain/zoom';
 
-import { getImageSize } from '../graphics/graphicsContext';
-import { isEffectVisible } from '../renderFrame';
+import { getImageSize } from '../graphics/imagePixels';
+import { isEffectVisible, needsScreenInference } from '../renderFrame';
 import { computeUprightSize, createSource, type Source } from '../source';
 import type { CameraFrame, RenderCommands, RenderEngine, RenderHost } from './engineTypes';
 import { presentViews } from './presentViews';
@@ -60,7 +60,7 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
   };
 
   const takeVisionInput = (timeMs: number): VisionInput | null => {
-    if (!isVisionInputRequested || !isEffectVisible(effect)) return null;
+    if (!isVisionInputRequested || !needsScreenInference(effect)) return null;
     const picture = readVisionPicture(stream);
     isVisionInputRequested = false;
     return { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };

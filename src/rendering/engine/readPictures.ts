@@ -4,12 +4,12 @@ import { limitSize, type Size } from '@/domain/geometry';
 import { VISION_INPUT_DIMENSION_PX } from '@/domain/vision';
 
 import {
-  readImagePixels,
   releaseTarget,
   renderPass,
   type DrawCallback,
   type GraphicsContext,
 } from '../graphics/graphicsContext';
+import { readImagePixels } from '../graphics/imagePixels';
 import type { Rect } from '../graphics/pictureSpace';
 import { resampleSource } from '../source';
 import type { VisionPicture } from './engineTypes';

@@ -35,6 +35,8 @@ export interface Stream {
   visionResult: VisionResult | null;
   /** Increases with every change of `visionResult`. */
   visionRevision: number;
+  /** The `sourceRevision` at which `visionResult` arrived. */
+  visionSourceRevision: number;
   // Each of these three is computed on first use, and dropped when its inputs change.
   analysis: FrameAnalysis | null;
   scene: Scene | null;
@@ -51,6 +53,7 @@ export function createStream(shared: GraphicsContext, options: RenderSessionOpti
     sourceRevision: 0,
     visionResult: null,
     visionRevision: 0,
+    visionSourceRevision: 0,
     analysis: null,
     scene: null,
     edgeMap: null,
@@ -61,6 +64,7 @@ export function createStream(shared: GraphicsContext, options: RenderSessionOpti
 export function setVisionResult(stream: Stream, visionResult: VisionResult | null): void {
   stream.visionResult = visionResult;
   stream.visionRevision++;
+  stream.visionSourceRevision = stream.sourceRevision;
   stream.scene = null;
   stream.edgeMap = null;
 }
@@ -95,7 +99,7 @@ export function getScene(stream: Stream): Scene {
   return stream.scene;
 }
 
-export function getEdgeMap(stream: Stream): EdgeMap {
+function getEdgeMap(stream: Stream): EdgeMap {
   const isPersonDetected = stream.visionResult?.isPersonDetected ?? false;
   stream.edgeMap ??= readEdgeMap(stream.graphics, getScene(stream), isPersonDetected);
   return stream.edgeMap;
@@ -107,7 +111,7 @@ export function getLoop({ options }: Stream): AnimationLoop | null {
 }
 
 /** A loop holds its first tracking state, to which it must return. */
-export function getTrackingTimeMs(stream: Stream, timeMs: number): number {
+function getTrackingTimeMs(stream: Stream, timeMs: number): number {
   return getLoop(stream)?.startTimeMs ?? timeMs;
 }
 

@@ -5,7 +5,7 @@ import { interpolateLinear } from '@/domain/math';
 import type { FaceMesh } from '@/domain/vision';
 import { LANDMARKS } from '@/vision/faceTopology';
 
-import { locateLandmark } from '../skinRegions';
+import { locateLandmark, measureFaceHeight } from '../faceGeometry';
 
 /** Sprites fade over this share of a zone's radius, outside the zone. */
 const FEATHER_FRACTION = 0.25;
@@ -24,7 +24,7 @@ export function listFaceZones(faces: FaceMesh[], extent: Size): FaceZone[] {
     const chin = locateLandmark(face, LANDMARKS.chin, extent);
     const leftEar = locateLandmark(face, LANDMARKS.leftEar, extent);
     const rightEar = locateLandmark(face, LANDMARKS.rightEar, extent);
-    const faceHeight = Math.hypot(chin[0] - forehead[0], chin[1] - forehead[1]);
+    const faceHeight = measureFaceHeight(face, extent);
     const createZone = (start: number[], end: number[], fraction: number): FaceZone => ({
       x: interpolateLinear(start[0], end[0], fraction),
       y: interpolateLinear(start[1], end[1], fraction),

@@ -12,13 +12,8 @@ import type {
 
 import type { Size } from '@/domain/geometry';
 
-import {
-  getImageSize,
-  renderPass,
-  type GraphicsContext,
-  type PassTarget,
-  type SkiaApi,
-} from './graphicsContext';
+import { renderPass, type GraphicsContext, type PassTarget, type SkiaApi } from './graphicsContext';
+import { getImageSize } from './imagePixels';
 import { computeCoverTransform, type AffineTransform, type Rect } from './pictureSpace';
 import {
   BLEND_SOURCE,

@@ -2,7 +2,6 @@
 
 import type {
   BlendMode,
-  ImageInfo,
   SkCanvas,
   Skia,
   SkImage,
@@ -15,7 +14,6 @@ import type {
 import type { Size } from '@/domain/geometry';
 
 import type { AffineTransform } from './pictureSpace';
-import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888 } from './skiaConstants';
 
 /** The texture size that every supported GPU offers. */
 export const MAX_SURFACE_DIMENSION_PX = 4096;
@@ -181,30 +179,4 @@ export function renderPass(
   target.image = adoptImage(graphics, target.surface.makeImageSnapshot());
   target.contentKey = contentKey;
   return target.image;
-}
-
-export function getImageSize(image: SkImage): Size {
-  return { width: image.width(), height: image.height() };
-}
-
-export function describePixels({ width, height }: Size): ImageInfo {
-  // Surfaces are premultiplied, so this alpha type transfers all four channels unchanged.
-  return { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_PREMULTIPLIED };
-}
-
-/** Returns tightly packed RGBA. The call waits for the GPU. */
-export function readImagePixels(image: SkImage): Uint8Array<ArrayBuffer> {
-  const size = getImageSize(image);
-  const pixels = image.readPixels(0, 0, describePixels(size));
-  if (!pixels) throw new Error(`Reading an image of ${size.width}x${size.height} failed`);
-  return pixels as Uint8Array<ArrayBuffer>;
-}
-
-/** `pixels` is tightly packed RGBA that fills its buffer. The caller disposes the result. */
-export function createImageFromPixels(skia: SkiaApi, pixels: Uint8Array, size: Size): SkImage {
-  const data = skia.Data.fromBytes(pixels);
-  const image = skia.Image.MakeImage(describePixels(size), data, size.width * 4);
-  data.dispose();
-  if (!image) throw new Error(`Creating an image of ${size.width}x${size.height} failed`);
-  return image;
 }

@@ -3,7 +3,7 @@
 // Every shader works in picture space: the origin is the centre of the visible picture, y points
 // down, and the shorter side is 1 long. No effect can therefore depend on the output size.
 
-import type { Size } from '@/domain/geometry';
+import type { CropRect, Size } from '@/domain/geometry';
 
 export interface Rect extends Size {
   x: number;
@@ -28,6 +28,16 @@ export function scaleSize(size: Size, scale: number): Size {
   return {
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),
+  };
+}
+
+/** Returns `cropRect` in pixels of a picture of `size`, without rounding. */
+export function scaleCropRect(cropRect: CropRect, size: Size): Rect {
+  return {
+    x: cropRect.x * size.width,
+    y: cropRect.y * size.height,
+    width: cropRect.width * size.width,
+    height: cropRect.height * size.height,
   };
 }
 

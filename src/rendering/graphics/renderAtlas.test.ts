@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { renderProgram, type ProgramCall } from './drawProgram';
-import { readImagePixels } from './graphicsContext';
+import { readImagePixels } from './imagePixels';
 import { renderAtlas } from './renderAtlas';
 import { loadCpuSkia } from '../../../tests/support/loadCpuSkia';
 import { createCpuHost } from '../../../tests/support/rendering/createCpuHost';

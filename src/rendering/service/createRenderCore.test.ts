@@ -82,10 +82,15 @@ describe('session', () => {
     expect(listCalls('closeStream')).toHaveLength(listCalls('openStream').length);
   });
 
-  test('runs no model without a visible effect', async () => {
+  test('without a visible effect, runs a model only for background-only tiles', async () => {
     const { session, analyzeFrame } = createFixture();
-    await session.encodeImage(createRequest({ intensity: 0 }), SIZE, 'png');
+    const maskedRequest = createRequest({ intensity: 0, backgroundOnly: true });
+    await session.encodeImage(maskedRequest, SIZE, 'png');
+    await session.presentFrame(createRequest({ intensity: 0 }));
     expect(analyzeFrame).not.toHaveBeenCalled();
+    await session.presentFrame(maskedRequest);
+    await vi.runAllTimersAsync();
+    expect(analyzeFrame).toHaveBeenCalledOnce();
   });
 
   test('presents before inference, and again for the result, a new view and a restore', async () => {

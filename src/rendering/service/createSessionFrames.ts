@@ -6,7 +6,7 @@ import type { InferenceService } from '@/services/InferenceService';
 import type { FrameHandle, RenderRequest, RenderSessionOptions } from '@/services/RenderService';
 
 import type { ExecuteCommand, VisionPicture } from '../engine/engineTypes';
-import { isEffectVisible } from '../renderFrame';
+import { isEffectVisible, needsScreenInference } from '../renderFrame';
 import { createVisionClient } from './createVisionClient';
 
 interface LoadedFrame {
@@ -64,9 +64,6 @@ export function createSessionFrames(
     onMaskUnavailable();
   });
 
-  const needsInference = ({ effect }: RenderRequest) =>
-    isEffectVisible(effect) && vision.isAvailable();
-
   function analyzePicture(picture: VisionPicture, { timeMs, effect }: RenderRequest) {
     const input = { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };
     return enqueueVisionTask(async () => (isClosed ? null : vision.analyzeFrame(input)));
@@ -85,7 +82,7 @@ export function createSessionFrames(
   function startInference(request: RenderRequest): Promise<void> | null {
     const { effect } = request;
     if (!loaded || loaded.inferredBackgroundOnly === effect.backgroundOnly) return null;
-    if (runningInference || !needsInference(request)) return null;
+    if (runningInference || !needsScreenInference(effect) || !vision.isAvailable()) return null;
     runningInference = runInference(loaded, request).finally(() => {
       runningInference = null;
     });
@@ -129,12 +126,13 @@ export function createSessionFrames(
       if (prefetched) await loadPrefetchedFrame();
       await (prefetchStreamOpening ??= execute('openStream', prefetchStreamId, options));
       const target = (prefetched = await setFrame(prefetchStreamId, request, false));
-      if (!needsInference(request)) return;
+      if (!isEffectVisible(request.effect) || !vision.isAvailable()) return;
       const result = analyzePicture(await execute('readVisionPicture', prefetchStreamId), request);
       target.prefetchedInference = { backgroundOnly: request.effect.backgroundOnly, result };
     },
     startInference,
     async completeInference(request) {
+      if (!isEffectVisible(request.effect)) return;
       await runningInference;
       await startInference(request);
       // Without the mask, the file would silently have the effect on the person too.

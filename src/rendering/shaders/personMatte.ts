@@ -70,7 +70,7 @@ export const MATTE_PROGRAM: Program = {
     ${SKIN_REGION_SKSL}
     ${SUBJECT_SKSL}
     // Limits how much sensor noise reaches the matte, and keeps the slope within its encoding.
-    const float MINIMUM_RAMP_LENGTH = 0.25;
+    const float MIN_RAMP_LENGTH = 0.25;
     const float MASK_SHARPNESS = 1.5;
 
     float4 main(float2 position) {
@@ -92,12 +92,12 @@ export const MATTE_PROGRAM: Program = {
       float start = min(background.a, 0.3 * contrast) + 0.08 * contrast;
       float end = 0.96 * contrast - min(person.a, 0.3 * contrast);
       float3 middleColor = background.rgb + 0.5 * (start + end) * axis;
-      float3 slope = colorWeight * axis / max(end - start, MINIMUM_RAMP_LENGTH);
+      float3 slope = colorWeight * axis / max(end - start, MIN_RAMP_LENGTH);
       // Rounding first lets the offset compensate for the 8-bit slope.
       slope = floor(slope * MATTE_LEVELS_PER_UNIT + 0.5) / MATTE_LEVELS_PER_UNIT;
 
       // The mask supplies the part of the range that the ramp does not span.
-      float maskWeight = saturate(1.0 - colorWeight * contrast / MINIMUM_RAMP_LENGTH);
+      float maskWeight = saturate(1.0 - colorWeight * contrast / MIN_RAMP_LENGTH);
       maskWeight = max(maskWeight, 1.0 - colorWeight);
       // The more varied a side is, the more of its pixels have the colour of the other.
       float deviation = depth > 0.0 ? person.a : background.a;

@@ -13,7 +13,7 @@ import { createTestScene } from '../../../tests/support/rendering/createTestScen
 import { instrumentSksl } from '../../../tests/support/rendering/instrumentSksl';
 import { createPicture } from '../../../tests/support/rendering/testPictures';
 import * as programs from '../graphics/drawProgram';
-import { readImagePixels } from '../graphics/graphicsContext';
+import { readImagePixels } from '../graphics/imagePixels';
 import { LOOKS } from '../looks';
 import { renderFrame } from '../renderFrame';
 import { readEdgeMap } from '../tracking/edgeMap';

@@ -14,7 +14,7 @@ const HEAD_SKSL = `
     float torsoDepth;
   };
 
-  float2 toHeadSpace(float2 offset, float2 axis) {
+  float2 convertToHeadSpace(float2 offset, float2 axis) {
     return rotatePoint(offset, axis.yx) / (dot(axis, axis) + 1e-6);
   }
 
@@ -26,8 +26,8 @@ const HEAD_SKSL = `
         float4 face = faceAxes[index];
         // Shoulders follow only part of a head's roll.
         float2 axis = length(face.zw) * normalizeSafely(face.zw + float2(0, 1.1 * length(face.zw)));
-        float2 point = toHeadSpace(position - headCenters[index], axis);
-        float neckOffset = 0.7 * toHeadSpace(headCenters[index] - face.xy - 0.5 * face.zw, axis).x;
+        float2 point = convertToHeadSpace(position - headCenters[index], axis);
+        float neckOffset = 0.7 * convertToHeadSpace(headCenters[index] - face.xy - 0.5 * face.zw, axis).x;
         float lateral = abs(point.x - neckOffset);
         float depth = min(point.y - 0.38 - 0.47 * lateral, 1.2 + 0.16 * min(point.y, 2.5) - lateral);
         float radius = length(point);

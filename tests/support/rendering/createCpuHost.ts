@@ -5,13 +5,12 @@ import type { FrameParameters, RenderHost, ViewLayout } from '@/rendering/engine
 import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
   createGraphicsContext,
-  createImageFromPixels,
-  readImagePixels,
   renderPass,
   type DrawCallback,
   type GraphicsContext,
   type SkiaApi,
 } from '@/rendering/graphics/graphicsContext';
+import { createImageFromPixels, readImagePixels } from '@/rendering/graphics/imagePixels';
 import { DEFAULT_SESSION_OPTIONS, type RenderSessionOptions } from '@/services/RenderService';
 
 import type { TestPicture } from './testPictures';

@@ -4,11 +4,8 @@ import type { CameraFrameOutput, Frame } from 'react-native-vision-camera';
 import type { EffectSettings } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
 import type * as RenderServiceModule from '@/platform/native/render/createNativeRenderService';
-import {
-  createImageFromPixels,
-  readImagePixels,
-  type SkiaApi,
-} from '@/rendering/graphics/graphicsContext';
+import type { SkiaApi } from '@/rendering/graphics/graphicsContext';
+import { createImageFromPixels, readImagePixels } from '@/rendering/graphics/imagePixels';
 import type { InferenceService } from '@/services/InferenceService';
 import type { RenderOutput } from '@/services/RenderService';
 

@@ -11,14 +11,14 @@ import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
 import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
   createGraphicsContext,
-  createImageFromPixels,
   renderPass,
   type DrawCallback,
   type GraphicsContext,
   type PassTarget,
   type SkiaApi,
 } from '@/rendering/graphics/graphicsContext';
-import type { Rect } from '@/rendering/graphics/pictureSpace';
+import { createImageFromPixels } from '@/rendering/graphics/imagePixels';
+import { scaleCropRect, type Rect } from '@/rendering/graphics/pictureSpace';
 import { FILTER_LINEAR, MIPMAP_NONE } from '@/rendering/graphics/skiaConstants';
 
 /** Connects the host to the views. Sizes are in points. */
@@ -36,13 +36,8 @@ const JPEG_QUALITY_PERCENT = 95;
 
 /** The picture holds its own reference to `image`. */
 function recordCoverPicture(skia: SkiaApi, image: SkImage, region: Rect, viewSize: Size) {
-  const crop = computeCropRect(region, viewSize.width / viewSize.height);
-  const sourceRect = {
-    x: region.x + crop.x * region.width,
-    y: region.y + crop.y * region.height,
-    width: crop.width * region.width,
-    height: crop.height * region.height,
-  };
+  const crop = scaleCropRect(computeCropRect(region, viewSize.width / viewSize.height), region);
+  const sourceRect = { ...crop, x: region.x + crop.x, y: region.y + crop.y };
   const viewRect = { x: 0, y: 0, width: viewSize.width, height: viewSize.height };
   const recorder = skia.PictureRecorder();
   recorder

@@ -2,11 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/domain/errors';
 import { awaitWithTimeout } from '@/domain/timeout';
-import {
-  createImageFromPixels,
-  readImagePixels,
-  type SkiaApi,
-} from '@/rendering/graphics/graphicsContext';
+import type { SkiaApi } from '@/rendering/graphics/graphicsContext';
+import { createImageFromPixels, readImagePixels } from '@/rendering/graphics/imagePixels';
 import type { FrameHandle } from '@/services/RenderService';
 
 /** `FrameHandle.payload` on iOS and Android. */

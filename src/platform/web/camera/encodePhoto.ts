@@ -1,8 +1,9 @@
 import { AppError } from '@/domain/errors';
 import { computeCropRect, type Size } from '@/domain/geometry';
 import { zoomCropRect } from '@/domain/zoom';
+import { scaleCropRect } from '@/rendering/graphics/pictureSpace';
 
-import { createCanvasContext } from './createCanvasContext';
+import { createCanvasContext } from '../createCanvasContext';
 
 /** The source is encoded a second time on export. */
 const JPEG_QUALITY = 0.97;
@@ -10,12 +11,7 @@ const JPEG_QUALITY = 0.97;
 /** Returns, in pixels, the region of `sourceSize` that a stream with `aspectRatio` shows. */
 function computeZoomedRegion(sourceSize: Size, aspectRatio: number, zoomFactor: number) {
   const cropRect = zoomCropRect(computeCropRect(sourceSize, aspectRatio), zoomFactor);
-  return {
-    x: cropRect.x * sourceSize.width,
-    y: cropRect.y * sourceSize.height,
-    width: cropRect.width * sourceSize.width,
-    height: cropRect.height * sourceSize.height,
-  };
+  return scaleCropRect(cropRect, sourceSize);
 }
 
 /**

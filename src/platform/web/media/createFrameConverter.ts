@@ -3,7 +3,7 @@ import type { Rect } from '@/rendering/graphics/pictureSpace';
 import type { FrameHandle } from '@/services/RenderService';
 
 import { copyRgbaPixels } from './copyRgbaPixels';
-import { createCanvasContext } from '../camera/createCanvasContext';
+import { createCanvasContext } from '../createCanvasContext';
 
 /** `width` and `height` are upright. */
 export interface DecodedFrame extends Size {

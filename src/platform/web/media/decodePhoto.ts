@@ -9,7 +9,7 @@ import {
 import type { DecodedPhoto } from '@/services/MediaService';
 
 import { runDecoder } from './mediaErrors';
-import { createCanvasContext } from '../camera/createCanvasContext';
+import { createCanvasContext } from '../createCanvasContext';
 
 const HEADER_LENGTH_BYTES = 1 << 20;
 

@@ -13,7 +13,7 @@ import { normalizeColorTags } from './normalizeColorTags';
 /** Exceeds the rounding error of any container's timestamps. */
 const TIMESTAMP_TOLERANCE_SECONDS = 0.001;
 
-function describeSample(sample: VideoSample): DecodedFrame {
+function createDecodedFrame(sample: VideoSample): DecodedFrame {
   return {
     width: sample.displayWidth,
     height: sample.displayHeight,
@@ -33,7 +33,7 @@ async function createVideoReader(input: Input, cropRect: CropRect): Promise<Vide
 
   async function convertSample(sample: VideoSample): Promise<FrameHandle> {
     const taggedSample = await normalizeColorTags(sample, colorTags);
-    const frame = describeSample(taggedSample);
+    const frame = createDecodedFrame(taggedSample);
     return convertFrame(frame, computePixelRect(frame, cropRect)).finally(() =>
       taggedSample.close(),
     );
