@@ -32,6 +32,11 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
 const includeMtsFiles = (config) =>
   config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config;
 
+/** These slow rules inspect JSX and components, which only .tsx files contain. */
+const COMPONENT_RULE_NAMES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react/'));
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
@@ -53,6 +58,8 @@ module.exports = defineConfig([
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          // In the `dev` workspace, `@/` resolves outside the package and counts as external.
+          pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
@@ -66,6 +73,10 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    ignores: ['**/*.tsx'],
+    rules: Object.fromEntries(COMPONENT_RULE_NAMES.map((name) => [name, 'off'])),
   },
   {
     files: ['**/*.js'],

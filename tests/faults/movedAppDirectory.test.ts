@@ -5,7 +5,7 @@ import { exportRequested } from '@/features/exportQueue/exportQueueSlice';
 import { createNativeFileService } from '@/platform/native/createNativeFileService';
 
 import { setUpFaultTests } from './support/setUpFaultTests';
-import type { FakeFileService } from '../../dev/fakes/createFakeFileService';
+import { createFakeFileService } from '../../dev/fakes/createFakeFileService';
 import type { FakeMediaService } from '../../dev/fakes/createFakeMediaService';
 import { addTestCapture } from '../support/addTestCapture';
 import { createPartialFake } from '../support/createPartialFake';
@@ -24,7 +24,7 @@ function createServices(fileSystem: FakeFileSystem, appDirectoryUri: string) {
   }
   const saveFile = vi.fn(({ path }) => readPath(path).then(() => 'saved' as const));
   return {
-    files: createPartialFake<FakeFileService>(files),
+    files: { ...createFakeFileService(), ...files },
     media: createPartialFake<FakeMediaService>({ decodePhoto }),
     photoLibrary: { saveFile },
     readPath,

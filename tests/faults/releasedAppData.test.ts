@@ -25,6 +25,10 @@ import { loadCpuSkia } from '../support/loadCpuSkia';
 import { createCpuHost } from '../support/rendering/createCpuHost';
 import { measureDifference, type TestPicture } from '../support/rendering/testPictures';
 
+vi.mock('@/rendering/graphics/drawProgram', async (importOriginal) =>
+  (await import('../support/rendering/limitPassSizes')).limitPassSizes(importOriginal),
+);
+
 const FIXTURE_DIRECTORY = join(import.meta.dirname, '../fixtures/app/1.0.0');
 
 const { commands } = createRenderEngine(createCpuHost(await loadCpuSkia()), 0);

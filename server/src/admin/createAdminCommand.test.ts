@@ -32,8 +32,11 @@ describe('admin gates', () => {
   test('splits installs by percentage, and keeps them in a variant that grows', async () => {
     const installIds = Array.from({ length: 400 }, (_, index) => String(index).padStart(21, '0'));
     async function listInstallsOfVariantB() {
-      const responses = await Promise.all(installIds.map(getGates));
-      return installIds.filter((_, index) => responses[index].paywall_variant === 'b');
+      // One at a time: on a slow machine, 400 requests would exceed the pool's connection timeout.
+      const variants: string[] = [];
+      for (const installId of installIds)
+        variants.push((await getGates(installId)).paywall_variant);
+      return installIds.filter((_, index) => variants[index] === 'b');
     }
 
     expect(await runAdmin('gates set paywall_variant a=80,b=20')).toContain('a=80,b=20');

@@ -28,10 +28,7 @@ const BOKEH_EDIT: CaptureEdits = { editedEffect: { ...DEFAULT_EFFECT_SETTINGS, g
 const parseRendering = (file: DeliveredFile) => decodeFakeImage(file.bytes);
 
 beforeEach(() => void vi.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => {
-  vi.useRealTimers();
-  vi.restoreAllMocks();
-});
+afterEach(() => void vi.useRealTimers());
 
 describe('export queue', () => {
   test('saves one watermarked file for two simultaneous requests', async () => {

@@ -1,10 +1,8 @@
 import { randomFillSync } from 'node:crypto';
 
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createIdService } from './createIdService';
-
-afterEach(() => void vi.unstubAllGlobals());
 
 test('createId returns distinct 21-character ids without a global crypto', () => {
   vi.stubGlobal('crypto', undefined);

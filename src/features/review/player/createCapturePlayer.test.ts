@@ -54,10 +54,7 @@ describe('createCapturePlayer', () => {
       setTimeout(callback, FRAME_INTERVAL_MS),
     );
   });
-  afterEach(() => {
-    vi.useRealTimers();
-    vi.unstubAllGlobals();
-  });
+  afterEach(() => void vi.useRealTimers());
 
   test('presents a photo once per change of its inputs', async () => {
     const { changeInputs, collectRequests } = await setUpPlayer();
