@@ -1,8 +1,9 @@
+import { useState } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { Sheet } from '@/ui/Sheet';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-import { useState } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CameraSection } from './CameraSection';
 import { DeviceSection } from './DeviceSection';

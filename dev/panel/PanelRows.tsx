@@ -1,8 +1,9 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFakeState, type FakesProps } from './useFakeState';
 import type { FakeState } from '../fakes/fakeState';

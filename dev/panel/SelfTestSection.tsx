@@ -1,8 +1,9 @@
+import { useState } from 'react';
+import { Platform, Share } from 'react-native';
+
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import { useState } from 'react';
-import { Platform, Share } from 'react-native';
 
 import { ChoiceRow, PanelSection } from './PanelRows';
 import type { FakesProps } from './useFakeState';

@@ -1,8 +1,9 @@
+import Download from 'lucide-react-native/icons/download';
+import { StyleSheet } from 'react-native';
+
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { colors, radii } from '@/ui/tokens';
-import Download from 'lucide-react-native/icons/download';
-import { StyleSheet } from 'react-native';
 
 import { FieldRow, PanelRow, PanelSection } from './PanelRows';
 import { useFakeState, type FakesProps } from './useFakeState';

@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import { FULL_FRAMING, type Size } from '@/domain/geometry';
 import { MAX_PHOTO_DIMENSION_PX } from '@/domain/photoLimits';
@@ -10,8 +12,6 @@ import {
   type RenderSessionOptions,
 } from '@/services/RenderService';
 import type { Services } from '@/services/Services';
-
-import { Asset } from 'expo-asset';
 
 import { getFramePixels } from './getFramePixels';
 import type { Picture } from './signature';

@@ -8,10 +8,10 @@ import { scaleSize } from '../graphics/pictureSpace';
 import { drawInCell, renderAtlas, type Crop } from '../graphics/renderAtlas';
 import { getLookDefinition } from '../looks';
 import { planFrame } from '../renderFrame';
-import { createMaterialProgram } from '../shaders/lookPrograms';
 import type { FrameParameters, RenderHost, ViewDescription } from './engineTypes';
 import { advanceTracking, getLoop, getScene, type Stream } from './stream';
 import { computeCoverSize, createTileLayout, selectBatch, type TileBatch } from './viewLayout';
+import { createMaterialProgram } from '../shaders/lookPrograms';
 
 /** The share of the cropped height that is above a tile. Faces are usually above the centre. */
 const TOP_CROP_FRACTION = 0.38;
