@@ -32,11 +32,11 @@ export async function setUpExport(fields?: Partial<NewCapture>) {
   const { store, services } = app;
   const { id: captureId } = await addTestCapture(app, fields);
   const attempts: ExportAttempt[] = [];
-  async function dispatch(action: UnknownAction) {
+  async function dispatchAndFlush(action: UnknownAction) {
     store.dispatch(action);
     await flushPromises();
   }
-  await dispatch(
+  await dispatchAndFlush(
     addListener({
       actionCreator: exportAttemptEnded,
       effect: ({ payload }) => void attempts.push(payload),
@@ -47,14 +47,14 @@ export async function setUpExport(fields?: Partial<NewCapture>) {
     ...app,
     attempts,
     captureId,
-    dispatch,
+    dispatch: dispatchAndFlush,
     wakeLocks,
     outputFiles: services.outputFiles,
     requestExport: (target: ExportTarget = 'library') =>
-      dispatch(exportRequested({ captureId, target })),
-    editCapture: (edits: CaptureEdits) => dispatch(captureEdited({ captureId, edits })),
+      dispatchAndFlush(exportRequested({ captureId, target })),
+    editCapture: (edits: CaptureEdits) => dispatchAndFlush(captureEdited({ captureId, edits })),
     setTier: (tier: Tier) =>
-      dispatch(
+      dispatchAndFlush(
         entitlementChanged(resolveEntitlement(tier === 'pro' ? [LIFETIME] : [], Date.now())),
       ),
     getJob: (id = captureId) => selectExportJob(store.getState(), id),

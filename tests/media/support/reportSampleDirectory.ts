@@ -1,4 +1,4 @@
-export function setup(): void {
+export default function reportSampleDirectory(): void {
   const mediaDirectory = process.env.MEDIA_DIRECTORY;
   console.log(
     mediaDirectory

@@ -84,7 +84,7 @@ export async function createSharingFixture(
         return { success: true, message: '' };
       },
       async isPackageInstalled() {
-        if (platform.os !== 'android') throw new Error('Not implemented');
+        if (platform.os !== 'android') throw new Error('isPackageInstalled exists on Android only');
         return { isInstalled, message: 'Package is Installed' };
       },
     },

@@ -4,7 +4,7 @@ import { MODEL_INPUTS, type ModelCall, type ModelName, type ModelTask } from '@/
 import canonicalFace from '../../../assets/models/canonical-face.json';
 
 export const INPUT_DIMENSION_PX = 192;
-export const FACE_SIZE_PX = 32;
+const FACE_SIZE_PX = 32;
 const ANCHOR_STRIDE_PX = 4;
 const ANCHOR_GRID_DIMENSION = 48;
 const CANONICAL_FACE_HEIGHT_CM = 17.7;

@@ -52,7 +52,7 @@ export async function startRecorder(
     };
   });
 
-  function stop() {
+  function stopRecorder() {
     // iOS recorders share their output, so a late call would stop the next recording.
     if (!canStop) return;
     canStop = false;
@@ -65,9 +65,9 @@ export async function startRecorder(
   try {
     // On Android, `started` never settles if the camera closes before the first frame.
     await awaitWithTimeout(Promise.race([started, finished]), CAPTURE_TIMEOUT_MS, 'startRecording');
-    return { finished, stop };
+    return { finished, stop: stopRecorder };
   } catch (error) {
-    started.then(stop, () => {});
+    started.then(stopRecorder, () => undefined);
     throw error;
   }
 }

@@ -15,7 +15,7 @@ export function createSampleCursor(sink: VideoSampleSink): SampleCursor {
 
   const readNextSample = async () => (await samples?.next())?.value ?? undefined;
 
-  async function close() {
+  async function closeSamples() {
     currentSample?.close();
     nextSample?.close();
     await samples?.return();
@@ -23,7 +23,7 @@ export function createSampleCursor(sink: VideoSampleSink): SampleCursor {
 
   async function readSample(timeSeconds: number): Promise<VideoSample> {
     if (timeSeconds < positionSeconds) {
-      await close();
+      await closeSamples();
       samples = sink.samples(timeSeconds);
       currentSample = await readNextSample();
       nextSample = await readNextSample();
@@ -38,5 +38,5 @@ export function createSampleCursor(sink: VideoSampleSink): SampleCursor {
     return currentSample;
   }
 
-  return { readSample, close };
+  return { readSample, close: closeSamples };
 }
