@@ -25,10 +25,10 @@ export function computeMeanDifference(first: RgbImage, second: RgbImage): number
       `Sizes differ: ${first.width}x${first.height} and ${second.width}x${second.height}`,
     );
   }
-  const sum = first.pixels.reduce(
-    (total, level, index) => total + Math.abs(level - second.pixels[index]),
-    0,
-  );
+  let sum = 0;
+  for (let index = 0; index < first.pixels.length; index++) {
+    sum += Math.abs(first.pixels[index] - second.pixels[index]);
+  }
   return sum / first.pixels.length;
 }
 

@@ -26,7 +26,9 @@ test.each(SPEEDS)('a clip with speech exports at %dx with sound and effect', asy
   });
   expect(audio).toMatchObject({ codec_name: 'aac' });
   expect(Math.abs(measureLevelDb(outputPath) - measureLevelDb(SPEECH_PATH))).toBeLessThan(6);
-  const [[outputFrame], [sourceFrame]] = [outputPath, SPEECH_PATH].map(decodeFrames);
+  const [[outputFrame], [sourceFrame]] = [outputPath, SPEECH_PATH].map((path) =>
+    decodeFrames(path, 1),
+  );
   expect(computeMeanDifference(outputFrame, sourceFrame)).toBeGreaterThan(6);
 });
 

@@ -5,7 +5,7 @@ import { interpolateLinear } from '@/domain/math';
 import type { FaceMesh } from '@/domain/vision';
 import { VERTEX_REGIONS } from '@/vision/faceTopology';
 
-import { decodeFrames, generateClip } from '../support/ffmpeg';
+import { generateFrames } from '../support/ffmpeg';
 import {
   compareMasks,
   getModelMask,
@@ -78,11 +78,8 @@ describe('person mask', () => {
     'of %s with sensor noise changes under 0.005 of the pixels per frame',
     async (path) => {
       const filterGraph = `movie=${getSamplePath(path)},scale=-2:720,format=yuv420p,loop=5:1,setpts=N/25/TB,noise=alls=8:allf=t`;
-      const clipPath = generateClip(
-        getFixturePath(`noise-${PORTRAITS.indexOf(path)}.mp4`),
-        filterGraph,
-      );
-      const observations = await observeFrames(decodeFrames(clipPath));
+      const clipPath = getFixturePath(`noise-${PORTRAITS.indexOf(path)}.mp4`);
+      const observations = await observeFrames(generateFrames(clipPath, filterGraph));
       const changedFraction = Math.max(
         ...observations
           .slice(1)
@@ -128,7 +125,7 @@ describe('person detection', () => {
 
 test('keeps the face and the mask in every frame while a head turns', async () => {
   const filterGraph = `movie=${getSamplePath('clips/person-long-hair-head-turns.mp4')},scale=512:-2`;
-  const frames = decodeFrames(generateClip(getFixturePath('head-turns.mp4'), filterGraph));
+  const frames = generateFrames(getFixturePath('head-turns.mp4'), filterGraph);
   const observations = await observeFrames(frames, 1000 / 12);
   const opacities = observations.map(({ result }) => result.faces.map((face) => face.opacity));
   expect(opacities).toEqual(frames.map(() => [1]));

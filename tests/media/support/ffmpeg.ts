@@ -30,6 +30,11 @@ export function generateClip(path: string, filterGraph: string, outputOptions = 
   return path;
 }
 
+/** Returns the frames of a filter graph. Lossless coding keeps them the same on any core count. */
+export function generateFrames(path: string, filterGraph: string): RgbImage[] {
+  return decodeFrames(generateClip(path, filterGraph, '-crf 0 -preset ultrafast'));
+}
+
 export function probeClip(path: string): ProbeResult {
   const output = runTool('ffprobe', ['-show_format', '-show_streams', '-of', 'json', path]);
   const { format, streams } = JSON.parse(output.toString()) as {
@@ -44,11 +49,12 @@ export function probeClip(path: string): ProbeResult {
   };
 }
 
-/** Decodes every frame with the matrix and range that the file is tagged with. */
-export function decodeFrames(path: string): RgbImage[] {
+/** Decodes with the matrix and range that the file is tagged with. */
+export function decodeFrames(path: string, maxFrameCount?: number): RgbImage[] {
   const { width, height } = probeClip(path).video;
   const filter = 'scale=flags=accurate_rnd+full_chroma_int,format=rgb24';
-  const bytes = runTool('ffmpeg', ['-i', path, '-vf', filter, '-f', 'rawvideo', '-']);
+  const limit = maxFrameCount ? ['-frames:v', `${maxFrameCount}`] : [];
+  const bytes = runTool('ffmpeg', ['-i', path, '-vf', filter, ...limit, '-f', 'rawvideo', '-']);
   const frameLength = width * height * 3;
   return Array.from({ length: bytes.length / frameLength }, (_, index) => ({
     width,

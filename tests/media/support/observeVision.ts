@@ -1,12 +1,14 @@
 import sharp, { type Sharp } from 'sharp';
 import { afterAll } from 'vitest';
 
+import type { EffectSettings } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
+import type { ViewDescription } from '@/rendering/engine/engineTypes';
 
 import { getSamplePath } from './renderFiles';
 import type { FrameObservation } from './visionPage';
 import { launchBundledSite } from '../../../scripts/browser/launchBundledSite';
-import type { RgbImage } from '../../support/images';
+import { decodeDataUrl, decodeImage, type RgbImage } from '../../support/images';
 
 const site = await launchBundledSite('tests/media/support/visionPage.ts');
 export const visionPage = await site.openPage();
@@ -21,21 +23,48 @@ export async function loadSample(relativePath: string, dimensionPx: number): Pro
   return { width: info.width, height: info.height, pixels: data };
 }
 
-/** Renders `frames` as one stream with background-only on. */
+export async function encodePng({
+  width,
+  height,
+  pixels,
+}: RgbImage): Promise<Uint8Array<ArrayBuffer>> {
+  const image = sharp(pixels, { raw: { width, height, channels: 3 } });
+  return new Uint8Array(await image.png({ compressionLevel: 1 }).toBuffer());
+}
+
+/** Analyses `frames` as one stream with background-only on. */
 export async function observeFrames(
   frames: RgbImage[],
   frameIntervalMs = 33,
 ): Promise<FrameObservation[]> {
+  await using streamHandle = await visionPage.evaluateHandle(() => openObservedStream());
   const observations: FrameObservation[] = [];
-  for (const [index, { width, height, pixels }] of frames.entries()) {
-    const image = sharp(pixels, { raw: { width, height, channels: 3 } });
-    const png = new Uint8Array(await image.png({ compressionLevel: 1 }).toBuffer());
-    const input = { png, timeMs: index * frameIntervalMs };
+  for (const [index, frame] of frames.entries()) {
+    const input = { png: await encodePng(frame), timeMs: index * frameIntervalMs };
     observations.push(
-      await visionPage.evaluate((frame) => observeFrame(frame.png, frame.timeMs), input),
+      await streamHandle.evaluate(
+        (stream, { png, timeMs }) => stream.observeFrame(png, timeMs),
+        input,
+      ),
     );
   }
+  await streamHandle.evaluate((stream) => stream.close());
   return observations;
+}
+
+/** Returns what each view shows after the camera has delivered `frame` for `durationMs`. */
+export async function renderPreview(
+  frame: RgbImage,
+  effect: EffectSettings,
+  views: ViewDescription[],
+  durationMs: number,
+): Promise<RgbImage[]> {
+  await using streamHandle = await visionPage.evaluateHandle(() => openObservedStream());
+  const dataUrls = await streamHandle.evaluate(
+    (stream, parameters) => stream.renderPreview(...parameters).finally(stream.close),
+    [await encodePng(frame), effect, views, durationMs] as const,
+  );
+  return Promise.all(dataUrls.map((dataUrl) => decodeImage(decodeDataUrl(dataUrl))));
 }
 
 export function resizeMask(mask: Sharp, { width, height }: Size): Promise<Uint8Array> {
