@@ -19,11 +19,36 @@ export interface FaceTracking {
 
 /** Limits the landmark model calls that false detections can cause in one frame. */
 const MAX_CANDIDATE_COUNT = 5;
+/** A new face is refitted until its box moves by less than this fraction of its size. */
+const CONVERGENCE_TOLERANCE = 0.01;
+const MAX_FIT_COUNT = 6;
 const DETECTION_INTERVAL_WITHOUT_FACES_MS = 200;
 const DETECTION_INTERVAL_WITH_FACES_MS = 1000;
 const FADE_DURATION_MS = 250;
 /** A lost face keeps its opacity for this long, which bridges a missed frame. */
 const HOLD_DURATION_MS = 150;
+
+function measureBoxChange(previous: FaceBox, current: FaceBox): number {
+  'worklet';
+  return Math.hypot(
+    (current.centerX - previous.centerX) / current.size,
+    (current.centerY - previous.centerY) / current.size,
+    1 - previous.size / current.size,
+    current.angleRadians - previous.angleRadians,
+  );
+}
+
+/** Converges on the crop that tracking would reach, so that a photo matches its preview. */
+function* fitNewFace(source: TensorSource, detectedBox: FaceBox): ModelTask<FaceLandmarks | null> {
+  'worklet';
+  let box = detectedBox;
+  for (let fitCount = 1; ; fitCount++) {
+    const face = yield* locateLandmarks(source, box);
+    if (!face || fitCount === MAX_FIT_COUNT) return face;
+    if (measureBoxChange(box, face.box) < CONVERGENCE_TOLERANCE) return face;
+    box = face.box;
+  }
+}
 
 function* findNewFaces(source: TensorSource, known: FaceLandmarks[]): ModelTask<FaceLandmarks[]> {
   'worklet';
@@ -32,9 +57,7 @@ function* findNewFaces(source: TensorSource, known: FaceLandmarks[]): ModelTask<
   const candidates = yield* detectFaces(source);
   for (const box of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     if (faces.length === MAX_FACE_COUNT || isKnown(box)) continue;
-    const estimate = yield* locateLandmarks(source, box);
-    // The second fit sees the crop that tracking would use, so a photo matches its preview.
-    const face = estimate && (yield* locateLandmarks(source, estimate.box));
+    const face = yield* fitNewFace(source, box);
     if (face && !isKnown(face.box)) faces.push(face);
   }
   return faces.slice(known.length);
