@@ -53,11 +53,11 @@ function listDetailCalls(
   plainCall: ProgramCall,
 ): ProgramCall[] {
   const { extent, area } = detailCall;
-  if (area || !look.computeClearRect) return [detailCall];
-  const clearRect = look.computeClearRect(extent);
+  if (area || !look.listClearRects) return [detailCall];
+  const clearRects = look.listClearRects(extent);
   return [
-    { ...detailCall, area: listSurroundingRects(extent, clearRect) },
-    { ...plainCall, area: [clearRect] },
+    { ...detailCall, area: listSurroundingRects(extent, clearRects) },
+    { ...plainCall, area: clearRects },
   ];
 }
 
@@ -101,7 +101,7 @@ export function planLook(
   };
   const bodyMap = faceMap && renderBodyMap(graphics, scene, parameters.exposureGain, surfaceInputs);
   return {
-    shadingCalls: listShadingPrograms(look).map((program) => ({
+    shadingCalls: listShadingPrograms(look, faceMap !== null).map((program) => ({
       ...surfaceInputs,
       program: declareFaceSlots(program, faces),
       textures: surfaceInputs.textures.concat(bodyMap ?? surfaceMap, patternMap ?? []),
@@ -117,12 +117,13 @@ export function planLook(
       if (!look.detail) return [plainCall];
       const detailCall = {
         ...plainCall,
-        program: createDetailProgram(look, look.detail),
+        program: createDetailProgram(look, look.detail, controlsMap !== undefined),
         uniforms: uniforms.concat(plainCall.uniforms, 1 / getPixelsPerUnit(output.size)),
         textures: [spectralMap].concat(
           plainCall.textures,
           patternMap ? prefilterPattern(graphics, look.id, patternMap, extent, output) : [],
           controlsMap ?? [],
+          look.hasRefraction ? output.sourceMap : [],
         ),
       };
       return listDetailCalls(look, detailCall, plainCall).concat(

@@ -19,6 +19,7 @@ const TILE_PATTERN_PIXELS_PER_UNIT = 256;
 const MAX_PATTERN_DIMENSION_PX = 2560;
 /** Above this many texels per output pixel, a pattern needs mipmaps. */
 const MAX_UNFILTERED_REDUCTION = 1.3;
+const MAX_PERIOD_ERROR_PX = 0.01;
 /** Makes 4:3, 16:9, 19.5:9 and 20:9 exact, and stretches any other pattern by at most 1.4%. */
 const EXTENT_STEPS_PER_UNIT = 36;
 
@@ -70,6 +71,26 @@ export function renderPattern(
   };
 }
 
+/** Selects one period if it lies on the output's pixel grid, because it stays in the texture cache. */
+function selectFilteredArea(
+  { image, transform: [texelWidth], isRepeated }: Texture,
+  extent: Size,
+  size: Size,
+): { extent: Size; size: Size; isRepeated: boolean } {
+  const period = texelWidth * image.width();
+  const isAligned = (['width', 'height'] as const).every((axis) => {
+    const borderPx = (size[axis] * (1 + period / extent[axis])) / 2;
+    return Math.abs(borderPx - Math.round(borderPx)) < MAX_PERIOD_ERROR_PX;
+  });
+  if (!isRepeated || !isAligned) return { extent, size, isRepeated: false };
+  const periodExtent = { width: period, height: period };
+  return {
+    extent: periodExtent,
+    size: scaleSize(periodExtent, getPixelsPerUnit(size)),
+    isRepeated,
+  };
+}
+
 /** Filters the pattern once, to one texel per output pixel, so that no frame has to filter it. */
 export function prefilterPattern(
   graphics: GraphicsContext,
@@ -83,14 +104,15 @@ export function prefilterPattern(
   const input: Texture = isReduced ? { ...patternMap, filter: 'trilinear' } : patternMap;
   const isOversized = Math.max(size.width, size.height) > MAX_PATTERN_DIMENSION_PX;
   if (isOversized || input.filter === 'nearest') return input;
+  const area = selectFilteredArea(patternMap, extent, size);
   const texture = renderProgram(
     graphics,
     {
       name: isTile ? `tile/filtered-pattern/${lookId}` : 'filtered-pattern',
-      size,
-      contentKey: lookId,
+      size: area.size,
+      contentKey: `${lookId}/${area.isRepeated}`,
     },
-    { program: RESAMPLE_PROGRAM, extent, uniforms: [], textures: [input] },
+    { program: RESAMPLE_PROGRAM, extent: area.extent, uniforms: [], textures: [input] },
   );
-  return disableFiltering(texture);
+  return { ...disableFiltering(texture), isRepeated: area.isRepeated };
 }

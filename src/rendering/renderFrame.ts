@@ -8,6 +8,7 @@ import { prepareGlow } from './glowPass';
 import { listFaceZones } from './glows/faceClearance';
 import { drawProgram, renderProgram, type ProgramCall, type Texture } from './graphics/drawProgram';
 import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
+import { scaleSize } from './graphics/pictureSpace';
 import { computeLighting, type AnimationLoop } from './lighting';
 import type { LookOutput } from './lookOutput';
 import { planLook } from './lookPasses';
@@ -132,9 +133,11 @@ export function renderFrame(
 ): DrawCallback {
   const { shadingCalls, createFinalPass } = planFrame(graphics, scene, parameters, output);
   const { size } = scene.analysis;
+  const { controlsScale = 1 } = getLookDefinition(parameters.effect.lookId);
+  const sizes = [size, scaleSize(size, controlsScale)];
   return createFinalPass(
     shadingCalls.map((call, index) =>
-      renderProgram(graphics, { name: `shading/${index}`, size }, call),
+      renderProgram(graphics, { name: `shading/${index}`, size: sizes[index] }, call),
     ),
   );
 }

@@ -45,16 +45,21 @@ export function createFullRect(size: Size): Rect {
   return { x: 0, y: 0, width: size.width, height: size.height };
 }
 
-/** Returns the four parts of a picture of `extent` that lie around `rect`. */
-export function listSurroundingRects(extent: Size, { x, y, width, height }: Rect): Rect[] {
+/** Returns the parts of a picture of `extent` around `rows`, which adjoin from top to bottom. */
+export function listSurroundingRects(extent: Size, rows: Rect[]): Rect[] {
   const left = -extent.width / 2;
   const top = -extent.height / 2;
+  const lastRow = rows[rows.length - 1];
+  const rowsBottom = lastRow.y + lastRow.height;
   return [
-    { x: left, y: top, width: extent.width, height: y - top },
-    { x: left, y, width: x - left, height },
-    { x: x + width, y, width: -left - x - width, height },
-    { x: left, y: y + height, width: extent.width, height: -top - y - height },
-  ];
+    { x: left, y: top, width: extent.width, height: rows[0].y - top },
+    { x: left, y: rowsBottom, width: extent.width, height: -top - rowsBottom },
+  ].concat(
+    rows.flatMap(({ x, y, width, height }) => [
+      { x: left, y, width: x - left, height },
+      { x: x + width, y, width: -left - x - width, height },
+    ]),
+  );
 }
 
 /** Maps the pixels of an image of `size`, which covers the whole picture, to picture space. */

@@ -1,4 +1,7 @@
+import type { Size } from '@/domain/geometry';
+
 import type { LookDefinition } from './lookDefinition';
+import type { Rect } from '../graphics/pictureSpace';
 import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
@@ -9,6 +12,12 @@ const SKY_SKSL = `
     return altitude * subject.backdropWeight * mix(0.3, 1.0, smoothstep(0.15, 0.6, subject.filledTone));
   }
 `;
+
+/** In the lowest fifth of the picture, `computeSkyWeight` is below the threshold for stars. */
+function listClearRects({ width, height }: Size): Rect[] {
+  'worklet';
+  return [{ x: -width / 2, y: 0.3 * height, width, height: 0.2 * height }];
+}
 
 /** Northern lights: green oxygen emission at a curtain's lower edge, and violet nitrogen above it. */
 export const aurora: LookDefinition = {
@@ -103,6 +112,7 @@ export const aurora: LookDefinition = {
       return float4(0.5 + offset, brightness * skyWeight * step(length(offset), 0.2), 1);
     }
   `,
+  listClearRects,
   detail: `
     float3 shadeDetail(Detail detail) {
       float2 offset = detail.controls.xy - 0.5;

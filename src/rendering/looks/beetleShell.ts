@@ -86,6 +86,7 @@ export const beetleShell: LookDefinition = {
         subject.coverage);
     }
   `,
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 

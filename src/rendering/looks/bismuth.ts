@@ -82,6 +82,7 @@ export const bismuth: LookDefinition = {
       }
     `,
   },
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 

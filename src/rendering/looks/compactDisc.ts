@@ -51,6 +51,7 @@ export const compactDisc: LookDefinition = {
       }
     `,
   },
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
     ${DISC_SKSL}

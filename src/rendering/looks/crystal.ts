@@ -5,12 +5,25 @@ import type { Rect } from '../graphics/pictureSpace';
 import { SUBJECT_LIGHTING_SKSL } from '../shaders/subjectLighting';
 import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
 
-/** The rectangle between four corners of the table that `bakePattern` draws. */
-function computeClearRect(extent: Size): Rect {
+/** Rows inscribed in the table, in the coordinates of `point` in `bakePattern`. */
+const TABLE_ROWS = [
+  { top: -0.35, bottom: -0.29, halfWidth: 0.125 },
+  { top: -0.29, bottom: -0.22, halfWidth: 0.21 },
+  { top: -0.22, bottom: 0.22, halfWidth: 0.305 },
+  { top: 0.22, bottom: 0.29, halfWidth: 0.21 },
+  { top: 0.29, bottom: 0.35, halfWidth: 0.125 },
+];
+
+function listClearRects(extent: Size): Rect[] {
   'worklet';
-  const width = 0.61 * (0.25 + 0.75 * extent.width);
-  const height = 0.44 * (0.25 + 0.75 * extent.height);
-  return { x: -width / 2, y: -height / 2 - 0.12 * (extent.height - 1), width, height };
+  const scaleX = 0.25 + 0.75 * extent.width;
+  const scaleY = 0.25 + 0.75 * extent.height;
+  return TABLE_ROWS.map(({ top, bottom, halfWidth }) => ({
+    x: -scaleX * halfWidth,
+    y: scaleY * top - 0.12 * (extent.height - 1),
+    width: 2 * scaleX * halfWidth,
+    height: scaleY * (bottom - top),
+  }));
 }
 
 /** The view through a brilliant-cut gem: a clear table, ringed by facets that refract and disperse. */
@@ -84,17 +97,22 @@ export const crystal: LookDefinition = {
       }
     `,
   },
+  sceneControls: `
+    // The slope that flashes in rg, and coverage in a.
+    float4 computeSceneControls(float2 position) {
+      float turns = huePhase + 0.12 * drift.y + 0.3 * position.y;
+      return float4(computeWave(turns), computeWave(turns - 0.25), 0, 1);
+    }
+  `,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 
-    // The slope that flashes in rg, and coverage in a.
     float4 computeControls(Surface surface) {
-      Subject subject = findSubject(surface);
-      float2 flashSlope = computeDirection(huePhase + 0.12 * drift.y + 0.3 * surface.position.y);
-      return float4(0.5 + 0.5 * flashSlope, 0, subject.foregroundWeight);
+      return float4(computeSceneControls(surface.position).rgb, findSubject(surface).foregroundWeight);
     }
   `,
-  computeClearRect,
+  listClearRects,
+  hasRefraction: true,
   detail: `
     const float REFRACTION = 0.09;
     const float3 SHADOW_COLOR = float3(0.2, 0.28, 0.56);

@@ -66,13 +66,18 @@ export const dichroicGlass: LookDefinition = {
       }
     `,
   },
+  sceneControls: `
+    // How far the view angle shifts the band of each coating in rgb, and coverage in a.
+    float4 computeSceneControls(float2 position) {
+      float angle = huePhase + 0.06 * drift.y + dot(position, float2(1.15, 0.95));
+      return float4(computeWave(angle), computeWave(angle + 0.3), computeWave(angle + 0.6), 1);
+    }
+  `,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 
-    // How far the view angle shifts the band of each coating in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
-      float angle = huePhase + dot(surface.position, float2(1.15, 0.95)) + 0.05 * surface.normal.x + 0.06 * drift.y;
-      return float4(computeWave(angle), computeWave(angle + 0.3), computeWave(angle + 0.6), findSubject(surface).foregroundWeight);
+      return float4(computeSceneControls(surface.position).rgb, findSubject(surface).foregroundWeight);
     }
   `,
   detail: `

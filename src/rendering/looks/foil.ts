@@ -69,6 +69,7 @@ export const foil: LookDefinition = {
       }
     `,
   },
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 

@@ -94,18 +94,27 @@ export const frost: LookDefinition = {
       }
     `,
   },
+  sceneControls: `
+    // The colour of lit ice in rgb, and coverage in a.
+    float4 computeSceneControls(float2 position) {
+      float hue = huePhase + 0.7 * (position.x + position.y);
+      // A piecewise linear fit to the red and green of sampleRainbow.
+      float2 ramp = clamp(abs(fract(hue - float2(0, 0.345)) - 0.5), 0.105, 0.38);
+      return float4(float2(0.72, 0.87) + float2(0.58, 0.29) * ramp, 0.992, 1);
+    }
+  `,
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 
-    // The colour of lit ice in rgb, and coverage in a.
     float4 computeControls(Surface surface) {
-      float3 dispersion = sampleRainbow(huePhase + 0.7 * (surface.position.x + surface.position.y));
       Subject subject = findSubject(surface);
       // Frost also grows over hair.
       float coverage = (1.0 - subject.skinWeight) * (1.0 - computeHeadProximity(subject.head, 0.42, 0.66));
-      return float4(float3(0.74, 0.88, 0.98) + float3(0.2, 0.1, 0.02) * dispersion, coverage);
+      return float4(computeSceneControls(surface.position).rgb, coverage);
     }
   `,
+  hasRefraction: true,
   detail: `
     const float2 REFRACTION = float2(0.012, 0.018);
     const float3 SCATTER_COLOR = float3(0.14, 0.27, 0.4);

@@ -58,6 +58,7 @@ export const hologram: LookDefinition = {
       return addLight(material, ghost * (1.0 - subject.skinWeight));
     }
   `,
+  controlsScale: 0.5,
   controls: `
     // Depth, which bends the scan lines over the subject.
     float4 computeControls(Surface surface) {

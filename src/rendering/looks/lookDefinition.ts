@@ -25,10 +25,19 @@ export interface LookDefinition {
   pattern?: LookPattern;
   /** Defines `float4 computeControls(Surface surface)`: smooth terms that `detail` reads. */
   controls?: string;
+  /** The resolution of `controls` relative to that of `shading`, on each axis. The default is 1. */
+  controlsScale?: number;
+  /**
+   * Defines `float4 computeSceneControls(float2 position)`, which `controls` can call and must equal
+   * in a picture without a face. There it replaces the controls pass and its read.
+   */
+  sceneControls?: string;
   /** Defines `float3 shadeDetail(Detail detail)`, which runs for every output pixel. */
   detail?: string;
   /** The share of `detail` that is removed from a tracked face, from 0 (the default) to 1. */
   faceDetailFade?: number;
-  /** A worklet. Returns a part of picture space that `detail` leaves unchanged, and so can skip. */
-  computeClearRect?(extent: Size): Rect;
+  /** Lets `detail` call `sampleSource`. */
+  hasRefraction?: boolean;
+  /** A worklet. Returns rows, adjoining from top to bottom, that `detail` would leave unchanged. */
+  listClearRects?(extent: Size): Rect[];
 }

@@ -67,15 +67,27 @@ test('consecutive frames differ equally at 0 s, 1 h and 7 days', () => {
   for (const step of laterSteps) expect(step).toBeCloseTo(firstStep, 1);
 });
 
-test.each(LOOKS.map(({ id }) => getLookDefinition(id)).filter((look) => look.computeClearRect))(
-  '$id has no detail in its clear rect',
+test.each(LOOKS.map(({ id }) => getLookDefinition(id)).filter((look) => look.listClearRects))(
+  '$id has no detail in its clear rects',
   (look) => {
     const output = renderLook(look.id);
-    using computeClearRect = vi
-      .spyOn(look, 'computeClearRect')
-      .mockReturnValue({ x: 0, y: 0, width: 0, height: 0 });
+    using listClearRects = vi
+      .spyOn(look, 'listClearRects')
+      .mockReturnValue([{ x: 0, y: 0, width: 0, height: 0 }]);
     expect(output).toEqual(renderLook(look.id));
-    expect(computeClearRect).toHaveBeenCalled();
+    expect(listClearRects).toHaveBeenCalled();
+  },
+);
+
+test.each(LOOKS.map(({ id }) => getLookDefinition(id)).filter((look) => look.sceneControls))(
+  '$id has sceneControls that equal its controls pass without a face',
+  (look) => {
+    const output = renderLook(look.id);
+    const sksl = [look.sceneControls, look.controls].join('\n');
+    using controls = vi.spyOn(look, 'controls', 'get').mockReturnValue(sksl);
+    using sceneControls = vi.spyOn(look, 'sceneControls', 'get').mockReturnValue(undefined);
+    expect(measureDifference(output, renderLook(look.id))).toBeLessThan(0.5);
+    for (const spy of [controls, sceneControls]) expect(spy).toHaveBeenCalled();
   },
 );
 
@@ -95,8 +107,10 @@ describe.each(LOOKS)('$id', ({ id }) => {
   });
 
   test('avoids types and functions whose results differ between GPUs', () => {
-    const { shading, pattern, controls, detail } = getLookDefinition(id);
-    const sksl = [shading, pattern?.sksl, controls, detail].join('\n').replace(/\/\/.*/g, '');
+    const { shading, pattern, controls, sceneControls, detail } = getLookDefinition(id);
+    const sksl = [shading, pattern?.sksl, controls, sceneControls, detail]
+      .join('\n')
+      .replace(/\/\/.*/g, '');
     expect(sksl).not.toMatch(/\b(half[234]?|pow|normalize)\b/);
     for (const [call, lower, upper] of sksl.matchAll(/smoothstep\((-?[\d.]+), (-?[\d.]+),/g)) {
       expect(Number(lower), call).toBeLessThan(Number(upper));

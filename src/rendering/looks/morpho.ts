@@ -83,6 +83,7 @@ export const morpho: LookDefinition = {
         max(subject.backdropWeight, subject.sceneWeight));
     }
   `,
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 

@@ -69,6 +69,7 @@ export const nacre: LookDefinition = {
         subject.coverage);
     }
   `,
+  controlsScale: 0.5,
   controls: `
     ${SUBJECT_MODEL_SKSL}
 

@@ -112,8 +112,8 @@ export const sequins: LookDefinition = {
   detail: `
     float3 shadeDetail(Detail detail) {
       float facet = 1.0 + 1.6 * dot(detail.pattern.xy - 0.5, detail.controls.xy - 0.5);
-      float3 sequin = (detail.color * facet + detail.pattern.w * detail.controls.z) * detail.pattern.z;
-      return mix(detail.color, sequin, detail.controls.w);
+      float disc = detail.pattern.z * detail.controls.w;
+      return detail.color * (1.0 - detail.controls.w + facet * disc) + detail.pattern.w * detail.controls.z * disc;
     }
   `,
 };

@@ -52,17 +52,29 @@ const DETAIL_SKSL = `
     float4 pattern;
     float4 controls;
   };
+`;
+
+/** A second child for the source, so that `sourceMap` keeps its transform in the vertex shader. */
+const REFRACTION_SKSL = `
+  uniform shader refractedMap;
 
   float3 sampleSource(float2 position) {
-    return sourceMap.eval(clamp(position, -halfExtent, halfExtent)).rgb;
+    return refractedMap.eval(clamp(position, -halfExtent, halfExtent)).rgb;
   }
 `;
 
-/** Returns the parts that follow `COMPOSITE_SKSL`. Only the maps that `look` has are children. */
-export function createDetailSksl({ pattern, controls }: LookDefinition, detail: string): string[] {
+const NO_CONTROLS_SKSL = 'float4 computeSceneControls(float2 position) { return float4(0); }';
+
+/** Returns the parts that follow `COMPOSITE_SKSL`. Only the maps that exist are children. */
+export function createDetailSksl(
+  { pattern, hasRefraction, sceneControls = NO_CONTROLS_SKSL }: LookDefinition,
+  detail: string,
+  hasControlsMap: boolean,
+): string[] {
   return [
     pattern ? 'uniform shader patternMap;' : '',
-    controls ? 'uniform shader controlsMap;' : '',
+    hasControlsMap ? 'uniform shader controlsMap;' : sceneControls,
+    hasRefraction ? REFRACTION_SKSL : '',
     DETAIL_SKSL,
     detail,
     `float4 main(float2 position) {
@@ -70,7 +82,7 @@ export function createDetailSksl({ pattern, controls }: LookDefinition, detail: 
       float3 color = applyMaterial(source, materialMap.eval(position));
       Detail detail = Detail(position, source, color, float4(0), float4(0));`,
     pattern ? 'detail.pattern = patternMap.eval(position);' : '',
-    controls ? 'detail.controls = controlsMap.eval(position);' : '',
+    `detail.controls = ${hasControlsMap ? 'controlsMap.eval' : 'computeSceneControls'}(position);`,
     'return float4(mix(source, saturate(shadeDetail(detail)), intensity), 1); }',
   ];
 }

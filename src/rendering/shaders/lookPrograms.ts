@@ -65,12 +65,16 @@ export function createMaterialProgram(look: LookDefinition): Program {
 
 function createControlsProgram(look: LookDefinition, controls: string): Program {
   const main = 'float4 main(float2 position) { return computeControls(sampleSurface(position)); }';
-  return { key: `controls/${look.id}`, sksl: listSurfaceParts(look).concat(controls, main) };
+  return {
+    key: `controls/${look.id}`,
+    sksl: listSurfaceParts(look).concat(look.sceneControls ?? '', controls, main),
+  };
 }
 
-export function listShadingPrograms(look: LookDefinition): Program[] {
+export function listShadingPrograms(look: LookDefinition, hasFace: boolean): Program[] {
+  const controls = look.sceneControls && !hasFace ? undefined : look.controls;
   return [createMaterialProgram(look)].concat(
-    look.controls ? createControlsProgram(look, look.controls) : [],
+    controls ? createControlsProgram(look, controls) : [],
   );
 }
 
@@ -82,11 +86,15 @@ export function createPatternProgram(lookId: string, pattern: string): Program {
   };
 }
 
-export function createDetailProgram(look: LookDefinition, detail: string): Program {
+export function createDetailProgram(
+  look: LookDefinition,
+  detail: string,
+  hasControlsMap: boolean,
+): Program {
   return {
-    key: `detail/${look.id}`,
+    key: `${hasControlsMap ? 'detail' : 'scene-detail'}/${look.id}`,
     sksl: [declareBaseSaturation(look), PRELUDE_SKSL, COMPOSITE_SKSL].concat(
-      createDetailSksl(look, detail),
+      createDetailSksl(look, detail, hasControlsMap),
     ),
   };
 }

@@ -40,8 +40,8 @@ export const MATH_SKSL = `
 
   // Approximates 0.5 + 0.5 * cos(TAU * turns) within 0.011, at a fraction of the cost.
   float computeWave(float turns) {
-    float ramp = abs(2.0 * fract(turns) - 1.0);
-    return ramp * ramp * (3.0 - 2.0 * ramp);
+    float ramp = abs(fract(turns) - 0.5);
+    return ramp * ramp * (12.0 - 16.0 * ramp);
   }
 
   float2 computeDirection(float turns) {
