@@ -24,6 +24,8 @@ import {
 export async function loadPlatformServices(
   cameraDevices = createCameraDevices(window),
 ): Promise<Services> {
+  // Without persistence, a browser that is short of space may evict the captures.
+  void navigator.storage.persist();
   const files = createWebFileService(navigator.storage);
   const inference = createWebInferenceService({
     createWorker: () => new Worker(new URL('./web/inference/inference.worker', location.href)),
