@@ -5,6 +5,8 @@ import { interpolateLinear } from '@/domain/math';
 type Point = [x: number, y: number];
 
 const STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that stops one. */
+const STATIONARY_DURATION_MS = 200;
 
 /** Moves one finger along each path, all at the same time. */
 export async function dragFingers(
@@ -22,6 +24,7 @@ export async function dragFingers(
       })),
     });
   }
+  await page.waitForTimeout(STATIONARY_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
