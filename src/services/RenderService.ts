@@ -25,7 +25,7 @@ export interface RenderRequest {
 }
 
 export interface RenderStatus {
-  /** Whether a frame was presented. For the preview: since the camera last started. */
+  /** Whether a view of a session shows a frame, or the running camera has delivered one. */
   hasFrame: boolean;
   /** True while background-only is on and no person is found. */
   isPersonMissing: boolean;

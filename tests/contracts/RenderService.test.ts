@@ -6,7 +6,7 @@ import type { InferenceService } from '@/services/InferenceService';
 import {
   DEFAULT_SESSION_OPTIONS,
   type RenderRequest,
-  type RenderService,
+  type RenderSession,
 } from '@/services/RenderService';
 
 import { createFakeRenderService } from '../../dev/fakes/createFakeRenderService';
@@ -24,16 +24,23 @@ const REQUEST: RenderRequest = {
   hasWatermark: false,
 };
 
-async function createNativeService(): Promise<RenderService> {
-  return createRenderFixture(await loadCpuSkia(), createPartialFake<InferenceService>({})).render;
+async function openFakeSession(): Promise<RenderSession> {
+  return createFakeRenderService().openSession(DEFAULT_SESSION_OPTIONS);
+}
+
+async function openNativeSession(): Promise<RenderSession> {
+  const fixture = createRenderFixture(await loadCpuSkia(), createPartialFake<InferenceService>({}));
+  const session = fixture.render.openSession(DEFAULT_SESSION_OPTIONS);
+  fixture.attachView(session, OUTPUT_SIZE);
+  return session;
 }
 
 describe.each([
-  { name: 'fake', createService: async (): Promise<RenderService> => createFakeRenderService() },
-  { name: 'native', createService: createNativeService },
-])('RenderService: $name', ({ createService }) => {
+  { name: 'fake', openSession: openFakeSession },
+  { name: 'native', openSession: openNativeSession },
+])('RenderService: $name', ({ openSession }) => {
   test('session calls run in call order, and fail after close', async () => {
-    const session = (await createService()).openSession(DEFAULT_SESSION_OPTIONS);
+    const session = await openSession();
     const [frame, image] = await Promise.all([
       session.renderVideoFrame(REQUEST, OUTPUT_SIZE),
       session.encodeImage(REQUEST, OUTPUT_SIZE, 'jpeg'),
@@ -45,7 +52,7 @@ describe.each([
   });
 
   test('getStatus returns the same object while no field changes', async () => {
-    const session = (await createService()).openSession(DEFAULT_SESSION_OPTIONS);
+    const session = await openSession();
     await session.presentFrame(REQUEST);
     const status = session.getStatus();
     await session.presentFrame({ ...REQUEST, timeMs: 100 });

@@ -98,13 +98,15 @@ describe('session', () => {
     const inference = Promise.withResolvers<VisionResult>();
     analyzeFrame.mockReturnValueOnce(inference.promise);
     await session.presentFrame(createRequest());
-    expect(session.getStatus().hasFrame).toBe(true);
+    expect(listCalls('presentFrame')).toHaveLength(1);
+    expect(session.getStatus().hasFrame).toBe(false);
 
     inference.resolve(RESULT);
     await vi.runAllTimersAsync();
     core.attachView(session, { viewId: 1, ...SIZE, tileEffect: null });
     await vi.runAllTimersAsync();
     expect(listCalls('presentFrame')).toHaveLength(3);
+    expect(session.getStatus().hasFrame).toBe(true);
 
     core.restoreSessions();
     await vi.runAllTimersAsync();

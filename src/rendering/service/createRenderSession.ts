@@ -36,9 +36,11 @@ export function createRenderSession(
   const enqueueTask = createTaskQueue();
   let presentedRequest: RenderRequest | null = null;
   let redrawTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasViews = false;
   let closing: Promise<void> | null = null;
 
   const state: OutputState = createOutputState((views) => {
+    hasViews = views.length > 0;
     if (!closing) execute('setViews', streamId, views).then(scheduleRedraw, state.reportError);
   });
   const frames = createSessionFrames({ execute, inference, streamId, options }, () => {
@@ -65,8 +67,10 @@ export function createRenderSession(
     if (request.effect.backgroundOnly && !state.output.getStatus().hasFrame) {
       await frames.startInference(request);
     }
+    // A frame that precedes the first view is not on screen until the redraw.
+    const isVisible = hasViews;
     const report = await execute('presentFrame', streamId, pickFrameParameters(request));
-    state.reportFrame(report);
+    if (isVisible) state.reportFrame(report);
     if (report.hasPendingTiles) scheduleRedraw();
     frames.startInference(request)?.then(scheduleRedraw, state.reportError);
   }
