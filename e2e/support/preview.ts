@@ -7,8 +7,20 @@ const PREVIEW_ONLY_STYLE = `
   [data-testid="camera-preview"], [data-testid="camera-preview"] * { visibility: visible !important; }
 `;
 
-/** Returns the preview as a PNG file, without the controls over it. */
-export function capturePreview(page: Page): Promise<Buffer> {
+/** The first frame may have been under way before the latest change, so this waits for two. */
+function waitForPreviewFrames(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const frameTimesMs = new Set<number>();
+    while (frameTimesMs.size <= 2) {
+      frameTimesMs.add((await devServices.render.preview.getSnapshot()).timeMs);
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
+/** Returns the preview with the current settings as a PNG file, without the controls over it. */
+export async function capturePreview(page: Page): Promise<Buffer> {
+  await waitForPreviewFrames(page);
   return page.getByTestId('camera-preview').screenshot({ style: PREVIEW_ONLY_STYLE });
 }
 
