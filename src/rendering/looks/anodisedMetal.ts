@@ -67,7 +67,7 @@ export const anodisedMetal: LookDefinition = {
       return addLight(material, glare * mix(oxide, float3(1), 0.8));
     }
   `,
-  faceDetailFade: 0.3,
+  faceDetailFade: 0.6,
   detail: `
     float3 shadeDetail(Detail detail) {
       return detail.color * 2.0 * detail.pattern.rgb;

@@ -59,7 +59,6 @@ export const beetleShell: LookDefinition = {
     const float3 EMERALD = float3(0.0, 0.52, 0.27);
     const float3 TEAL = float3(0.0, 0.13, 0.16);
     const float3 COPPER = float3(1.0, 0.55, 0.18);
-    const float3 GOLD = float3(1.0, 0.74, 0.38);
     const float3 JADE = float3(0.0, 0.52, 0.42);
     const float3 VIOLET = float3(0.5, 0.2, 1.0);
 
@@ -78,8 +77,8 @@ export const beetleShell: LookDefinition = {
       // An object is one large dome, and clothes a jade satin.
       float3 dome = computeCuticleColor(1.5 * surface.normal.xy + float2(0.9, 0.5) * surface.position - 0.05);
       float3 satin = mix(JADE, LIME, 0.35 * computeBump(2.2 * surface.position.x + surface.normal.x - lightDirection.x));
-      // Skin takes only the copper and gold of the sequence.
-      Material material = lightSubject(surface, subject, COPPER, GOLD);
+      // Skin takes only the copper of the sequence: gold would look sallow.
+      Material material = lightSubject(surface, subject, COPPER, COPPER);
       return mixMaterials(
         coatSubject(material, surface, subject, mix(satin, sqrt(dome) * surface.tone, subject.sceneWeight)),
         paintSurface(surface, cuticle * smoothstep(-0.1, 0.85, surface.tone), 0.9),

@@ -20,10 +20,10 @@ export const chrome: LookDefinition = {
     float reflectPortraitLights(float2 slope) {
       float2 offset = slope - 0.2 * lightDirection.xy;
       float radius = length(offset * float2(1.0, 0.68));
-      float dome = min(mix(0.5, 1.08, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
-      float key = computeSoftbox(offset - 0.22 * lightDirection.xy, float2(0.06, 0.07), 0.13);
-      float rim = 0.15 + 0.9 * computeEdge(radius - 0.71, 0.15);
-      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.5, 0.075));
+      float dome = min(mix(0.72, 1.05, smoothstep(0.12, 0.42, radius)) - 0.3 * offset.x - 0.4 * offset.y, 1.05);
+      float key = computeSoftbox(offset - 0.22 * lightDirection.xy, float2(0.03, 0.05), 0.2);
+      float rim = 0.26 + 0.8 * computeEdge(radius - 0.71, 0.15);
+      return mix(mix(dome, 1.1, key), rim, computeEdge(radius - 0.52, 0.11));
     }
 
     // Rounded folds that follow the contours of a slow swell. They mirror a softbox above a dark

@@ -35,7 +35,7 @@ export const SUBJECT_LIGHTING_SKSL = `
     float3 sheenColor = mix(light, float3(1.0, 0.86, 0.74), 0.6 * subject.skinWeight);
     // Weak blue light on skin adds up to grey, so a cool rim is narrow, saturated and opaque.
     float coolness = saturate(2.5 * (light.b - light.r));
-    float3 rimLight = reflectance * rim * mix(0.7 * light, rim * rim * light * light * float3(1.0, 1.0, 1.1), coolness);
+    float3 rimLight = reflectance * rim * mix(0.55 * light, rim * rim * rim * light * light * float3(0.7, 0.7, 0.8), coolness);
     gain *= 1.0 - 0.6 * coolness * (rimLight.b - rimLight.r);
     return addLight(createMaterial(gain), rimLight + reflectance * sheen * sheenColor);
   }
