@@ -118,6 +118,12 @@ export function createCapturePlayer(options: PlayerOptions): CapturePlayer {
     }
   }
 
+  // A session also redraws by itself, and reports a failure of that only in its status.
+  const unsubscribeFromStatus = session.subscribeToStatus(() => {
+    const { error } = session.getStatus();
+    if (error) onError(error);
+  });
+
   const closed = runFrameLoop()
     .catch((error) => isClosed || onError(error))
     .then(() => session.close())
@@ -140,6 +146,7 @@ export function createCapturePlayer(options: PlayerOptions): CapturePlayer {
     },
     close() {
       isClosed = true;
+      unsubscribeFromStatus();
       resumeLoop?.();
       return closed;
     },
