@@ -22,6 +22,22 @@ const PATCHES: SourcePatch[] = [
     replacement: '// Patched: CameraX uses its default background executor.',
   },
   {
+    // The recorder starts a movie fragment every 10 s, and AVFoundation finds no audio track in a
+    // fragmented recording whose name ends in .mp4.
+    upstreamIssue: 'movieFragmentInterval',
+    filePatterns: ['react-native-vision-camera/ios/**/HybridCameraVideoOutput.swift'],
+    search: 'self.setMetadataTag(.libraryTag)',
+    replacement: 'setMetadataTag(.libraryTag)\n    output.movieFragmentInterval = .invalid',
+  },
+  {
+    // An intent that names a class never reaches a receiver that is registered at run time. Without
+    // that broadcast, most completed shares are reported as dismissed.
+    upstreamIssue: 'react-native-share/react-native-share#1059',
+    filePatterns: ['react-native-share/android/src/**/TargetChosenReceiver.java'],
+    search: 'intent.setClass(reactContext.getApplicationContext(), TargetChosenReceiver.class);',
+    replacement: '// Patched: the action and the package select the receiver.',
+  },
+  {
     // Despite this prop, an unmounting player deactivates the audio session that it activated. That
     // would stop the microphone of the camera, which restarts as Review closes.
     upstreamIssue: 'disableAudioSessionManagement',
