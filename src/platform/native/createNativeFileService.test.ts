@@ -15,6 +15,20 @@ test('writeFile and copyFile reject with storage-full whatever the system langua
   await expect(files.copyFile('source', 'other')).rejects.toMatchObject(expected);
 });
 
+test('writeFile rejects with storage-full when the library truncates the file silently', async () => {
+  const { fileSystem } = createFileFixture();
+  class File extends fileSystem.File {
+    override write(bytes: Uint8Array) {
+      return super.write(bytes.subarray(0, fileSystem.Paths.availableDiskSpace));
+    }
+  }
+  const files = createNativeFileService({ ...fileSystem, File }, APP_DIRECTORY_URI);
+  fileSystem.Paths.availableDiskSpace = 99;
+  await expect(files.writeFile('photo', new Uint8Array(100))).rejects.toMatchObject({
+    code: 'storage-full',
+  });
+});
+
 test('shared copies are deleted at the next launch', async () => {
   const { fileSystem, files } = createFileFixture();
   await files.writeFile('export.jpg', Uint8Array.of(1));

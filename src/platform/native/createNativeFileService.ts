@@ -75,7 +75,7 @@ export function createNativeFileService(
   return {
     async writeFile(path, bytes) {
       const file = resolveFile(path);
-      await writeTo(file, bytes.byteLength, () => file.write(bytes));
+      await writeTo(file, bytes.byteLength, () => writeAllBytes(file, bytes));
     },
     copyFile: async (sourcePath, destinationPath) =>
       copyFile(resolveFile(sourcePath), resolveFile(destinationPath)),
@@ -102,6 +102,14 @@ export function createNativeFileService(
       return copy.uri;
     },
   };
+}
+
+/** On Android the library makes one system call, which a full disk shortens without an error. */
+async function writeAllBytes(file: LibraryFile, bytes: Uint8Array) {
+  await file.write(bytes);
+  if (file.size !== bytes.byteLength) {
+    throw new Error(`${file.uri} has ${file.size} bytes, expected ${bytes.byteLength}`);
+  }
 }
 
 function deleteEntry(entry: LibraryEntry) {
