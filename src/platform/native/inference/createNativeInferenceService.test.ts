@@ -17,7 +17,7 @@ const { createNativeInferenceService } = loadModule<
   typeof import('./createNativeInferenceService')
 >('@/platform/native/inference/createNativeInferenceService');
 
-function createFixture(unloadableModelName?: ModelName) {
+function createFixture(unloadableModelNames = new Set<ModelName>()) {
   const { worklets, getCurrentRuntimeName } = createFakeWorklets();
   const { runModel } = createFakeModels();
   const loadedModels: ModelName[] = [];
@@ -43,7 +43,7 @@ function createFixture(unloadableModelName?: ModelName) {
     resolveModelUri: async (modelName) => modelName,
     async loadTensorflowModel(source) {
       const { url: modelName } = source as { url: ModelName };
-      if (modelName === unloadableModelName) throw new Error('Failed to create TFLite model');
+      if (unloadableModelNames.has(modelName)) throw new Error('Failed to create TFLite model');
       loadedModels.push(modelName);
       return createModel(modelName);
     },
@@ -76,9 +76,18 @@ describe('createNativeInferenceService', () => {
   });
 
   test('still tracks faces when the segmentation model fails to load', async () => {
-    const session = createFixture('person-segmentation').service.openSession();
+    const session = createFixture(new Set(['person-segmentation'])).service.openSession();
     await expect(session.analyzeFrame(createFaceInput([], 0, true))).rejects.toThrow('TFLite');
     expect((await session.analyzeFrame(createFaceInput([[96, 96]], 50))).faces).toHaveLength(1);
+  });
+
+  test('loads a model again after a failed load', async () => {
+    const unloadableModelNames = new Set<ModelName>(['person-segmentation']);
+    const { service } = createFixture(unloadableModelNames);
+    const input = createFaceInput([[96, 96]], 0, true);
+    await expect(service.openSession().analyzeFrame(input)).rejects.toThrow('TFLite');
+    unloadableModelNames.clear();
+    expect((await service.openSession().analyzeFrame(input)).personMask).not.toBeNull();
   });
 
   test('captures only worklets and defined values', () => {

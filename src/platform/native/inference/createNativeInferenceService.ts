@@ -81,7 +81,13 @@ export function createNativeInferenceService({
   }
 
   function loadModelOnce(modelName: ModelName): Promise<void> {
-    const modelLoad = modelLoads.get(modelName) ?? loadModel(modelName);
+    const modelLoad =
+      modelLoads.get(modelName) ??
+      loadModel(modelName).catch((error: unknown) => {
+        // Android copies the model to the cache, which fails only until storage is freed.
+        modelLoads.delete(modelName);
+        throw error;
+      });
     modelLoads.set(modelName, modelLoad);
     return modelLoad;
   }
