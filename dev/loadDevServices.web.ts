@@ -5,8 +5,8 @@ import { createCameraDevices } from '@/platform/web/camera/cameraDevices';
 import type { Services } from '@/services/Services';
 
 import { createFakeCameraDevices } from './fakes/camera/createFakeCameraDevices';
-import { createFakeCameraPermissions } from './fakes/camera/createFakeCameraPermissions';
 import type { DevFakes } from './fakes/createDevFakes';
+import { createFakePermissionService } from './fakes/createFakePermissionService';
 import { createFakePhoneServices } from './fakes/createFakePhoneServices';
 import { overrideServices } from './fakes/overrideServices';
 
@@ -20,7 +20,8 @@ async function loadServicesWithFakeCamera(fakes: DevFakes): Promise<Services> {
   const response = await fetch(Asset.fromModule(require('./fakes/camera/scene.jpg')).uri);
   const scene = await createImageBitmap(await response.blob());
   const services = await loadPlatformServices(createFakeCameraDevices(scene, fakes));
-  return { ...services, permissions: createFakeCameraPermissions(fakes) };
+  // The fake camera needs no browser permission.
+  return { ...services, permissions: createFakePermissionService(fakes) };
 }
 
 export async function loadDevServices(fakes: DevFakes): Promise<Services> {

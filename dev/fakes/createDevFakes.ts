@@ -1,28 +1,28 @@
-import type { ClockService, NetworkService } from '@/services/DeviceServices';
-
+import {
+  createFakeClockService,
+  createFakeNetworkService,
+  type FakeClockService,
+  type FakeNetworkService,
+} from './createFakeDeviceServices';
 import { createFakePurchaseService, type FakePurchaseService } from './createFakePurchaseService';
 import { createFakeStateStore, type FakeStateStore } from './createFakeStateStore';
 
 export interface DevFakes extends FakeStateStore {
-  clock: ClockService;
-  network: NetworkService;
+  clock: FakeClockService;
+  network: FakeNetworkService;
   purchases: FakePurchaseService;
 }
 
 /** The fakes' state, and the fakes that need no real service. */
 export function createDevFakes(storage: Pick<Storage, 'getItem' | 'setItem'>): DevFakes {
   const stateStore = createFakeStateStore(storage);
-  const { getState, updateState, subscribeToField } = stateStore;
-  const clock: ClockService = { getEpochMs: () => Date.now() + getState().clockOffsetMs };
-  const network: NetworkService = {
-    isOnline: async () => getState().isOnline,
-    subscribeToConnectivity: (listener) => subscribeToField('isOnline', listener),
-  };
+  const clock = createFakeClockService(stateStore);
+  const network = createFakeNetworkService(stateStore);
   const purchases = createFakePurchaseService({
     clock,
     network,
-    initialState: getState().store,
-    onStateChange: (store) => updateState({ store }),
+    initialState: stateStore.getState().store,
+    onStateChange: (store) => stateStore.updateState({ store }),
   });
   return { ...stateStore, clock, network, purchases };
 }

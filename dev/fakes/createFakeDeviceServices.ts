@@ -9,13 +9,19 @@ import type {
   NetworkService,
 } from '@/services/DeviceServices';
 
+import type { FakeStateStore } from './createFakeStateStore';
+
 export interface FakeClockService extends ClockService {
-  offsetMs: number;
+  advanceTime(durationMs: number): void;
 }
 
-export function createFakeClockService(): FakeClockService {
-  const service = { offsetMs: 0, getEpochMs: () => Date.now() + service.offsetMs };
-  return service;
+export function createFakeClockService(stateStore: FakeStateStore): FakeClockService {
+  const getOffsetMs = () => stateStore.getState().clockOffsetMs;
+  return {
+    getEpochMs: () => Date.now() + getOffsetMs(),
+    advanceTime: (durationMs) =>
+      stateStore.updateState({ clockOffsetMs: getOffsetMs() + durationMs }),
+  };
 }
 
 export interface FakeAppStateService extends AppStateService {
@@ -39,16 +45,11 @@ export interface FakeNetworkService extends NetworkService {
   setOnline(isOnline: boolean): void;
 }
 
-export function createFakeNetworkService(): FakeNetworkService {
-  const connectivityEmitter = createEmitter<boolean>();
-  let isConnected = true;
+export function createFakeNetworkService(stateStore: FakeStateStore): FakeNetworkService {
   return {
-    isOnline: async () => isConnected,
-    subscribeToConnectivity: connectivityEmitter.subscribe,
-    setOnline(isOnline) {
-      isConnected = isOnline;
-      connectivityEmitter.emit(isOnline);
-    },
+    isOnline: async () => stateStore.getState().isOnline,
+    subscribeToConnectivity: (listener) => stateStore.subscribeToField('isOnline', listener),
+    setOnline: (isOnline) => stateStore.updateState({ isOnline }),
   };
 }
 
@@ -56,9 +57,14 @@ export interface FakeBrightnessService extends BrightnessService {
   level: number;
 }
 
-export function createFakeBrightnessService(): FakeBrightnessService {
+export function createFakeBrightnessService(stateStore: FakeStateStore): FakeBrightnessService {
   const service: FakeBrightnessService = {
-    level: 0.3,
+    get level() {
+      return stateStore.getState().brightnessLevel;
+    },
+    set level(brightnessLevel) {
+      stateStore.updateState({ brightnessLevel });
+    },
     getBrightness: async () => service.level,
     setBrightness: async (level) => void (service.level = level),
     restoreBrightness: async (previousLevel) => void (service.level = previousLevel),

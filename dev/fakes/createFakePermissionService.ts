@@ -4,26 +4,25 @@ import type {
   PermissionStatus,
 } from '@/services/PermissionService';
 
+import type { FakeStateStore } from './createFakeStateStore';
+
 export interface FakePermissionService extends PermissionService {
-  statuses: Record<PermissionName, PermissionStatus>;
   /** What the user answers when prompted. Only an `undetermined` permission prompts. */
   promptAnswers: Record<PermissionName, PermissionStatus>;
+  setStatus(name: PermissionName, status: PermissionStatus): void;
 }
 
-export function createFakePermissionService(
-  statuses: Partial<FakePermissionService['statuses']> = {},
-): FakePermissionService {
+export function createFakePermissionService(stateStore: FakeStateStore): FakePermissionService {
+  const getStatus = (name: PermissionName) => stateStore.getState()[`${name}Permission`];
   const service: FakePermissionService = {
-    statuses: { camera: 'granted', microphone: 'granted', ...statuses },
     promptAnswers: { camera: 'granted', microphone: 'granted' },
-    getPermissionStatus: async (name) => service.statuses[name],
+    setStatus: (name, status) => stateStore.updateState({ [`${name}Permission`]: status }),
+    getPermissionStatus: async (name) => getStatus(name),
     async requestPermission(name) {
-      if (service.statuses[name] === 'undetermined') {
-        service.statuses[name] = service.promptAnswers[name];
-      }
-      return service.statuses[name];
+      if (getStatus(name) === 'undetermined') service.setStatus(name, service.promptAnswers[name]);
+      return getStatus(name);
     },
-    openSystemSettings: async () => true,
+    openSystemSettings: async () => false,
   };
   return service;
 }

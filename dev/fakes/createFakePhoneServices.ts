@@ -3,14 +3,17 @@ import type { FileService } from '@/services/FileService';
 import type { Services } from '@/services/Services';
 import type { MediaFile } from '@/services/SharingServices';
 
+import { createFakeBrightnessService } from './createFakeDeviceServices';
 import type { FakeStateStore } from './createFakeStateStore';
 import type { OutputTarget } from './fakeState';
 
 /** The capabilities that a phone has and a browser lacks. */
 export function createFakePhoneServices(
   files: FileService,
-  { getState, updateState }: FakeStateStore,
+  stateStore: FakeStateStore,
 ): Pick<Services, 'brightness' | 'photoLibrary' | 'share'> {
+  const { getState, updateState } = stateStore;
+
   async function addOutputFile(target: OutputTarget, file: MediaFile): Promise<void> {
     const { fileName, mimeType } = file;
     const copy = await readMediaFile(files, file);
@@ -19,14 +22,8 @@ export function createFakePhoneServices(
     updateState({ outputFiles: [...getState().outputFiles, outputFile] });
   }
 
-  const setBrightness = async (brightnessLevel: number) => updateState({ brightnessLevel });
-
   return {
-    brightness: {
-      getBrightness: async () => getState().brightnessLevel,
-      setBrightness,
-      restoreBrightness: setBrightness,
-    },
+    brightness: createFakeBrightnessService(stateStore),
     photoLibrary: {
       async saveFile(file) {
         if (getState().libraryPermission === 'denied') return 'denied';

@@ -27,7 +27,10 @@ import {
   type FakeMotionService,
   type FakeNetworkService,
 } from '../../dev/fakes/createFakeDeviceServices';
+import { createMemoryStateStore } from '../support/createMemoryStateStore';
 import { listImplementations } from '../support/native/platforms';
+
+const createFakeBrightnessFixture = () => createFakeBrightnessService(createMemoryStateStore());
 
 /** Reading `level` gives the screen's level. Writing it is the user's change in system settings. */
 function createNativeBrightnessFixture(platform: NativePlatform): FakeBrightnessService {
@@ -94,7 +97,7 @@ function createNativeNetworkFixture(): FakeNetworkService {
   };
 }
 
-describe.each(listImplementations(createFakeBrightnessService, createNativeBrightnessFixture))(
+describe.each(listImplementations(createFakeBrightnessFixture, createNativeBrightnessFixture))(
   'BrightnessService: $name',
   ({ createFixture }) => {
     test('restoreBrightness returns to the level of the user, whose later changes apply', async () => {
@@ -144,7 +147,7 @@ describe.each([
 });
 
 describe.each([
-  { name: 'fake', createFixture: createFakeNetworkService },
+  { name: 'fake', createFixture: () => createFakeNetworkService(createMemoryStateStore()) },
   { name: 'native', createFixture: createNativeNetworkFixture },
 ])('NetworkService: $name', ({ createFixture }) => {
   test('isOnline agrees with the last change', async () => {

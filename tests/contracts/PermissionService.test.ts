@@ -5,6 +5,7 @@ import type { NativePlatform } from '@/platform/native/NativePlatform';
 import type { PermissionService } from '@/services/PermissionService';
 
 import { createFakePermissionService } from '../../dev/fakes/createFakePermissionService';
+import { createMemoryStateStore } from '../support/createMemoryStateStore';
 import { createFakeFileSystem } from '../support/native/createFakeFileSystem';
 import { createFakeVisionCamera } from '../support/native/createFakeVisionCamera';
 import { listImplementations } from '../support/native/platforms';
@@ -17,10 +18,7 @@ interface Fixture {
 const PERMISSION_NAMES = ['camera', 'microphone'] as const;
 
 function createFakeFixture(): Fixture {
-  const permissions = createFakePermissionService({
-    camera: 'undetermined',
-    microphone: 'undetermined',
-  });
+  const permissions = createFakePermissionService(createMemoryStateStore());
   return { permissions, refuseRequests: () => void (permissions.promptAnswers.camera = 'denied') };
 }
 

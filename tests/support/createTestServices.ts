@@ -7,6 +7,7 @@ import type { Services } from '@/services/Services';
 import type { MediaFile } from '@/services/SharingServices';
 
 import { createMemoryDatabaseService } from './createMemoryDatabaseService';
+import { createMemoryStateStore } from './createMemoryStateStore';
 import { createPartialFake } from './createPartialFake';
 import {
   createFakeCameraService,
@@ -74,8 +75,12 @@ export const TEST_BUILD_SETTINGS: BuildSettings = {
 
 /** In-memory services. */
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
-  const clock = overrides.clock ?? createFakeClockService();
-  const network = overrides.network ?? createFakeNetworkService();
+  const stateStore = createMemoryStateStore({
+    cameraPermission: 'granted',
+    microphonePermission: 'granted',
+  });
+  const clock = overrides.clock ?? createFakeClockService(stateStore);
+  const network = overrides.network ?? createFakeNetworkService(stateStore);
   const files = overrides.files ?? createFakeFileService();
   const media = overrides.media ?? createFakeMediaService(files);
   const render = overrides.render ?? createFakeRenderService();
@@ -94,8 +99,8 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     media,
     render,
     appState: createFakeAppStateService(),
-    brightness: createFakeBrightnessService(),
-    buildSettings: { appVersion: '1.0.0', backendUrl: null, termsUrl: null, privacyUrl: null },
+    brightness: createFakeBrightnessService(stateStore),
+    buildSettings: { ...TEST_BUILD_SETTINGS },
     camera: createFakeCameraService({ files, media, render }),
     database: createMemoryDatabaseService(),
     haptics: { playHaptic() {} },
@@ -103,7 +108,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     inference: createPartialFake<InferenceService>({}),
     keepAwake: { acquireWakeLock: () => () => {} },
     motion: createFakeMotionService(),
-    permissions: createFakePermissionService(),
+    permissions: createFakePermissionService(stateStore),
     photoLibrary: { saveFile: createOutputTarget('library', 'saved') },
     photoPicker: { pickPhoto: async () => null },
     purchases: createFakePurchaseService({ clock, network }),

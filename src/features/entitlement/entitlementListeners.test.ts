@@ -101,7 +101,7 @@ describe('purchase', () => {
 describe('verification', () => {
   test('falls back to free on foreground after expiry', async () => {
     const app = await launchAndPurchase('monthly');
-    app.services.clock.offsetMs = 31 * DAY_MS;
+    app.services.clock.advanceTime(31 * DAY_MS);
     expect(await selectAfterForeground(app, selectEntitlementStatus)).toBe('free');
   });
 
@@ -116,9 +116,9 @@ describe('verification', () => {
     const cachedResult = await app.services.purchases.queryPurchases();
     app.services.purchases.queryPurchases = async () => cachedResult;
     app.services.network.setOnline(false);
-    app.services.clock.offsetMs = 6 * DAY_MS;
+    app.services.clock.advanceTime(6 * DAY_MS);
     expect(await selectAfterForeground(app, selectTier)).toBe('pro');
-    app.services.clock.offsetMs = 8 * DAY_MS;
+    app.services.clock.advanceTime(2 * DAY_MS);
     expect(await selectAfterForeground(app, selectTier)).toBe('free');
     expect(selectToast(app.store.getState())?.message).toBe('Connect once to confirm Pro');
     app.services.network.setOnline(true);

@@ -5,13 +5,11 @@ import { selectPrefs } from '@/features/prefs/prefsSlice';
 import { selectIsGatePassed, selectPermissions, type PermissionStatuses } from './permissionsSlice';
 import { checkPermissions, continueWithoutSound, requestPermissions } from './permissionThunks';
 import { createFakePermissionService } from '../../../dev/fakes/createFakePermissionService';
+import { createMemoryStateStore } from '../../../tests/support/createMemoryStateStore';
 import { launchTestStore } from '../../../tests/support/launchTestStore';
 
 async function launchAndAnswerPrompts(answers: Partial<PermissionStatuses>) {
-  const permissions = createFakePermissionService({
-    camera: 'undetermined',
-    microphone: 'undetermined',
-  });
+  const permissions = createFakePermissionService(createMemoryStateStore());
   Object.assign(permissions.promptAnswers, answers);
   const testStore = await launchTestStore({ permissions });
   await testStore.store.dispatch(checkPermissions());
@@ -45,7 +43,7 @@ test('permissions are checked again on every return to the foreground', async ()
   expect(selectIsGatePassed(store.getState())).toBe(true);
   for (const status of ['denied', 'granted'] as const) {
     services.appState.setAppState('background');
-    services.permissions.statuses.camera = status;
+    services.permissions.setStatus('camera', status);
     services.appState.setAppState('active');
     await vi.waitFor(() => expect(selectIsGatePassed(store.getState())).toBe(status === 'granted'));
   }

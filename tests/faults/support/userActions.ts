@@ -104,7 +104,7 @@ export const userActionArbitrary = fc.oneof(
     void app.store.dispatch(purchaseProduct('monthly'));
   }),
   defineAction('expireSubscription', 1, [null], ({ services }) => {
-    services.clock.offsetMs += SUBSCRIPTION_LAPSE_MS;
+    services.clock.advanceTime(SUBSCRIPTION_LAPSE_MS);
     services.appState.setAppState('active');
   }),
   defineAction('editCapture', 1, EFFECTS, ({ store }, editedEffect, { selectedId }) =>

@@ -86,7 +86,7 @@ test('an error restarts the camera once, and a second error waits for the foregr
 });
 
 test('a camera permission that is revoked while the camera runs leads to the gate', async () => {
-  app.services.permissions.statuses.camera = 'denied';
+  app.services.permissions.setStatus('camera', 'denied');
   app.services.camera.startErrorCode = 'camera-denied';
   app.services.camera.failCamera('camera-failed');
   await advanceTime(0);
