@@ -3,7 +3,10 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 /** These mock a module of the renderer, so each file needs its own module instances. */
-const RENDERING_TESTS = ['src/rendering/**/*.test.ts', 'tests/faults/releasedAppData.test.ts'];
+const RENDERING_TESTS = [
+  'src/rendering/**/*.test.ts',
+  'tests/faults/{recordedTilt,releasedAppData}.test.ts',
+];
 
 export default defineConfig({
   plugins: [
@@ -11,12 +14,7 @@ export default defineConfig({
       // The counterpart of babel-plugin-inline-import.
       name: 'inline-sql',
       transform: (source, path) =>
-        path.endsWith('.sql')
-          ? `/** These mock a module of the renderer, so each file needs its own module instances. */
-const RENDERING_TESTS = ['src/rendering/**/*.test.ts', 'tests/faults/releasedAppData.test.ts'];
-
-export default ${JSON.stringify(source)}`
-          : undefined,
+        path.endsWith('.sql') ? `export default ${JSON.stringify(source)}` : undefined,
     },
   ],
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
