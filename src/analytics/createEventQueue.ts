@@ -1,4 +1,4 @@
-import { inArray, lte, sql } from 'drizzle-orm';
+import { desc, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import type { AnalyticsEvent } from '@/domain/eventSchema';
 import { createTaskQueue } from '@/domain/taskQueue';
@@ -13,7 +13,10 @@ export interface EventQueue {
   addEvent(event: AnalyticsEvent): Promise<void>;
   listOldestEvents(limit: number): Promise<AnalyticsEvent[]>;
   deleteEvents(ids: string[]): Promise<void>;
+  deleteNewestEventIf(predicate: (event: AnalyticsEvent) => boolean): Promise<void>;
   deleteAllEvents(): Promise<void>;
+  /** Resolves when every earlier operation has settled. */
+  waitUntilSettled(): Promise<void>;
   /** Only the latest call is notified of an addition. */
   waitUntilNotEmpty(): Promise<void>;
 }
@@ -30,10 +33,11 @@ export function createEventQueue(database: Database): EventQueue {
   const enqueueTask = createTaskQueue();
   let notifyConsumer: (() => void) | undefined;
 
+  const selectReadableRows = () => database.select().from(queuedEvents).where(isReadable);
+
   async function listOldestEvents(limit: number) {
-    const query = database.select().from(queuedEvents).where(isReadable);
-    const rows = await enqueueTask(() => query.orderBy(sequenceNumber).limit(limit).all());
-    return rows.map((row) => row.event);
+    const query = selectReadableRows().orderBy(sequenceNumber).limit(limit);
+    return (await enqueueTask(() => query.all())).map((row) => row.event);
   }
 
   return {
@@ -48,9 +52,16 @@ export function createEventQueue(database: Database): EventQueue {
       const isListed = inArray(queuedEvents.id, ids);
       await enqueueTask(() => database.delete(queuedEvents).where(isListed).run());
     },
+    deleteNewestEventIf: (predicate) =>
+      enqueueTask(async () => {
+        const row = await selectReadableRows().orderBy(desc(sequenceNumber)).limit(1).get();
+        if (!row?.event || !predicate(row.event)) return;
+        await database.delete(queuedEvents).where(eq(queuedEvents.id, row.id));
+      }),
     async deleteAllEvents() {
       await enqueueTask(() => database.delete(queuedEvents).run());
     },
+    waitUntilSettled: () => enqueueTask(() => undefined),
     async waitUntilNotEmpty() {
       const addition = new Promise<void>((resolve) => (notifyConsumer = resolve));
       if ((await listOldestEvents(1)).length === 0) await addition;

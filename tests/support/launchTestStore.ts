@@ -27,7 +27,9 @@ export async function launchTestStore(overrides: Partial<TestServices> = {}): Pr
       network,
       database: createMemoryDatabaseService(database.sqlite),
       files: createFakeFileService(files.contents),
-      purchases: createFakePurchaseService({ clock, network, initialState: purchases.getState() }),
+      purchases:
+        relaunchOverrides?.purchases ??
+        createFakePurchaseService({ clock, network, initialState: purchases.getState() }),
       ...relaunchOverrides,
     });
   }

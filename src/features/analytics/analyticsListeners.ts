@@ -10,6 +10,17 @@ import { getBackendSettings, selectIsBackendAllowed } from './backendAccess';
 import { deriveEvent } from './deriveEvent';
 
 export function addAnalyticsListeners(startListening: StartListening): void {
+  // After a crash between a `purchase` event and its entitlement, the store's redelivery repeats
+  // the event. This listener is first, so that it runs before `app_open` is queued.
+  startListening({
+    actionCreator: appLaunched,
+    effect: ({ payload: { storedPrefs } }, { extra }) =>
+      extra.eventQueue.deleteNewestEventIf(
+        ({ name, properties }) =>
+          name === 'purchase' && properties.product !== storedPrefs.reportedProductId,
+      ),
+  });
+
   startListening({
     predicate: (action, state, previousState) =>
       selectPrefs(state).analyticsEnabled && deriveEvent(action, state, previousState) !== null,

@@ -49,10 +49,12 @@ describe('purchase', () => {
     [true, 'pro'],
     [false, 'free'],
   ])(
-    'stays pending over a relaunch, then isApproved=%s gives %s',
+    'stays pending for 10 days and a relaunch, then isApproved=%s gives %s',
     async (isApproved, expectedTier) => {
       const app = await (await launchAndPurchase('yearly', 'pending')).relaunchStore();
+      app.services.clock.advanceTime(10 * DAY_MS);
       expect(await selectAfterForeground(app, selectPurchaseStatus)).toBe('pending');
+      expect(selectTier(app.store.getState())).toBe('free');
       app.services.purchases.resolvePendingPurchase(isApproved);
       expect(await selectAfterForeground(app, selectTier)).toBe(expectedTier);
       expect(selectPurchaseStatus(app.store.getState())).not.toBe('pending');

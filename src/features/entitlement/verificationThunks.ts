@@ -7,10 +7,12 @@ import { queryStore } from './queryStore';
 
 /** Applies `entitlement` at once, and resolves when it is persisted. */
 export function saveEntitlement(entitlement: Entitlement): AppThunk<Promise<void>> {
-  return (dispatch, getState, { prefsRepository }) => {
+  return async (dispatch, getState, { eventQueue, prefsRepository }) => {
     dispatch(entitlementChanged(entitlement));
     const { reportedProductId } = getState().purchase;
-    return prefsRepository.updatePrefs({ entitlement, reportedProductId });
+    // The `purchase` event must be stored before `reportedProductId` says that it is.
+    await eventQueue.waitUntilSettled();
+    await prefsRepository.updatePrefs({ entitlement, reportedProductId });
   };
 }
 

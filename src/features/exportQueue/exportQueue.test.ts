@@ -243,11 +243,11 @@ describe('export delivery', () => {
   );
 
   test.each([
-    ['active', ['share-sheet']],
-    ['background', []],
+    ['active', ['share-sheet'], strings.exporting.storiesFallbacks.failed],
+    ['background', [], undefined],
   ] as const)(
     'times out a pending Stories call in app state %s with outputs %j',
-    async (appState, targets) => {
+    async (appState, targets, expectedToast) => {
       const app = await setUpExport(CLIP);
       vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
       app.services.share.shareToStories = () => new Promise(() => {});
@@ -256,7 +256,7 @@ describe('export delivery', () => {
       await vi.advanceTimersByTimeAsync(STORIES_TIMEOUT_MS);
 
       expect(app.outputFiles.map(({ target }) => target)).toEqual(targets);
-      expect(app.getJob()).toBeUndefined();
+      expect([app.getJob(), app.getToast()]).toEqual([undefined, expectedToast]);
     },
   );
 
