@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { expect, test, vi } from 'vitest';
 
 import { selectPrefs } from '@/features/prefs/prefsSlice';
@@ -32,6 +34,7 @@ test('continuing without sound passes the gate until the next launch', async () 
   store.dispatch(continueWithoutSound());
   expect(selectIsGatePassed(store.getState())).toBe(true);
 
+  await flushPromises();
   const { store: nextStore } = await relaunchStore({ permissions: services.permissions });
   await nextStore.dispatch(checkPermissions());
   expect(selectPrefs(nextStore.getState()).onboardingDone).toBe(true);
