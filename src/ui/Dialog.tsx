@@ -3,13 +3,11 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from './Button';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import { strings } from './strings';
-import { Text } from './Text';
 import { colors, radii, spacing } from './tokens';
 
-interface DialogProps {
-  title: string;
-  message: string;
+interface DialogProps extends CenteredMessageProps {
   dismissLabel?: string;
   onDismiss: () => void;
 }
@@ -29,12 +27,7 @@ export function Dialog(props: PropsWithChildren<DialogProps>) {
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
         <View style={styles.card}>
-          <Text role="heading" variant="title" style={styles.text}>
-            {title}
-          </Text>
-          <Text color="textSecondary" style={styles.text}>
-            {message}
-          </Text>
+          <CenteredMessage title={title} message={message} />
           {/* The harmless button is first in focus order and last on screen. */}
           <View style={styles.buttons}>
             <Button variant="plain" label={dismissLabel} onPress={onDismiss} />
@@ -60,7 +53,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  text: { textAlign: 'center' },
   buttons: { flexDirection: 'column-reverse', gap: spacing.xs, paddingTop: spacing.md },
   actions: { gap: spacing.sm },
 });

@@ -2,14 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { colors, radii, spacing } from './tokens';
 
-interface StatusMessageProps {
+interface StatusMessageProps extends CenteredMessageProps {
   icon: LucideIcon;
-  title: string;
-  message: string;
 }
 
 /** An empty or error state that fills its parent. `children` are the buttons that lead out of it. */
@@ -25,12 +23,7 @@ export function StatusMessage({
         <Icon icon={icon} size={30} />
       </View>
       <View role="alert" style={styles.texts}>
-        <Text role="heading" variant="title" style={styles.text}>
-          {title}
-        </Text>
-        <Text color="textSecondary" style={styles.text}>
-          {message}
-        </Text>
+        <CenteredMessage title={title} message={message} />
       </View>
       <View style={styles.actions}>{children}</View>
     </ScrollView>
@@ -53,6 +46,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   texts: { maxWidth: 300, gap: spacing.sm },
-  text: { textAlign: 'center' },
   actions: { minWidth: 200, gap: spacing.sm },
 });

@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
-import { ActiveHighlight } from '@/ui/ActiveHighlight';
 import { Icon } from '@/ui/Icon';
+import { RoundButton } from '@/ui/RoundButton';
 import { strings } from '@/ui/strings';
 import { Text } from '@/ui/Text';
-import { colors, radii, sizes } from '@/ui/tokens';
-import { Touchable } from '@/ui/Touchable';
+import { sizes } from '@/ui/tokens';
 
 interface OptionButtonProps {
   name: string;
@@ -25,31 +23,20 @@ export function OptionButton({ name, valueText, icon, isActive, ...props }: Opti
   const { haptics } = useServices();
   const hasIcon = icon !== undefined && !isActive;
   return (
-    <Touchable
+    <RoundButton
       label={strings.camera.formatOption(name, valueText)}
+      variant={icon ? 'plain' : 'overlay'}
+      isActive={isActive}
       disabled={props.disabled}
       onPress={() => {
         haptics.playHaptic('selection');
         props.onPress();
       }}
-      style={[styles.button, !icon && styles.overlay]}
     >
-      {isActive && <ActiveHighlight />}
       {hasIcon && <Icon icon={icon} size={sizes.iconSmall} />}
       <Text variant={hasIcon ? 'caption' : 'label'} maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {valueText}
       </Text>
-    </Touchable>
+    </RoundButton>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-  overlay: { backgroundColor: colors.overlay },
-});
