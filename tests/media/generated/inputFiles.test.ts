@@ -1,9 +1,14 @@
-import { statSync, truncateSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { computeColorError, readImageFile, getPixel } from '../../support/images';
+import {
+  compareImageFiles,
+  computeColorError,
+  readImageFile,
+  getPixel,
+} from '../../support/images';
 import { generateClip } from '../support/ffmpeg';
 import { getFixturePath, renderFile } from '../support/renderFiles';
 
@@ -43,6 +48,20 @@ test('a 72 MP photo is turned upright and scaled down as it is decoded', async (
   expect([output.width, output.height]).toEqual([455, 8192]);
   expect(computeColorError(getPixel(output, 454, 0), [255, 255, 255])).toBeLessThanOrEqual(4);
   expect(computeColorError(getPixel(output, 454, 8191), COLOR)).toBeLessThanOrEqual(4);
+});
+
+test('an 8544x8544 photo gives the picture of a small copy at 8192x8192', async () => {
+  async function renderScene(sidePx: number, intensity: number) {
+    const inputPath = getFixturePath(`scene-${sidePx}.jpg`);
+    await sharp('dev/fakes/camera/scene.jpg').resize(sidePx, sidePx).toFile(inputPath);
+    return readFileSync(await renderFile(inputPath, 'jpg', { intensity }));
+  }
+  const output = await renderScene(8544, 70);
+  expect(await sharp(output).metadata()).toMatchObject({ width: 8192, height: 8192 });
+  // Both sides are multiples of this, so scaling shifts neither picture.
+  const size = { width: 64, height: 64 };
+  expect(await compareImageFiles(output, await renderScene(1024, 70), size)).toBeLessThan(1.5);
+  expect(await compareImageFiles(output, await renderScene(1024, 0), size)).toBeGreaterThan(12);
 });
 
 test('a photo above 250 MP is refused from its header', async () => {
