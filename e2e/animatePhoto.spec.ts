@@ -2,6 +2,7 @@ import { extractClipFrames, probeClip } from './support/clips';
 import { expect, test } from './support/fixtures';
 import {
   createScenePhoto,
+  discardCapture,
   editEffect,
   importPhoto,
   saveCapture,
@@ -37,8 +38,7 @@ test('Animate makes a separate 4 s clip that loops without a jump', async ({ pag
   const sweepDifference = computeMeanDifference(frames[0], frames[FRAME_COUNT / 4]);
   expect(sweepDifference).toBeGreaterThan(2 * loopDifference);
 
-  await getButton(page, 'Discard').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await discardCapture(page);
   await expect(getButton(page, 'Animate')).toBeVisible();
   await page.reload();
   await waitForReviewPicture(page);

@@ -1,6 +1,6 @@
 import { listStoredFiles } from './support/files';
 import { expect, test } from './support/fixtures';
-import { createScenePhoto, importPhoto } from './support/reviewSteps';
+import { createScenePhoto, discardCapture, importPhoto } from './support/reviewSteps';
 import { getButton } from './support/steps';
 
 test('with the quota exhausted, the app launches and a capture can be deleted', async ({
@@ -16,7 +16,6 @@ test('with the quota exhausted, the app launches and a capture can be deleted', 
   await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
   await page.reload();
 
-  await getButton(page, 'Discard').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await discardCapture(page);
   await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });

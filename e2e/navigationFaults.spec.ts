@@ -1,8 +1,14 @@
 import { probeClip } from './support/clips';
+import { executeSql } from './support/executeSql';
 import { getFakeState } from './support/fakes';
 import { listStoredFiles, waitForOutputFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { createScenePhoto, importPhoto, waitForReviewPicture } from './support/reviewSteps';
+import {
+  createScenePhoto,
+  discardCapture,
+  importPhoto,
+  waitForReviewPicture,
+} from './support/reviewSteps';
 import { enterCamera, getButton, selectOption, takePhoto, trimClip } from './support/steps';
 
 test('a double tap captures, saves, animates, discards and buys once', async ({
@@ -86,6 +92,29 @@ test('a direct link to a deleted capture explains it and leads back', async ({ p
   await expect(page.getByRole('alert')).toContainText('This capture is gone');
   await getButton(page, 'Back to camera').click();
   await expect(getButton(page, 'Continue')).toBeVisible();
+});
+
+test('Review explains an unknown look and a damaged source, and can discard them', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({}, '/gallery');
+  await importPhoto(page, await createScenePhoto());
+  await waitForReviewPicture(page);
+  await executeSql(
+    page,
+    "UPDATE captures SET settings = json_set(settings, '$.lookId', 'removed')",
+  );
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('This effect is not available');
+
+  const sourcePath = (await listStoredFiles(page)).find((path) => path.includes('/source'))!;
+  await page.evaluate((path) => devServices.files.writeFile(path, Uint8Array.of(1)), sourcePath);
+  await getButton(page, 'Use Rainbow Sheen').click();
+  await expect(page.getByRole('alert')).toContainText('This file cannot be opened');
+
+  await discardCapture(page);
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });
 
 test('a rendering error shows a screen with a way back', async ({ page, openApp }) => {

@@ -2,6 +2,7 @@
 import sharp from 'sharp';
 
 import { extractClipFrames, probeClip } from './support/clips';
+import { executeSql } from './support/executeSql';
 import { listStoredFiles, readStoredFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/steps';
@@ -81,6 +82,21 @@ test('a write beyond the quota reports storage-full and changes nothing', async 
   }
   expect(await listStoredFiles(page)).toEqual(['existing']);
   expect([...(await readStoredFile(page, 'existing'))]).toEqual([7]);
+});
+
+test('a database that cannot be opened is named, and no file is deleted', async ({ page }) => {
+  const paths = ['captures/id/source.jpg', 'temporary/id.mp4'];
+  for (const path of paths) {
+    await page.evaluate(
+      (filePath) => devServices.files.writeFile(filePath, Uint8Array.of(1)),
+      path,
+    );
+  }
+  await executeSql(page, 'PRAGMA user_version = 1000');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('Your gallery cannot be opened');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  expect(await listStoredFiles(page)).toEqual(paths);
 });
 
 test('a second tab names the lock, and opens once the first tab is closed', async ({

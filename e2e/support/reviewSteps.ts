@@ -38,6 +38,11 @@ export async function editEffect(page: Page, applyEdit: () => Promise<void>): Pr
   await getButton(page, 'Done').click();
 }
 
+export async function discardCapture(page: Page): Promise<void> {
+  await getButton(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+}
+
 /** Presses Save in Review, and returns the file that the photo library receives. */
 export async function saveCapture(page: Page): Promise<Buffer> {
   const { outputFiles } = await getFakeState(page);
