@@ -5,10 +5,15 @@ import { createNativePurchaseService } from '@/platform/native/purchases/createN
 import type { PurchaseService, PurchaseUpdate } from '@/services/PurchaseService';
 
 import {
+  createFakeClockService,
+  createFakeNetworkService,
+} from '../../dev/fakes/createFakeDeviceServices';
+import {
   createFakePurchaseService,
   type FakePurchaseService,
   type StoreOutcome,
 } from '../../dev/fakes/createFakePurchaseService';
+import { createMemoryStateStore } from '../support/createMemoryStateStore';
 import {
   createFakeIap,
   createStoreAccount,
@@ -20,11 +25,12 @@ import { listImplementations } from '../support/native/platforms';
 type LaunchService = (outcome: StoreOutcome) => PurchaseService;
 
 function createFakeFixture(): LaunchService {
+  const stateStore = createMemoryStateStore();
   let service: FakePurchaseService | undefined;
   return (outcome) => {
     service = createFakePurchaseService({
-      clock: { getEpochMs: Date.now },
-      network: { isOnline: async () => true, subscribeToConnectivity: () => () => {} },
+      clock: createFakeClockService(stateStore),
+      network: createFakeNetworkService(stateStore),
       initialState: service?.getState(),
     });
     service.updateState({ outcome });

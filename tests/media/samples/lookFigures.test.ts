@@ -41,10 +41,10 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
       .toFile(getPath('large'));
     await sharp(getPath('large')).resize(SIZE).toFile(getPath('small'));
     const image = await readImageFile(getPath('small'));
-    const paint = (x: number, y: number) =>
+    const paintSource = (x: number, y: number) =>
       getPixel(image, Math.floor(x * width), Math.floor(y * height));
     for (const seed of [1, 2]) {
-      const { payload } = createPicture(SIZE, paint, NOISE_LEVELS, seed);
+      const { payload } = createPicture(SIZE, paintSource, NOISE_LEVELS, seed);
       await sharp(payload, { raw: { ...SIZE, channels: 4 } }).toFile(getPath(`noise-${seed}`));
     }
   });
@@ -57,14 +57,14 @@ describe.each(['portrait-dark-skin-afro', 'portrait-light-skin-gray-background']
   });
 
   test('the same time and randomSeed give identical pixels', async () => {
-    const render = () =>
+    const renderPicture = () =>
       renderVariant('small', {
         lookId: 'glitter',
         glowId: 'sparkles',
         timeMs: 1234,
         randomSeed: 7,
       });
-    expect(computeMeanDifference(await render(), await render())).toBe(0);
+    expect(computeMeanDifference(await renderPicture(), await renderPicture())).toBe(0);
   });
 
   test.for(LOOKS)('$id meets the figures', async ({ id: lookId, index }, { annotate }) => {
