@@ -1,13 +1,9 @@
 import type { Capture } from '@/domain/capture';
 import type { PcmAudio, VideoReader, VideoWriter } from '@/services/MediaService';
-import type { RenderSession } from '@/services/RenderService';
+import type { FrameHandle, RenderRequest, RenderSession } from '@/services/RenderService';
 
 import { readRenderRequest, withReaderAndSession } from './captureSource';
-import {
-  OUTPUT_FRAMES_PER_SECOND,
-  type FrameTiming,
-  type VideoExportPlan,
-} from './createExportPlan';
+import { OUTPUT_FRAMES_PER_SECOND, type VideoExportPlan } from './createExportPlan';
 import type { ExportServices } from './exportServices';
 import { stretchAudio } from './stretchAudio';
 
@@ -42,32 +38,36 @@ async function transferFrames(
   plan: VideoExportPlan,
   { signal, onProgress }: ExportOptions,
 ): Promise<void> {
-  async function prefetchRequest({ readTimeMs, sourceTimeMs }: FrameTiming) {
+  const { frameTimings, outputSize } = plan;
+  const prefetchedRequests: RenderRequest[] = [];
+
+  async function prefetchFrame(frameIndex: number): Promise<void> {
+    if (frameIndex >= frameTimings.length) return;
+    const { readTimeMs, sourceTimeMs } = frameTimings[frameIndex];
     const request = await readRenderRequest(reader, plan, sourceTimeMs, readTimeMs);
     await session.prefetchFrame(request);
-    return request;
+    prefetchedRequests.push(request);
   }
 
-  const { frameTimings, outputSize } = plan;
-  let request = await prefetchRequest(frameTimings[0]);
-  let pendingWrite = Promise.resolve();
+  async function renderFrame(frameIndex: number): Promise<FrameHandle> {
+    const frame = await session.renderVideoFrame(prefetchedRequests.shift()!, outputSize);
+    // The GPU draws `frame` meanwhile.
+    await prefetchFrame(frameIndex + 2);
+    return frame;
+  }
+
+  await prefetchFrame(0);
+  await prefetchFrame(1);
   let writePreviousFrame = () => Promise.resolve();
   for (const [frameIndex, { outputTimeMs }] of frameTimings.entries()) {
-    const nextTiming = frameTimings.at(frameIndex + 1);
-    const pendingRequest = nextTiming ? prefetchRequest(nextTiming) : Promise.resolve(request);
-    // Both must be idle before a failure of either closes them.
-    await Promise.allSettled([pendingRequest, pendingWrite]);
-    const [nextRequest] = await Promise.all([pendingRequest, pendingWrite]);
     signal?.throwIfAborted();
     onProgress?.(frameIndex / frameTimings.length);
-
-    const renderedFrame = await session.renderVideoFrame(request, outputSize);
-    // The GPU can still be drawing `renderedFrame`, and writing it now would wait for that.
-    pendingWrite = writePreviousFrame();
-    writePreviousFrame = () => writer.writeFrame(renderedFrame, outputTimeMs);
-    request = nextRequest;
+    const tasks = [writePreviousFrame(), renderFrame(frameIndex)] as const;
+    // Both must be idle before a failure of either closes them.
+    await Promise.allSettled(tasks);
+    const [, frame] = await Promise.all(tasks);
+    writePreviousFrame = () => writer.writeFrame(frame, outputTimeMs);
   }
-  await pendingWrite;
   await writePreviousFrame();
 }
 

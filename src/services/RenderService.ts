@@ -83,7 +83,7 @@ export interface RenderSession extends RenderOutput {
    * it. Call it at most one frame ahead. The frame's pixels are not read again.
    */
   prefetchFrame(request: RenderRequest): Promise<void>;
-  /** Awaits inference. The result is for `VideoWriter`, and stays valid through the next call. */
+  /** Awaits inference. Pass the result to `VideoWriter` before the next call. */
   renderVideoFrame(request: RenderRequest, outputSize: Size): Promise<FrameHandle>;
   /** Awaits inference, and returns an sRGB file without metadata. */
   encodeImage(

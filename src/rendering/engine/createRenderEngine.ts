@@ -93,13 +93,15 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
       presentViews(host, getStream(streamId), parameters, { index: 0, count: 1 }),
     renderVideoFrame(streamId, parameters, outputSize) {
       validateSize('outputSize', outputSize, MAX_SURFACE_DIMENSION_PX);
-      const draw = renderStream(getStream(streamId), parameters, outputSize);
-      return { ...outputSize, payload: host.createVideoPayload(outputSize, draw) };
+      const stream = getStream(streamId);
+      const draw = renderStream(stream, parameters, outputSize);
+      return { ...outputSize, payload: host.createVideoPayload(stream.graphics, outputSize, draw) };
     },
     encodeImage(streamId, parameters, outputSize, format) {
       validateSize('outputSize', outputSize, MAX_IMAGE_DIMENSION_PX);
-      const draw = renderStream(getStream(streamId), parameters, outputSize);
-      return host.encodeImage(outputSize, draw, format);
+      const stream = getStream(streamId);
+      const draw = renderStream(stream, parameters, outputSize);
+      return host.encodeImage(stream.graphics, outputSize, draw, format);
     },
   };
 

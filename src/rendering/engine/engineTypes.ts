@@ -11,7 +11,7 @@ import type {
   RenderSessionOptions,
 } from '@/services/RenderService';
 
-import type { DrawCallback, GraphicsHost } from '../graphics/graphicsContext';
+import type { DrawCallback, GraphicsContext, GraphicsHost } from '../graphics/graphicsContext';
 import type { Rect } from '../graphics/pictureSpace';
 
 export const PREVIEW_STREAM_ID = 0;
@@ -35,15 +35,16 @@ export interface ViewLayout {
   regions: { viewId: number; rect: Rect }[];
 }
 
-/** The platform's part of the engine. `draw` paints from the canvas origin. */
+/** The platform's part of the engine. `draw` paints from the canvas origin. `graphics` is the stream's. */
 export interface RenderHost extends GraphicsHost {
   /** May overwrite and return `reusableImage`. The engine disposes the result. */
   loadFrame(frame: FrameHandle, reusableImage?: SkImage): SkImage;
-  presentViews(layout: ViewLayout, draw: DrawCallback): void;
+  presentViews(graphics: GraphicsContext, layout: ViewLayout, draw: DrawCallback): void;
   /** Returns a `FrameHandle.payload` for `VideoWriter`. */
-  createVideoPayload(size: Size, draw: DrawCallback): unknown;
+  createVideoPayload(graphics: GraphicsContext, size: Size, draw: DrawCallback): unknown;
   /** Calls `draw` once per block, all before it returns. */
   encodeImage(
+    graphics: GraphicsContext,
     size: Size,
     draw: DrawCallback,
     format: ImageFormat,

@@ -79,7 +79,7 @@ export function presentTiles(
     shadingCalls.map((call) => ({ call, ...resizeCrop(crop, shadingSize) })),
   );
   const remainingMaps = renderAtlas(graphics, `tile/shading/${batch.index}`, entries);
-  host.presentViews(layout, (canvas) => {
+  host.presentViews(graphics, layout, (canvas) => {
     for (const { cell, crop, shadingCalls, createFinalPass } of plans) {
       const draw = createFinalPass(remainingMaps.splice(0, shadingCalls.length));
       drawInCell(graphics.Skia, canvas, cell, crop.rect, draw);

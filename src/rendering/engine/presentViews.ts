@@ -22,7 +22,7 @@ export function presentViews(
   for (const view of stream.views) {
     if (view.tileEffect) continue;
     const layout = createViewLayout(view, getSource(stream).size);
-    host.presentViews(layout, renderStream(stream, parameters, layout.size));
+    host.presentViews(stream.graphics, layout, renderStream(stream, parameters, layout.size));
   }
   const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
   const readyTiles = tileBatch ? selectReadyTiles(stream, tiles) : [];

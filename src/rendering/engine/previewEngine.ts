@@ -73,10 +73,12 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
       const timeMs = frame.timeMs - firstFrameTimeMs;
       try {
         setSource(stream, createCameraSource(frame, aspectRatio));
+        // Before the frame is drawn, so that the readback does not wait for it.
+        const visionInput = takeVisionInput(timeMs);
         const parameters = { effect, timeMs, tilt, hasWatermark: false };
         const report = presentViews(host, stream, parameters, takeTileBatch(timeMs));
         presented = { timeMs, tilt };
-        return { ...report, visionInput: takeVisionInput(timeMs) };
+        return { ...report, visionInput };
       } finally {
         setSource(stream, null);
       }

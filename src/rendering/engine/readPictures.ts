@@ -1,5 +1,7 @@
 'worklet';
 
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { limitSize, type Size } from '@/domain/geometry';
 import { VISION_INPUT_DIMENSION_PX } from '@/domain/vision';
 
@@ -16,7 +18,7 @@ import type { VisionPicture } from './engineTypes';
 import { getSource, type Stream } from './stream';
 
 /** A photo is drawn in blocks, because a 12 MP surface would take 49 MB. */
-export const MAX_BLOCK_LENGTH_PX = 2048;
+const MAX_BLOCK_LENGTH_PX = 2048;
 
 /** Returns the stream's visible picture at the size that inference takes. */
 export function readVisionPicture(stream: Stream): VisionPicture {
@@ -28,42 +30,47 @@ export function readVisionPicture(stream: Stream): VisionPicture {
 }
 
 /** Divides `lengthPx` evenly, so that the last block wastes almost nothing. */
-function computeBlockLength(lengthPx: number, maxBlockLengthPx: number): number {
-  return Math.ceil(lengthPx / Math.ceil(lengthPx / maxBlockLengthPx));
+function computeBlockLength(lengthPx: number): number {
+  return Math.ceil(lengthPx / Math.ceil(lengthPx / MAX_BLOCK_LENGTH_PX));
 }
 
-/** Covers `size` with equal blocks, which can extend past its right and bottom edges. */
-export function listBlocks(size: Size, maxBlockLengthPx: number): Rect[] {
-  const width = computeBlockLength(size.width, maxBlockLengthPx);
-  const height = computeBlockLength(size.height, maxBlockLengthPx);
-  const blocks = [];
+/** Draws equal blocks on one surface. They can extend past the right and bottom edges of `size`. */
+export function renderBlocks(
+  graphics: GraphicsContext,
+  size: Size,
+  draw: DrawCallback,
+  readBlock: (image: SkImage, block: Rect) => void,
+): void {
+  const width = computeBlockLength(size.width);
+  const height = computeBlockLength(size.height);
   for (let y = 0; y < size.height; y += height) {
-    for (let x = 0; x < size.width; x += width) blocks.push({ x, y, width, height });
+    for (let x = 0; x < size.width; x += width) {
+      const image = renderPass(graphics, { name: 'block', size: { width, height } }, (canvas) => {
+        canvas.translate(-x, -y);
+        draw(canvas);
+      });
+      readBlock(image, { x, y, width, height });
+    }
   }
-  return blocks;
+  releaseTarget(graphics, 'block');
 }
 
-/** Returns the RGBA pixels of `draw`, using one surface of at most `maxBlockLengthPx` a side. */
+/** Returns the RGBA pixels of `draw`. */
 export function readPixelsInBlocks(
   graphics: GraphicsContext,
+  size: Size,
   draw: DrawCallback,
-  { width, height }: Size,
-  maxBlockLengthPx: number,
 ): Uint8Array<ArrayBuffer> {
+  const { width, height } = size;
   const pixels = new Uint8Array(width * height * 4);
-  for (const block of listBlocks({ width, height }, maxBlockLengthPx)) {
+  renderBlocks(graphics, size, draw, (image, block) => {
     const { x, y } = block;
-    const image = renderPass(graphics, { name: 'block', size: block }, (canvas) => {
-      canvas.translate(-x, -y);
-      draw(canvas);
-    });
     const blockPixels = readImagePixels(image);
     const rowByteCount = 4 * Math.min(block.width, width - x);
     for (let row = 0; row < Math.min(block.height, height - y); row++) {
       const offset = 4 * row * block.width;
       pixels.set(blockPixels.subarray(offset, offset + rowByteCount), 4 * ((y + row) * width + x));
     }
-  }
-  releaseTarget(graphics, 'block');
+  });
   return pixels;
 }

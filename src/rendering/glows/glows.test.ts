@@ -56,7 +56,7 @@ function renderGlow(
     { particleField, timeMs, loop: null, lighting, faceZones },
     SIZE,
   );
-  const payload = host.createVideoPayload(SIZE, (canvas) => {
+  const payload = host.createVideoPayload(host, SIZE, (canvas) => {
     canvas.clear(host.Skia.Color('black'));
     drawGlow(canvas);
   });

@@ -28,6 +28,8 @@ export interface GraphicsHost {
   Skia: SkiaApi;
   /** Every surface belongs to the same GPU context. */
   createSurface(width: number, height: number): SkSurface | null;
+  /** Starts the GPU on everything that has been drawn, and does not wait for it. */
+  submitSurface(surface: SkSurface): void;
 }
 
 interface RenderTarget {
@@ -61,6 +63,8 @@ export interface PassTarget {
   size: Size;
   /** If set, the pass is skipped while its target holds the result for the same key. */
   contentKey?: string;
+  /** Lets the GPU run the pass while the CPU continues. Other passes wait for the frame's end. */
+  isSubmitted?: boolean;
 }
 
 export function validateSize(name: string, size: Size, maxDimensionPx: number): void {
@@ -78,6 +82,7 @@ export function createGraphicsContext(host: GraphicsHost): GraphicsContext {
   return {
     Skia: host.Skia,
     createSurface: (width, height) => host.createSurface(width, height),
+    submitSurface: host.submitSurface,
     programs: new Map(),
     paints: new Map(),
     images: new Map(),
@@ -159,7 +164,7 @@ function acquireTarget(graphics: GraphicsContext, name: string, size: Size): Ren
 /** Draws offscreen. `graphics` owns the result, which is valid until the target is drawn again. */
 export function renderPass(
   graphics: GraphicsContext,
-  { name, size, contentKey }: PassTarget,
+  { name, size, contentKey, isSubmitted }: PassTarget,
   draw: DrawCallback,
 ): SkImage {
   const target = acquireTarget(graphics, name, size);
@@ -176,6 +181,7 @@ export function renderPass(
   } finally {
     canvas.restoreToCount(saveCount);
   }
+  if (isSubmitted) graphics.submitSurface(target.surface);
   target.image = adoptImage(graphics, target.surface.makeImageSnapshot());
   target.contentKey = contentKey;
   return target.image;

@@ -40,7 +40,7 @@ function renderLook(lookId: string, tiltDegrees = 0, timeMs = 0): TestPicture {
     tracking,
   };
   const draw = renderFrame(host, scene, parameters, { size: SIZE, sourceMap, isTile: false });
-  return { ...SIZE, payload: host.createVideoPayload(SIZE, draw) as Uint8Array };
+  return { ...SIZE, payload: host.createVideoPayload(host, SIZE, draw) as Uint8Array };
 }
 
 test('LOOKS has the 24 looks in display order, of which the first three are free', () => {

@@ -107,6 +107,7 @@ function renderCases(effect: Partial<EffectSettings>): void {
     const tracking = updateTrackingState(null, observation, 0);
     const output = { size: SIZE, sourceMap: scene.analysis.colorMap, isTile: false };
     host.createVideoPayload(
+      host,
       SIZE,
       renderFrame(host, scene, { ...parameters, loop: null, tracking }, output),
     );

@@ -2,7 +2,7 @@ import { DEFAULT_EFFECT_SETTINGS, type EffectSettings } from '@/domain/effects';
 import type { Size } from '@/domain/geometry';
 import { UPRIGHT_TILT } from '@/domain/tilt';
 import type { FrameParameters, RenderHost, ViewLayout } from '@/rendering/engine/engineTypes';
-import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
+import { readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
   createGraphicsContext,
   renderPass,
@@ -36,21 +36,22 @@ export function createFrameParameters(
 
 /** A host on CPU Skia. Its frames are `TestPicture`s, and its "encoded" images are raw pixels. */
 export function createCpuHost(skia: SkiaApi): CpuHost {
-  const readPixels = (size: Size, draw: DrawCallback) =>
-    readImagePixels(renderPass(host, { name: 'output', size }, draw));
+  const readPixels = (graphics: GraphicsContext, size: Size, draw: DrawCallback) =>
+    readImagePixels(renderPass(graphics, { name: 'output', size }, draw));
   const host: CpuHost = {
     ...createGraphicsContext({
       Skia: skia,
       createSurface: (width, height) => skia.Surface.Make(width, height),
+      submitSurface: (surface) => surface.flush(),
     }),
     presentations: [],
     loadFrame: (frame) => createImageFromPixels(skia, frame.payload as Uint8Array, frame),
-    presentViews(layout, draw) {
-      const picture = { ...layout.size, payload: readPixels(layout.size, draw) };
+    presentViews(graphics, layout, draw) {
+      const picture = { ...layout.size, payload: readPixels(graphics, layout.size, draw) };
       host.presentations.push({ layout, picture });
     },
     createVideoPayload: readPixels,
-    encodeImage: (size, draw) => readPixelsInBlocks(host, draw, size, MAX_BLOCK_LENGTH_PX),
+    encodeImage: readPixelsInBlocks,
   };
   return host;
 }

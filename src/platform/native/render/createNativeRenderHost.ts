@@ -8,9 +8,8 @@ import type {
 
 import { computeCropRect, type Size } from '@/domain/geometry';
 import type { ImageFormat, RenderHost } from '@/rendering/engine/engineTypes';
-import { MAX_BLOCK_LENGTH_PX, readPixelsInBlocks } from '@/rendering/engine/readPictures';
+import { readPixelsInBlocks } from '@/rendering/engine/readPictures';
 import {
-  createGraphicsContext,
   renderPass,
   type DrawCallback,
   type GraphicsContext,
@@ -65,14 +64,12 @@ function encodePixels(skia: SkiaApi, pixels: Uint8Array, size: Size, format: Ima
 
 /** Frame payloads, in and out, are the images of `convertToImageFrame`. */
 export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): RenderHost {
-  const createSurface = (width: number, height: number) =>
-    skia.Surface.MakeOffscreen(width, height);
-  const graphics = createGraphicsContext({ Skia: skia, createSurface });
   return {
     Skia: skia,
-    createSurface,
+    createSurface: (width, height) => skia.Surface.MakeOffscreen(width, height),
+    submitSurface: (surface) => surface.flush(),
     loadFrame: (frame) => frame.payload as SkImage,
-    presentViews({ type, size, regions }, draw) {
+    presentViews(graphics, { type, size, regions }, draw) {
       // Views draw with the main thread's GPU context. Skia shares a texture between contexts only
       // through an unstable API without fences or ownership, so the picture is read back once.
       const image = renderCpuImage(graphics, { name: type, size }, draw);
@@ -84,13 +81,9 @@ export function createNativeRenderHost(skia: SkiaApi, viewOutput: ViewOutput): R
       }
       image.dispose();
     },
-    createVideoPayload: (size, draw) => renderCpuImage(graphics, { name: 'video', size }, draw),
-    encodeImage: (size, draw, format) =>
-      encodePixels(
-        skia,
-        readPixelsInBlocks(graphics, draw, size, MAX_BLOCK_LENGTH_PX),
-        size,
-        format,
-      ),
+    createVideoPayload: (graphics, size, draw) =>
+      renderCpuImage(graphics, { name: 'video', size }, draw),
+    encodeImage: (graphics, size, draw, format) =>
+      encodePixels(skia, readPixelsInBlocks(graphics, size, draw), size, format),
   };
 }

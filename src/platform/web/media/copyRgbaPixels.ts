@@ -1,20 +1,35 @@
 import type { Rect } from '@/rendering/graphics/pictureSpace';
 
-const createTable = (convertLevel: (level: number) => number) =>
-  new Uint8ClampedArray(256).map((_, level) => convertLevel(level));
+/**
+ * Chromium's converter, libyuv, limits the weight of the blue difference to 2. Limited-range BT.709
+ * needs 2.112, and would be up to 12 levels off.
+ */
+const BLUE_DIFFERENCE_GAIN = 2.112 / 2;
+const CORRECTED_LEVELS = new Uint8ClampedArray(256).map(
+  (_, level) => 128 + (level - 128) * BLUE_DIFFERENCE_GAIN,
+);
 
-const FULL_RANGE_LUMA = createTable((level) => ((level - 16) * 255) / 219);
-const FULL_RANGE_CHROMA = createTable((level) => 128 + ((level - 128) * 255) / 224);
-
-function applyTable(levels: Uint8ClampedArray, table: Uint8ClampedArray): void {
-  for (let index = 0; index < levels.length; index++) levels[index] = table[levels[index]];
+/** Returns a copy of `rect` of an I420 or NV12 frame. The caller closes it. */
+async function correctBlueDifference(frame: VideoFrame, rect: Rect): Promise<VideoFrame> {
+  const planes = new Uint8Array(frame.allocationSize({ rect }));
+  const [, blueLayout, redLayout] = await frame.copyTo(planes, { rect });
+  const [endIndex, step] = frame.format === 'NV12' ? [planes.length, 2] : [redLayout.offset, 1];
+  for (let index = blueLayout.offset; index < endIndex; index += step) {
+    planes[index] = CORRECTED_LEVELS[planes[index]];
+  }
+  // TypeScript's DOM library lacks `transfer`.
+  const options: VideoFrameBufferInit & StructuredSerializeOptions = {
+    format: frame.format!,
+    codedWidth: rect.width,
+    codedHeight: rect.height,
+    timestamp: 0,
+    colorSpace: frame.colorSpace.toJSON(),
+    transfer: [planes.buffer],
+  };
+  return new VideoFrame(planes, options);
 }
 
-/**
- * Writes `rect` of `frame` to `pixels` as sRGB. Chromium's converter, libyuv, limits the blue
- * coefficient to 2. Limited-range BT.709 needs 2.11 and would be up to 12 levels off, so it is
- * first expanded to full range, which needs 1.86.
- */
+/** Writes `rect` of `frame` to `pixels` as sRGB. */
 export async function copyRgbaPixels(
   frame: VideoFrame,
   rect: Rect,
@@ -26,16 +41,6 @@ export async function copyRgbaPixels(
     await frame.copyTo(pixels, { format: 'RGBA', rect });
     return;
   }
-  const planes = pixels.subarray(0, frame.allocationSize({ rect }));
-  const [, chromaLayout] = await frame.copyTo(planes, { rect });
-  applyTable(planes.subarray(0, chromaLayout.offset), FULL_RANGE_LUMA);
-  applyTable(planes.subarray(chromaLayout.offset), FULL_RANGE_CHROMA);
-  const fullRangeFrame = new VideoFrame(planes, {
-    format,
-    codedWidth: rect.width,
-    codedHeight: rect.height,
-    timestamp: 0,
-    colorSpace: { ...colorSpace.toJSON(), fullRange: true },
-  });
-  await fullRangeFrame.copyTo(pixels, { format: 'RGBA' }).finally(() => fullRangeFrame.close());
+  const correctedFrame = await correctBlueDifference(frame, rect);
+  await correctedFrame.copyTo(pixels, { format: 'RGBA' }).finally(() => correctedFrame.close());
 }

@@ -3,9 +3,8 @@ import type { CanvasKit, GrDirectContext, Image, Surface } from 'canvaskit-wasm'
 import { AppError } from '@/domain/errors';
 import { limitSize, type Size } from '@/domain/geometry';
 
+import { createImageInfo } from './createImageInfo';
 import { createCanvasContext } from '../createCanvasContext';
-
-export type Pixels = Uint8ClampedArray<ArrayBuffer>;
 
 /** The app's one WebGL context, created on first use. Without it, calls throw `graphics-unavailable`. */
 export interface WebGlDevice {
@@ -15,15 +14,12 @@ export interface WebGlDevice {
   createSurface(width: number, height: number): Surface | null;
   /** Resizes `canvas`. The result is valid until the next call. */
   getOutputSurface(size: Size): Surface;
+  /** Sends the commands of flushed surfaces to the GPU now, instead of at the end of the task. */
+  submitCommands(): void;
   /** The caller deletes the result. */
   uploadFrame(source: TexImageSource, size: Size): Image;
   /** Overwrites a result of `uploadFrame` that has the size of `source`. */
   updateFrame(image: Image, source: TexImageSource): void;
-  /**
-   * Submits the drawing, and returns a function that waits for the GPU and gives `pixels`, filled
-   * with the RGBA rows of `canvas` from the bottom up. The next use of `canvas` fills them too.
-   */
-  startReadback(pixels: Pixels): () => Pixels;
 }
 
 export interface DeviceListeners {
@@ -66,25 +62,16 @@ function scaleFrame(source: TexImageSource, size: Size): OffscreenCanvas {
   return context.canvas;
 }
 
-function readDrawingBuffer(gl: WebGL2RenderingContext, pixels: Pixels): void {
-  const skiaFramebuffer = gl.getParameter(gl.READ_FRAMEBUFFER_BINDING);
-  gl.bindFramebuffer(gl.READ_FRAMEBUFFER, null);
-  gl.readPixels(0, 0, gl.canvas.width, gl.canvas.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
-  gl.bindFramebuffer(gl.READ_FRAMEBUFFER, skiaFramebuffer);
-}
-
 export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListeners): WebGlDevice {
   const canvas = new OffscreenCanvas(1, 1);
   let connection: Connection | null = null;
   let outputSurface: Surface | null = null;
   let isLost = false;
-  let finishPendingReadback: (() => Pixels) | null = null;
 
   canvas.addEventListener('webglcontextlost', (event) => {
     // The browser restores the context only if the event is cancelled.
     event.preventDefault();
     isLost = true;
-    finishPendingReadback = null;
     connection?.grContext.releaseResourcesAndAbandonContext();
     listeners.onContextLost(createContextLostError());
     outputSurface?.delete();
@@ -106,7 +93,6 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
 
   function getOutputSurface({ width, height }: Size): Surface {
     const { grContext } = getConnection();
-    finishPendingReadback?.();
     if (outputSurface && canvas.width === width && canvas.height === height) return outputSurface;
     outputSurface?.delete();
     canvas.width = width;
@@ -117,33 +103,18 @@ export function createWebGlDevice(canvasKit: CanvasKit, listeners: DeviceListene
     throw new AppError('graphics-unavailable', `Allocating a ${width}x${height} canvas failed`);
   }
 
-  function startReadback(pixels: Pixels): () => Pixels {
-    const { gl } = getConnection();
-    let isFilled = false;
-    gl.flush();
-    finishPendingReadback = function finishReadback() {
-      if (finishPendingReadback === finishReadback) {
-        finishPendingReadback = null;
-        readDrawingBuffer(gl, pixels);
-        isFilled = !gl.isContextLost();
-      }
-      if (!isFilled) throw createContextLostError();
-      return pixels;
-    };
-    return finishPendingReadback;
-  }
-
   return {
     canvas,
     assertAvailable: () => void getConnection(),
+    // `MakeRenderTarget` would add mipmaps, which Skia regenerates before every readback.
     createSurface: (width, height) =>
-      canvasKit.MakeRenderTarget(getConnection().grContext, width, height),
+      getOutputSurface(canvas).makeSurface(createImageInfo(canvasKit, { width, height })),
     getOutputSurface,
+    submitCommands: () => getConnection().gl.flush(),
     updateFrame(image, source) {
       // Frames are opaque, so declaring them premultiplied only skips a conversion.
       getOutputSurface(canvas).updateTextureFromSource(image, source as ImageBitmap, true);
     },
-    startReadback,
     uploadFrame(source, frameSize) {
       const size = limitSize(frameSize, getConnection().maxTextureSize);
       const isScaled = size.width !== frameSize.width || size.height !== frameSize.height;
