@@ -9,13 +9,15 @@ import {
   type Program,
   type Texture,
 } from './graphics/drawProgram';
-import { shareTarget, type GraphicsContext } from './graphics/graphicsContext';
+import { isTargetComplete, shareTarget, type GraphicsContext } from './graphics/graphicsContext';
 import { getPixelsPerUnit, scaleSize } from './graphics/pictureSpace';
 import type { LookOutput } from './lookOutput';
 import type { LookPattern } from './looks/lookDefinition';
 import { createPatternProgram } from './shaders/lookPrograms';
 
-const TILE_PATTERN_PIXELS_PER_UNIT = 256;
+/** Not a power of two, for which some drivers would compile every shader a second time. */
+const TILE_PATTERN_PIXELS_PER_UNIT = 250;
+const MAX_BAKED_TEXELS_PER_FRAME = 500_000;
 const MAX_PATTERN_DIMENSION_PX = 2560;
 /** Above this many texels per output pixel, a pattern needs mipmaps. */
 const MAX_UNFILTERED_REDUCTION = 1.3;
@@ -40,10 +42,11 @@ function roundExtent(extent: Size): Size {
 export function renderPattern(
   graphics: GraphicsContext,
   lookId: string,
-  { sksl, period, pixelsPerUnit: maxPixelsPerUnit, filter }: LookPattern,
+  pattern: LookPattern,
   pictureExtent: Size,
-  { isTile }: LookOutput,
+  { isTile, onPatternPending }: Pick<LookOutput, 'isTile' | 'onPatternPending'>,
 ): Texture {
+  const { sksl, period, pixelsPerUnit: maxPixelsPerUnit, filter } = pattern;
   const isRepeated = period !== undefined;
   const extent = isRepeated ? { width: period, height: period } : roundExtent(pictureExtent);
   const pixelsPerUnit = Math.min(
@@ -54,16 +57,23 @@ export function renderPattern(
   const name = isTile
     ? `tile/pattern/${lookId}`
     : `pattern/${lookId}/${extent.width}x${extent.height}`;
-  const { image } = renderProgram(
-    isTile ? graphics : shareTarget(graphics, name),
-    { name, size: scaleSize(extent, pixelsPerUnit), contentKey: lookId },
-    {
-      program: createPatternProgram(lookId, sksl),
-      extent,
-      uniforms: [extent.width / 2, extent.height / 2],
-      textures: [],
-    },
-  );
+  const size = scaleSize(extent, pixelsPerUnit);
+  const isIncremental = onPatternPending && size.width * size.height > MAX_BAKED_TEXELS_PER_FRAME;
+  // The frame that first shows a look bakes nothing.
+  const texelCount = graphics.sharedTargets.has(name) ? MAX_BAKED_TEXELS_PER_FRAME : 0;
+  const maxRowCount = isIncremental ? Math.ceil(texelCount / size.width) : undefined;
+  const target = { name, size, contentKey: lookId, maxRowCount };
+  const owner = isTile ? graphics : shareTarget(graphics, name);
+  const { image } = renderProgram(owner, target, {
+    program: createPatternProgram(lookId, sksl),
+    extent,
+    uniforms: [extent.width / 2, extent.height / 2],
+    textures: [],
+  });
+  if (isIncremental && !isTargetComplete(owner, name)) {
+    onPatternPending();
+    return renderPattern(graphics, lookId, pattern, pictureExtent, { isTile: true });
+  }
   return {
     ...createPictureTexture(image, isRepeated ? extent : pictureExtent),
     isRepeated,
@@ -110,7 +120,7 @@ export function prefilterPattern(
     {
       name: isTile ? `tile/filtered-pattern/${lookId}` : 'filtered-pattern',
       size: area.size,
-      contentKey: `${lookId}/${area.isRepeated}`,
+      contentKey: `${lookId}/${patternMap.image.width()}/${area.isRepeated}`,
     },
     { program: RESAMPLE_PROGRAM, extent: area.extent, uniforms: [], textures: [input] },
   );

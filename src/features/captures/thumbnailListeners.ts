@@ -1,5 +1,6 @@
 import { createTaskQueue } from '@/domain/taskQueue';
 import { writeThumbnail } from '@/export/stillImages';
+import { selectRecording } from '@/features/camera/capture/recordingSlice';
 import { selectExportPolicy } from '@/features/entitlement/selectExportPolicy';
 import { isLaunchOrForeground, selectAppState } from '@/features/shell/lifecycleSlice';
 import { getTemporaryPath } from '@/storage/capturePaths';
@@ -7,6 +8,9 @@ import type { AppDispatch, AppThunk, StartListening } from '@/store/types';
 
 import { selectCaptureEdits } from './captureEditsSlice';
 import { captureRecordChanged } from './capturesApi';
+
+/** A new capture's thumbnail waits this long, because Review needs the same decoder and GPU first. */
+const REVIEW_OPENING_MS = 700;
 
 function renderMissingThumbnail(captureId: string): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services, captureRepository }) => {
@@ -42,7 +46,8 @@ export function addThumbnailListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: captureRecordChanged,
-    effect({ payload: captureId }, { dispatch }) {
+    async effect({ payload: captureId }, { delay, dispatch, getState }) {
+      if (selectRecording(getState()).status === 'saving') await delay(REVIEW_OPENING_MS);
       if (captureId !== null) enqueueThumbnail(captureId, dispatch);
     },
   });

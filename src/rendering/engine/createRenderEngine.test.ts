@@ -143,7 +143,7 @@ describe('preview', () => {
     preview.commands.setViews(PREVIEW_STREAM_ID, tiles);
     const frames = [0, 100, 200, 300].map((timeMs) => preview.submitFrame(BALL, { timeMs }));
     expect(frames.map(({ layout }) => layout?.regions.length)).toEqual([undefined, 1, 1, 2]);
-    expect(frames.map(({ report }) => report.hasPendingTiles)).toEqual([true, true, false, false]);
+    expect(frames.map(({ report }) => report.needsRedraw)).toEqual([true, true, false, false]);
   });
 
   test.each([6, 13, 24])(

@@ -53,8 +53,8 @@ export interface RenderHost extends GraphicsHost {
 
 export interface FrameReport {
   isPersonMissing: boolean;
-  /** True if a tile was deferred to spread shader compilation over several frames. */
-  hasPendingTiles: boolean;
+  /** True while shader compilation or pattern baking is spread over further frames. */
+  needsRedraw: boolean;
 }
 
 export interface PreviewReport extends FrameReport {
@@ -105,6 +105,7 @@ export interface RenderEngine {
   renderPreviewFrame(frame: CameraFrame): PreviewReport;
   /** Width / height of the region of a camera frame that is read. Null for the whole frame. */
   getPreviewAspectRatio(): number | null;
+  hasPreviewViews(): boolean;
   /** Disposes every Skia object. Streams stay open, and need `setFrame` again. */
   releaseResources(): void;
 }

@@ -19,10 +19,12 @@ export function presentViews(
   const isResultStale = stream.visionResult && stream.visionSourceRevision < stream.sourceRevision;
   if (isResultStale && !needsScreenInference(parameters.effect)) setVisionResult(stream, null);
 
+  let isPatternPending = false;
   for (const view of stream.views) {
     if (view.tileEffect) continue;
     const layout = createViewLayout(view, getSource(stream).size);
-    host.presentViews(stream.graphics, layout, renderStream(stream, parameters, layout.size));
+    const draw = renderStream(stream, parameters, layout.size, () => (isPatternPending = true));
+    host.presentViews(stream.graphics, layout, draw);
   }
   const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
   const readyTiles = tileBatch ? selectReadyTiles(stream, tiles) : [];
@@ -31,6 +33,6 @@ export function presentViews(
   const presence = parameters.effect.backgroundOnly ? stream.tracking?.personPresence : null;
   return {
     isPersonMissing: presence ? isPersonMissing(presence) : false,
-    hasPendingTiles: readyTiles.length < tiles.length,
+    needsRedraw: isPatternPending || readyTiles.length < tiles.length,
   };
 }

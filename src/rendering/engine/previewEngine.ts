@@ -25,7 +25,7 @@ type PreviewCommandName = Extract<keyof RenderCommands, `${string}Preview${strin
 
 export interface PreviewEngine extends Pick<
   RenderEngine,
-  'renderPreviewFrame' | 'getPreviewAspectRatio'
+  'renderPreviewFrame' | 'getPreviewAspectRatio' | 'hasPreviewViews'
 > {
   commands: Pick<RenderCommands, PreviewCommandName>;
 }
@@ -59,8 +59,10 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
     return { index: batchIndex, count };
   };
 
+  const hasPreviewViews = () => stream.views.length > 0;
+
   const takeVisionInput = (timeMs: number): VisionInput | null => {
-    if (!isVisionInputRequested || !needsScreenInference(effect)) return null;
+    if (!isVisionInputRequested || !needsScreenInference(effect) || !hasPreviewViews()) return null;
     const picture = readVisionPicture(stream);
     isVisionInputRequested = false;
     return { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };
@@ -68,6 +70,7 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
 
   return {
     getPreviewAspectRatio: () => aspectRatio,
+    hasPreviewViews,
     renderPreviewFrame(frame) {
       firstFrameTimeMs ??= frame.timeMs;
       const timeMs = frame.timeMs - firstFrameTimeMs;

@@ -7,6 +7,7 @@ import type { RenderSessionOptions } from '@/services/RenderService';
 import { analyzeFrame, type FrameAnalysis } from '../frameAnalysis';
 import type { DrawCallback, GraphicsContext } from '../graphics/graphicsContext';
 import type { AnimationLoop } from '../lighting';
+import type { LookOutput } from '../lookOutput';
 import { getLookDefinition } from '../looks';
 import { isEffectVisible, renderFrame, renderSource } from '../renderFrame';
 import type { Scene } from '../scene';
@@ -142,6 +143,7 @@ export function renderStream(
   stream: Stream,
   parameters: FrameParameters,
   size: Size,
+  onPatternPending?: LookOutput['onPatternPending'],
 ): DrawCallback {
   const { graphics } = stream;
   // Rejects an unknown look at intensity 0 too.
@@ -149,7 +151,7 @@ export function renderStream(
   const source = getSource(stream);
   const sourceTarget = { name: 'source', size, contentKey: `${stream.sourceRevision}` };
   const sourceMap = prepareSourceTexture(graphics, source, sourceTarget);
-  const output = { size, sourceMap, isTile: false };
+  const output = { size, sourceMap, isTile: false, onPatternPending };
   const tracking = isEffectVisible(parameters.effect) && advanceTracking(stream, parameters);
   const drawPicture = tracking
     ? renderFrame(

@@ -13,7 +13,8 @@ import type {
 
 import type { Size } from '@/domain/geometry';
 
-import type { AffineTransform } from './pictureSpace';
+import type { AffineTransform, Rect } from './pictureSpace';
+import { CLIP_INTERSECT } from './skiaConstants';
 
 /** The texture size that every supported GPU offers. */
 export const MAX_SURFACE_DIMENSION_PX = 4096;
@@ -38,6 +39,7 @@ interface RenderTarget {
   size: Size;
   image: SkImage | null;
   contentKey: string | undefined;
+  drawnRowCount: number;
 }
 
 interface ImageShader {
@@ -63,6 +65,8 @@ export interface PassTarget {
   size: Size;
   /** If set, the pass is skipped while its target holds the result for the same key. */
   contentKey?: string;
+  /** Limits this call to the next rows of the result for `contentKey`. */
+  maxRowCount?: number;
   /** Lets the GPU run the pass while the CPU continues. Other passes wait for the frame's end. */
   isSubmitted?: boolean;
 }
@@ -156,27 +160,49 @@ function acquireTarget(graphics: GraphicsContext, name: string, size: Size): Ren
   releaseTarget(graphics, name);
   const surface = graphics.createSurface(size.width, size.height);
   if (!surface) throw new Error(`Allocating surface ${name} (${size.width}x${size.height}) failed`);
-  const target = { surface, canvas: surface.getCanvas(), size, image: null, contentKey: undefined };
+  const target = {
+    surface,
+    canvas: surface.getCanvas(),
+    size,
+    image: null,
+    contentKey: undefined,
+    drawnRowCount: 0,
+  };
   graphics.targets.set(name, target);
   return target;
+}
+
+export function clipCanvas(skia: SkiaApi, canvas: SkCanvas, { x, y, width, height }: Rect): void {
+  const bounds = skia.XYWHRect(x, y, width, height);
+  canvas.clipRect(bounds, CLIP_INTERSECT, false);
+  bounds.dispose();
+}
+
+export function isTargetComplete(graphics: GraphicsContext, name: string): boolean {
+  const target = graphics.targets.get(name);
+  return target !== undefined && target.drawnRowCount === target.size.height;
 }
 
 /** Draws offscreen. `graphics` owns the result, which is valid until the target is drawn again. */
 export function renderPass(
   graphics: GraphicsContext,
-  { name, size, contentKey, isSubmitted }: PassTarget,
+  { name, size, contentKey, maxRowCount = Infinity, isSubmitted }: PassTarget,
   draw: DrawCallback,
 ): SkImage {
   const target = acquireTarget(graphics, name, size);
-  if (target.image && contentKey !== undefined && contentKey === target.contentKey) {
-    return target.image;
-  }
+  const isSameContent = contentKey !== undefined && contentKey === target.contentKey;
+  const firstRow = target.image && isSameContent ? target.drawnRowCount : 0;
+  if (target.image && firstRow === size.height) return target.image;
+  const rowCount = Math.min(maxRowCount, size.height - firstRow);
   // Skia copies a surface that is drawn to while its snapshot is alive.
   if (target.image) releaseImage(graphics, target.image);
   target.image = null;
   const { canvas } = target;
   const saveCount = canvas.save();
   try {
+    if (rowCount < size.height) {
+      clipCanvas(graphics.Skia, canvas, { x: 0, y: firstRow, width: size.width, height: rowCount });
+    }
     draw(canvas);
   } finally {
     canvas.restoreToCount(saveCount);
@@ -184,5 +210,6 @@ export function renderPass(
   if (isSubmitted) graphics.submitSurface(target.surface);
   target.image = adoptImage(graphics, target.surface.makeImageSnapshot());
   target.contentKey = contentKey;
+  target.drawnRowCount = firstRow + rowCount;
   return target.image;
 }

@@ -4,15 +4,15 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/geometry';
 
-import { drawProgram, runWithDisposal, type ProgramCall, type Texture } from './drawProgram';
+import { drawProgram, type ProgramCall, type Texture } from './drawProgram';
 import {
+  clipCanvas,
   renderPass,
   type DrawCallback,
   type GraphicsContext,
   type SkiaApi,
 } from './graphicsContext';
 import { computeCoverTransform, type Rect } from './pictureSpace';
-import { CLIP_INTERSECT } from './skiaConstants';
 
 const COLUMN_COUNT = 4;
 /** Keeps bilinear reads inside their own cell. */
@@ -59,10 +59,7 @@ export function drawInCell(
 ): void {
   const saveCount = canvas.save();
   try {
-    runWithDisposal((track) => {
-      const bounds = track(skia.XYWHRect(cell.x, cell.y, cell.width, cell.height));
-      canvas.clipRect(bounds, CLIP_INTERSECT, false);
-    });
+    clipCanvas(skia, canvas, cell);
     canvas.translate(cell.x - rect.x, cell.y - rect.y);
     draw(canvas);
   } finally {

@@ -13,7 +13,7 @@ import type { ExecuteCommand } from '../engine/engineTypes';
 
 const SIZE = { width: 2, height: 2 };
 const FRAME = { ...SIZE, payload: null };
-const REPORT = { isPersonMissing: false, hasPendingTiles: false };
+const REPORT = { isPersonMissing: false, needsRedraw: false };
 const RESULT: VisionResult = { faces: [], personMask: null, isPersonDetected: false };
 
 function createRequest(effect: Partial<EffectSettings> = {}) {

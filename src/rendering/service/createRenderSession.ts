@@ -52,11 +52,12 @@ export function createRenderSession(
   function scheduleRedraw(): void {
     clearTimeout(redrawTimer);
     if (closing) return;
+    const delayMs = state.output.getStatus().hasFrame ? REDRAW_DELAY_MS : 0;
     redrawTimer = setTimeout(() => {
       enqueueTask(async () => {
         if (presentedRequest) await presentFrame(presentedRequest);
       }).catch(state.reportError);
-    }, REDRAW_DELAY_MS);
+    }, delayMs);
   }
 
   async function presentFrame(request: RenderRequest): Promise<void> {
@@ -71,7 +72,7 @@ export function createRenderSession(
     const isVisible = hasViews;
     const report = await execute('presentFrame', streamId, pickFrameParameters(request));
     if (isVisible) state.reportFrame(report);
-    if (report.hasPendingTiles) scheduleRedraw();
+    if (report.needsRedraw) scheduleRedraw();
     frames.startInference(request)?.then(scheduleRedraw, state.reportError);
   }
 

@@ -22,6 +22,7 @@ export interface PreviewSink {
 interface SinkDependencies {
   events: PreviewEvents;
   getAspectRatio(): number | null;
+  needsFrame(): boolean;
   renderFrame(frame: FrameHandle, camera: CameraState): void;
 }
 
@@ -36,6 +37,7 @@ function computeVisibleRect(size: Size, aspectRatio: number | null): Rect {
 export function createPreviewSink({
   events,
   getAspectRatio,
+  needsFrame,
   renderFrame,
 }: SinkDependencies): PreviewSink {
   const convertFrame = createFrameConverter();
@@ -54,7 +56,7 @@ export function createPreviewSink({
 
   return {
     submitFrame(video, camera) {
-      if (isBusy) return;
+      if (isBusy || !needsFrame()) return;
       isBusy = true;
       const initialResetCount = resetCount;
       readFrame(video)

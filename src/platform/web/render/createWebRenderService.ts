@@ -66,6 +66,8 @@ export function createWebRenderService({
     previewSink: createPreviewSink({
       events: core,
       getAspectRatio: engine.getPreviewAspectRatio,
+      // The first frame shows that the camera works, also while the preview is paused.
+      needsFrame: () => engine.hasPreviewViews() || !core.service.preview.getStatus().hasFrame,
       renderFrame,
     }),
     attachCanvas(output, canvas, view) {
