@@ -90,7 +90,7 @@ export function createRenderEngine(host: RenderHost, previewRandomSeed: number):
     readVisionPicture: (streamId) => readVisionPicture(getStream(streamId)),
     setVisionResult: (streamId, result) => setVisionResult(getStream(streamId), result),
     presentFrame: (streamId, parameters) =>
-      presentViews(host, getStream(streamId), parameters, { index: 0, count: 1 }),
+      presentViews(host, getStream(streamId), parameters, true),
     renderVideoFrame(streamId, parameters, outputSize) {
       validateSize('outputSize', outputSize, MAX_SURFACE_DIMENSION_PX);
       const stream = getStream(streamId);

@@ -10,7 +10,7 @@ import { getLookDefinition } from '../looks';
 import { planFrame } from '../renderFrame';
 import type { FrameParameters, RenderHost, ViewDescription } from './engineTypes';
 import { advanceTracking, getLoop, getScene, type Stream } from './stream';
-import { computeCoverSize, createTileLayout, selectBatch, type TileBatch } from './viewLayout';
+import { computeCoverSize, createTileLayout } from './viewLayout';
 import { createMaterialProgram } from '../shaders/lookPrograms';
 
 /** The share of the cropped height that is above a tile. Faces are usually above the centre. */
@@ -58,27 +58,24 @@ export function presentTiles(
   stream: Stream,
   parameters: FrameParameters,
   tiles: TileView[],
-  batch: TileBatch,
 ): void {
-  const effects = selectBatch(tiles, batch).map(({ tileEffect }) => tileEffect);
-  if (effects.length === 0) return;
   const { graphics } = stream;
   const scene = getScene(stream);
   const tracking = { ...advanceTracking(stream, parameters), particleField: undefined };
   const sharedParameters = { ...parameters, tracking, loop: getLoop(stream) };
-  const layout = createTileLayout(tiles, batch);
+  const layout = createTileLayout(tiles);
   const plans = layout.regions.map(({ rect: cell }, index) => {
     const crop = computeTileCrop(scene.source.size, cell);
     const output = { size: crop.size, sourceMap: scene.analysis.colorMap, isTile: true };
-    const tileParameters = { ...sharedParameters, effect: effects[index] };
+    const tileParameters = { ...sharedParameters, effect: tiles[index].tileEffect };
     return { cell, crop, ...planFrame(graphics, scene, tileParameters, output) };
   });
 
   const shadingSize = scaleSize(scene.analysis.size, SHADING_SCALE);
   const entries = plans.flatMap(({ crop, shadingCalls }) =>
-    shadingCalls.map((call) => ({ call, ...resizeCrop(crop, shadingSize) })),
+    shadingCalls.map((call) => ({ call, ...resizeCrop(crop, scaleSize(shadingSize, call.scale)) })),
   );
-  const remainingMaps = renderAtlas(graphics, `tile/shading/${batch.index}`, entries);
+  const remainingMaps = renderAtlas(graphics, 'tile/shading', entries);
   host.presentViews(graphics, layout, (canvas) => {
     for (const { cell, crop, shadingCalls, createFinalPass } of plans) {
       const draw = createFinalPass(remainingMaps.splice(0, shadingCalls.length));

@@ -6,14 +6,14 @@ import { needsScreenInference } from '../renderFrame';
 import type { FrameParameters, FrameReport, RenderHost } from './engineTypes';
 import { presentTiles, selectReadyTiles, type TileView } from './presentTiles';
 import { getSource, renderStream, setVisionResult, type Stream } from './stream';
-import { createViewLayout, type TileBatch } from './viewLayout';
+import { createViewLayout } from './viewLayout';
 
-/** Draws the stream's current frame to its full views, and to the tiles of `tileBatch`. */
+/** Draws the stream's current frame to its full views, and to its tiles if `includesTiles` is set. */
 export function presentViews(
   host: RenderHost,
   stream: Stream,
   parameters: FrameParameters,
-  tileBatch: TileBatch | null,
+  includesTiles: boolean,
 ): FrameReport {
   // While inference pauses, tiles would keep drawing each face at its last position.
   const isResultStale = stream.visionResult && stream.visionSourceRevision < stream.sourceRevision;
@@ -27,8 +27,8 @@ export function presentViews(
     host.presentViews(stream.graphics, layout, draw);
   }
   const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
-  const readyTiles = tileBatch ? selectReadyTiles(stream, tiles) : [];
-  if (tileBatch) presentTiles(host, stream, parameters, readyTiles, tileBatch);
+  const readyTiles = includesTiles ? selectReadyTiles(stream, tiles) : [];
+  if (readyTiles.length > 0) presentTiles(host, stream, parameters, readyTiles);
 
   const presence = parameters.effect.backgroundOnly ? stream.tracking?.personPresence : null;
   return {

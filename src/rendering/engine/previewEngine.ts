@@ -13,13 +13,10 @@ import type { CameraFrame, RenderCommands, RenderEngine, RenderHost } from './en
 import { presentViews } from './presentViews';
 import { readVisionPicture } from './readPictures';
 import { setSource, setVisionResult, type Stream } from './stream';
-import type { TileBatch } from './viewLayout';
 import { createTrackingSnapshot } from '../tracking/trackingState';
 
-/** Tiles take turns in batches, so that each shows every second frame of a 30 fps camera. */
-const MIN_BATCH_INTERVAL_MS = 25;
-const MIN_TURN_COUNT = 2;
-const MAX_TILES_PER_BATCH = 12;
+/** Tiles skip every second interval, so they show every second frame of a 30 fps camera. */
+const MIN_TILE_INTERVAL_MS = 25;
 
 type PreviewCommandName = Extract<keyof RenderCommands, `${string}Preview${string}`>;
 
@@ -45,18 +42,15 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
   let tilt = UPRIGHT_TILT;
   let presented = { timeMs: 0, tilt };
   let firstFrameTimeMs: number | null = null;
-  let batchTimeMs = -Infinity;
-  let batchIndex = 0;
+  let intervalStartMs = -Infinity;
+  let intervalCount = 0;
   let isVisionInputRequested = true;
 
-  // A single batch alternates with an empty turn, which the first frame gets.
-  const takeTileBatch = (timeMs: number): TileBatch | null => {
-    if (Math.abs(timeMs - batchTimeMs) < MIN_BATCH_INTERVAL_MS) return null;
-    const tileCount = stream.views.filter((view) => view.tileEffect).length;
-    const count = Math.max(1, Math.ceil(tileCount / MAX_TILES_PER_BATCH));
-    batchTimeMs = timeMs;
-    batchIndex = (batchIndex + 1) % Math.max(count, MIN_TURN_COUNT);
-    return { index: batchIndex, count };
+  // The first frame has no tiles.
+  const takeTileUpdate = (timeMs: number): boolean => {
+    if (Math.abs(timeMs - intervalStartMs) < MIN_TILE_INTERVAL_MS) return false;
+    intervalStartMs = timeMs;
+    return ++intervalCount % 2 === 0;
   };
 
   const hasPreviewViews = () => stream.views.length > 0;
@@ -79,7 +73,7 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
         // Before the frame is drawn, so that the readback does not wait for it.
         const visionInput = takeVisionInput(timeMs);
         const parameters = { effect, timeMs, tilt, hasWatermark: false };
-        const report = presentViews(host, stream, parameters, takeTileBatch(timeMs));
+        const report = presentViews(host, stream, parameters, takeTileUpdate(timeMs));
         presented = { timeMs, tilt };
         return { ...report, visionInput };
       } finally {

@@ -11,17 +11,6 @@ const MAX_VIEW_SIZE = { width: 2048, height: 2048 };
 const MIN_DETAIL_DIMENSION_PX = 1280;
 const MAX_TILE_SIZE = { width: 200, height: 200 };
 
-/** One of `count` consecutive parts of a list of tiles. From `index` equal to `count`, it is empty. */
-export interface TileBatch {
-  index: number;
-  count: number;
-}
-
-export function selectBatch<T>(items: T[], { index, count }: TileBatch): T[] {
-  const length = Math.ceil(items.length / count);
-  return items.slice(index * length, (index + 1) * length);
-}
-
 /** Returns `pictureSize` scaled to just cover `bounds`. */
 export function computeCoverSize(pictureSize: Size, bounds: Size): Size {
   const scale = Math.max(bounds.width / pictureSize.width, bounds.height / pictureSize.height);
@@ -41,13 +30,9 @@ export function createViewLayout(view: ViewDescription, sourceSize: Size): ViewL
   return { type: 'view', size, regions: [{ viewId: view.viewId, rect: createFullRect(size) }] };
 }
 
-/** Lays out one region per tile of a batch, each with the aspect ratio of its view. */
-export function createTileLayout(tiles: ViewDescription[], batch: TileBatch): ViewLayout {
-  // All batches get the same size, so that they can share one surface.
-  const { size, cells } = layOutCells(
-    tiles.map((tile) => limitSize(tile, MAX_TILE_SIZE)),
-    selectBatch(tiles, { ...batch, index: 0 }).length,
-  );
+/** Lays out one region per tile, each with the aspect ratio of its view. */
+export function createTileLayout(tiles: ViewDescription[]): ViewLayout {
+  const { size, cells } = layOutCells(tiles.map((tile) => limitSize(tile, MAX_TILE_SIZE)));
   const regions = tiles.map(({ viewId }, index) => ({ viewId, rect: cells[index] }));
-  return { type: 'tiles', size, regions: selectBatch(regions, batch) };
+  return { type: 'tiles', size, regions };
 }

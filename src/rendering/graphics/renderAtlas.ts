@@ -28,21 +28,17 @@ export interface AtlasEntry extends Crop {
   call: ProgramCall;
 }
 
-/** Assigns `cellCount` cells to `sizes` in order, and starts again when they run out. */
-export function layOutCells(
-  sizes: Size[],
-  cellCount = sizes.length,
-): { size: Size; cells: Rect[] } {
+export function layOutCells(sizes: Size[]): { size: Size; cells: Rect[] } {
   const cellWidth = sizes.reduce((maximum, { width }) => Math.max(maximum, width), 1);
   const cellHeight = sizes.reduce((maximum, { height }) => Math.max(maximum, height), 1);
   return {
     size: {
-      width: cellWidth * Math.min(cellCount, COLUMN_COUNT),
-      height: cellHeight * Math.ceil(cellCount / COLUMN_COUNT),
+      width: cellWidth * Math.min(sizes.length, COLUMN_COUNT),
+      height: cellHeight * Math.ceil(sizes.length / COLUMN_COUNT),
     },
     cells: sizes.map(({ width, height }, index) => ({
-      x: cellWidth * ((index % cellCount) % COLUMN_COUNT),
-      y: cellHeight * Math.floor((index % cellCount) / COLUMN_COUNT),
+      x: cellWidth * (index % COLUMN_COUNT),
+      y: cellHeight * Math.floor(index / COLUMN_COUNT),
       width,
       height,
     })),
@@ -84,7 +80,7 @@ export function renderAtlas(
 ): Texture[] {
   const rects = entries.map(({ rect }) => addBorder(rect));
   const layout = layOutCells(rects);
-  const image = renderPass(graphics, { name, size: layout.size }, (canvas) => {
+  const image = renderPass(graphics, { name, size: layout.size, isSubmitted: true }, (canvas) => {
     entries.forEach(({ size, call }, index) => {
       drawInCell(graphics.Skia, canvas, layout.cells[index], rects[index], () => {
         drawProgram(graphics, canvas, size, call);
