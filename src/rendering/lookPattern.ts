@@ -16,7 +16,7 @@ import type { LookPattern } from './looks/lookDefinition';
 import { createPatternProgram } from './shaders/lookPrograms';
 
 /** Not a power of two, for which some drivers would compile every shader a second time. */
-const TILE_PATTERN_PIXELS_PER_UNIT = 250;
+const TILE_PATTERN_PIXELS_PER_UNIT = 260;
 const MAX_BAKED_TEXELS_PER_FRAME = 500_000;
 const MAX_PATTERN_DIMENSION_PX = 2560;
 /** Above this many texels per output pixel, a pattern needs mipmaps. */

@@ -18,7 +18,7 @@ function createStream() {
   const { calledModels, runTask } = createFakeModels();
   const analyzer = createFrameAnalyzer();
   let timeMs = 0;
-  const analyze = (
+  const analyzeFaces = (
     faceCenters: Point[],
     { elapsedMs = FRAME_INTERVAL_MS, needsPersonMask = false } = {},
   ) => {
@@ -27,16 +27,16 @@ function createStream() {
   };
   const listOpacities = (faceCenters: Point[], frameCount: number) =>
     Array.from({ length: frameCount }, () =>
-      Number((analyze(faceCenters).faces[0]?.opacity ?? 0).toFixed(2)),
+      Number((analyzeFaces(faceCenters).faces[0]?.opacity ?? 0).toFixed(2)),
     );
-  return { analyze, listOpacities, calledModels };
+  return { analyzeFaces, listOpacities, calledModels };
 }
 
 const getCenterX = (face: FaceMesh) => face.positions[LANDMARKS.chin * 2] * INPUT_DIMENSION_PX;
 
 describe('analyzeFrame', () => {
   test('tracks at most three faces, at full opacity on the first frame', () => {
-    const { faces } = createStream().analyze([
+    const { faces } = createStream().analyzeFaces([
       [40, 40],
       [150, 40],
       [40, 150],
@@ -47,24 +47,24 @@ describe('analyzeFrame', () => {
   });
 
   test('follows a moving face with the landmark model alone', () => {
-    const { analyze, calledModels } = createStream();
-    analyze([[40, 96]]);
+    const { analyzeFaces, calledModels } = createStream();
+    analyzeFaces([[40, 96]]);
     calledModels.length = 0;
     for (let x = 44; x <= 80; x += 4)
-      expect(getCenterX(analyze([[x, 96]]).faces[0])).toBeCloseTo(x, 0);
+      expect(getCenterX(analyzeFaces([[x, 96]]).faces[0])).toBeCloseTo(x, 0);
     expect(calledModels).toEqual(Array(10).fill('face-landmarks'));
   });
 
   test('finds a second face within one second', () => {
-    const { analyze } = createStream();
-    analyze([CENTER]);
-    expect(analyze([CENTER, [30, 30]], { elapsedMs: 1000 }).faces).toHaveLength(2);
+    const { analyzeFaces } = createStream();
+    analyzeFaces([CENTER]);
+    expect(analyzeFaces([CENTER, [30, 30]], { elapsedMs: 1000 }).faces).toHaveLength(2);
   });
 
   test('keeps the opacity of a face that jumps out of its crop', () => {
-    const { analyze } = createStream();
-    analyze([[40, 96]]);
-    const { faces } = analyze([[150, 96]]);
+    const { analyzeFaces } = createStream();
+    analyzeFaces([[40, 96]]);
+    const { faces } = analyzeFaces([[150, 96]]);
     expect(faces.map((face) => [Math.round(getCenterX(face)), face.opacity])).toEqual([[150, 1]]);
   });
 
@@ -76,22 +76,22 @@ describe('analyzeFrame', () => {
   });
 
   test('bridges one missed frame at any inference rate', () => {
-    const { analyze } = createStream();
-    analyze([CENTER]);
-    expect(analyze([], { elapsedMs: 900 }).faces[0].opacity).toBe(1);
+    const { analyzeFaces } = createStream();
+    analyzeFaces([CENTER]);
+    expect(analyzeFaces([], { elapsedMs: 900 }).faces[0].opacity).toBe(1);
   });
 
   test.each([-1, 5000])('restarts tracking after a time step of %i ms', (elapsedMs) => {
-    const { analyze } = createStream();
-    analyze([CENTER]);
-    expect(analyze([], { elapsedMs }).faces).toEqual([]);
+    const { analyzeFaces } = createStream();
+    analyzeFaces([CENTER]);
+    expect(analyzeFaces([], { elapsedMs }).faces).toEqual([]);
   });
 
   test('runs segmentation only while needsPersonMask is set', () => {
-    const { analyze, calledModels } = createStream();
-    expect(analyze([CENTER]).personMask).toBeNull();
+    const { analyzeFaces, calledModels } = createStream();
+    expect(analyzeFaces([CENTER]).personMask).toBeNull();
     expect(calledModels).not.toContain('person-segmentation');
-    const { personMask, isPersonDetected } = analyze([CENTER], { needsPersonMask: true });
+    const { personMask, isPersonDetected } = analyzeFaces([CENTER], { needsPersonMask: true });
     expect([personMask?.values[0], personMask?.values[128 * 256 + 128]]).toEqual([0, 255]);
     expect(isPersonDetected).toBe(true);
   });

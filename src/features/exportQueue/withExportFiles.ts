@@ -5,6 +5,7 @@ import { writeOriginalPhoto } from '@/export/transcodePhoto';
 import { selectPrefs } from '@/features/prefs/prefsSlice';
 import type { MediaFile } from '@/services/SharingServices';
 import { getTemporaryPath } from '@/storage/capturePaths';
+import { deleteOnFailure } from '@/storage/deleteOnFailure';
 import type { AppThunk } from '@/store/types';
 
 import {
@@ -38,11 +39,10 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
   return async (dispatch, getState, { services, captureRepository }) => {
     const captureId = plan.capture.id;
     dispatch(jobAdvanced({ captureId, status: 'rendering' }));
-    await captureRepository.updateCapture(captureId, { exportState: 'exporting' });
-
+    const stateUpdate = captureRepository.updateCapture(captureId, { exportState: 'exporting' });
     const outputPath = getTemporaryPath(services.ids.createId(), plan.type);
     let frameCount = 0;
-    const outcome = await executeExportPlan(services, plan, {
+    const execution = executeExportPlan(services, plan, {
       outputPath,
       signal,
       onProgress(fraction) {
@@ -51,7 +51,10 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
         if (percent !== selectExportProgressPercent(getState())) dispatch(jobProgressed(percent));
       },
     });
-    if (outcome === 'cancelled') signal.throwIfAborted();
+    // Rendering does not wait for the update, but the file may join the capture only after it.
+    await Promise.allSettled([stateUpdate, execution]);
+    await deleteOnFailure(services.files, outputPath, () => stateUpdate);
+    if ((await execution) === 'cancelled') signal.throwIfAborted();
     const path = await captureRepository.attachExport(captureId, outputPath, plan.key);
     if (path === null) throw new Error(`captureId (${captureId}) was deleted during its export`);
     return path;

@@ -5,13 +5,13 @@ import { createWebShareService } from './createWebShareService';
 const FILE = { path: 'export.jpg', fileName: 'Photo.jpg', mimeType: 'image/jpeg' } as const;
 const files = { getFileUri: async () => 'data:,abc' };
 
-const shareWith = (share: Navigator['share']) =>
+const shareFileWith = (share: Navigator['share']) =>
   createWebShareService({ canShare: () => true, share }, files).shareFile(FILE);
 
 test('shareFile passes the content under the name and type that the recipient sees', async () => {
-  const share = vi.fn();
-  expect(await shareWith(share)).toBe('shared');
-  const [file]: File[] = share.mock.calls[0][0].files;
+  const shareSpy = vi.fn();
+  expect(await shareFileWith(shareSpy)).toBe('shared');
+  const [file]: File[] = shareSpy.mock.calls[0][0].files;
   expect([file.name, file.type, await file.text()]).toEqual(['Photo.jpg', 'image/jpeg', 'abc']);
 });
 
@@ -19,8 +19,8 @@ test.each([
   ['AbortError', 'dismissed'],
   ['NotAllowedError', 'gesture-required'],
 ])('shareFile reports %s as %s', async (errorName, expectedResult) => {
-  const share = () => Promise.reject(new DOMException('', errorName));
-  expect(await shareWith(share)).toBe(expectedResult);
+  const rejectShare = () => Promise.reject(new DOMException('', errorName));
+  expect(await shareFileWith(rejectShare)).toBe(expectedResult);
 });
 
 test('shareFile reports a browser without the Web Share API as unavailable', async () => {

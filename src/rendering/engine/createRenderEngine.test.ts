@@ -132,6 +132,23 @@ describe('preview', () => {
     expect(masked.submitFrame(BALL).report.visionInput?.needsPersonMask).toBe(true);
   });
 
+  test('a view shows a look before its large pattern is baked, and then equals an export', () => {
+    const parameters = createFrameParameters({ lookId: 'anodised-metal' });
+    const preview = openPreview(parameters);
+    const frames = [0, 1, 2, 3].map(() => preview.submitFrame(BALL));
+    const exported = openSession(BALL).renderPicture(parameters);
+
+    expect([frames[0], frames[3]].map(({ report }) => report.needsRedraw)).toEqual([true, false]);
+    expect(measureDifference(frames[0].picture, BALL)).toBeGreaterThan(10);
+    expect(measureDifference(frames[3].picture, exported)).toBe(0);
+  });
+
+  test('a preview without views requests no inference', () => {
+    const preview = openPreview(createFrameParameters({ intensity: 0, backgroundOnly: true }));
+    preview.commands.setViews(PREVIEW_STREAM_ID, []);
+    expect(preview.submitFrame(BALL).report.visionInput).toBeNull();
+  });
+
   test('tiles share one atlas and compile one look per frame, after the first frame', () => {
     const preview = openPreview(NO_EFFECT);
     const tiles = LOOKS.slice(0, 2).map(({ id, index }) => ({

@@ -27,8 +27,8 @@ export function presentViews(
     host.presentViews(stream.graphics, layout, draw);
   }
   const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
-  const readyTiles = includesTiles ? selectReadyTiles(stream, tiles) : [];
-  if (readyTiles.length > 0) presentTiles(host, stream, parameters, readyTiles);
+  const readyTiles = selectReadyTiles(stream, tiles);
+  if (includesTiles && readyTiles.length > 0) presentTiles(host, stream, parameters, readyTiles);
 
   const presence = parameters.effect.backgroundOnly ? stream.tracking?.personPresence : null;
   return {

@@ -18,7 +18,7 @@ import type { VisionPicture } from './engineTypes';
 import { getSource, type Stream } from './stream';
 
 /** A photo is drawn in blocks, because a 12 MP surface would take 49 MB. */
-const MAX_BLOCK_LENGTH_PX = 2048;
+const MAX_BLOCK_LENGTH_PX = 1024;
 
 /** Returns the stream's visible picture at the size that inference takes. */
 export function readVisionPicture(stream: Stream): VisionPicture {

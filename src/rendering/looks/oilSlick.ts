@@ -7,7 +7,7 @@ export const oilSlick: LookDefinition = {
   name: 'Oil Slick',
   baseSaturation: 1,
   pattern: {
-    pixelsPerUnit: 250,
+    pixelsPerUnit: 256,
     filter: 'linear',
     sksl: `
       float computeFoldPhase(float2 position) {

@@ -7,7 +7,7 @@ export const opal: LookDefinition = {
   name: 'Opal',
   baseSaturation: 1,
   pattern: {
-    pixelsPerUnit: 250,
+    pixelsPerUnit: 256,
     filter: 'linear',
     sksl: `
       // A domain's lattice direction, scaled by its order. Unlike an angle, a vector can be filtered.

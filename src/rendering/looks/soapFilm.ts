@@ -7,7 +7,7 @@ export const soapFilm: LookDefinition = {
   name: 'Soap Film',
   baseSaturation: 1,
   pattern: {
-    pixelsPerUnit: 250,
+    pixelsPerUnit: 256,
     filter: 'linear',
     sksl: `
       // The height by which convection has moved the film.

@@ -18,11 +18,11 @@ export interface PreviewEvents {
 }
 
 export function createLivePreview(
-  execute: ExecuteCommand,
+  executeCommand: ExecuteCommand,
   inference: InferenceService,
 ): { preview: LivePreview; events: PreviewEvents; attachView: OutputState['attachView'] } {
   const state: OutputState = createOutputState((views) => {
-    execute('setViews', PREVIEW_STREAM_ID, views).catch(state.reportError);
+    executeCommand('setViews', PREVIEW_STREAM_ID, views).catch(state.reportError);
   });
   const vision = createVisionClient(inference, () => {
     state.updateStatus({ isBackgroundOnlyAvailable: false });
@@ -34,8 +34,8 @@ export function createLivePreview(
     const initialResetCount = resetCount;
     const result = await enqueueVisionTask(() => vision.analyzeFrame(input));
     const currentResult = resetCount === initialResetCount ? result : null;
-    await execute('setVisionResult', PREVIEW_STREAM_ID, currentResult);
-    if (vision.isAvailable()) await execute('requestPreviewVisionInput');
+    await executeCommand('setVisionResult', PREVIEW_STREAM_ID, currentResult);
+    if (vision.isAvailable()) await executeCommand('requestPreviewVisionInput');
   }
 
   return {
@@ -43,14 +43,14 @@ export function createLivePreview(
     preview: {
       ...state.output,
       setParameters({ effect, aspectRatio }) {
-        execute('setPreviewParameters', pickEffectSettings(effect), aspectRatio).catch(
+        executeCommand('setPreviewParameters', pickEffectSettings(effect), aspectRatio).catch(
           state.reportError,
         );
       },
       setTilt(tilt) {
-        execute('setPreviewTilt', tilt).catch(state.reportError);
+        executeCommand('setPreviewTilt', tilt).catch(state.reportError);
       },
-      getSnapshot: () => execute('getPreviewSnapshot'),
+      getSnapshot: () => executeCommand('getPreviewSnapshot'),
     },
     events: {
       handlePreviewReport(report) {
@@ -62,7 +62,7 @@ export function createLivePreview(
         resetCount++;
         state.updateStatus({ hasFrame: false, isPersonMissing: false, error: null });
         enqueueVisionTask(vision.close).catch(state.reportError);
-        execute('resetPreview').catch(state.reportError);
+        executeCommand('resetPreview').catch(state.reportError);
       },
     },
   };

@@ -21,21 +21,21 @@ function createRequest(effect: Partial<EffectSettings> = {}) {
 }
 
 function createFixture() {
-  const execute = vi.fn(async (name: string, ..._: unknown[]) =>
+  const executeCommand = vi.fn(async (name: string, ..._: unknown[]) =>
     name === 'presentFrame' ? REPORT : {},
   );
   const analyzeFrame = vi.fn(async (_: VisionInput) => RESULT);
-  const core = createRenderCore(execute as ExecuteCommand, {
+  const core = createRenderCore(executeCommand as ExecuteCommand, {
     openSession: () => ({ analyzeFrame, close: vi.fn() }),
   });
-  const listCalls = (name: string) => execute.mock.calls.filter((call) => call[0] === name);
+  const listCalls = (name: string) => executeCommand.mock.calls.filter((call) => call[0] === name);
   async function reportPreviewFrame(needsPersonMask: boolean) {
     const visionInput = { ...SIZE, pixels: new Uint8Array(16), timeMs: 0, needsPersonMask };
     core.handlePreviewReport({ ...REPORT, visionInput });
     await vi.runAllTimersAsync();
   }
   const session = core.service.openSession(SESSION_OPTIONS);
-  return { core, session, execute, analyzeFrame, listCalls, reportPreviewFrame };
+  return { core, session, executeCommand, analyzeFrame, listCalls, reportPreviewFrame };
 }
 
 beforeEach(() => void vi.useFakeTimers());
@@ -43,14 +43,14 @@ afterEach(() => void vi.useRealTimers());
 
 describe('session', () => {
   test('runs calls in order, and uploads and infers one frame once', async () => {
-    const { session, execute } = createFixture();
+    const { session, executeCommand } = createFixture();
     await Promise.all([
       session.renderVideoFrame(createRequest(), SIZE),
       session.encodeImage(createRequest(), SIZE, 'png'),
       session.close(),
       session.close(),
     ]);
-    expect(execute.mock.calls.map(([name]) => name)).toEqual([
+    expect(executeCommand.mock.calls.map(([name]) => name)).toEqual([
       'openStream',
       'setFrame',
       'readVisionPicture',
@@ -114,9 +114,9 @@ describe('session', () => {
   });
 
   test('presents a background-only session only after its first mask', async () => {
-    const { session, execute } = createFixture();
+    const { session, executeCommand } = createFixture();
     await session.presentFrame(createRequest({ backgroundOnly: true }));
-    expect(execute.mock.calls.slice(-2).map(([name]) => name)).toEqual([
+    expect(executeCommand.mock.calls.slice(-2).map(([name]) => name)).toEqual([
       'setVisionResult',
       'presentFrame',
     ]);

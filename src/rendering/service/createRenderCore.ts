@@ -19,9 +19,12 @@ export interface RenderCore extends PreviewEvents {
   restoreSessions(): void;
 }
 
-/** Creates the asynchronous half of `RenderService`, which drives an engine through `execute`. */
-export function createRenderCore(execute: ExecuteCommand, inference: InferenceService): RenderCore {
-  const livePreview = createLivePreview(execute, inference);
+/** Creates the asynchronous half of `RenderService`, which drives an engine through `executeCommand`. */
+export function createRenderCore(
+  executeCommand: ExecuteCommand,
+  inference: InferenceService,
+): RenderCore {
+  const livePreview = createLivePreview(executeCommand, inference);
   const openSessions = new Set<SessionController>();
   const controllers = new WeakMap<RenderOutput, Pick<OutputState, 'attachView'>>();
   controllers.set(livePreview.preview, livePreview);
@@ -34,7 +37,7 @@ export function createRenderCore(execute: ExecuteCommand, inference: InferenceSe
       openSession(options) {
         const onClose = () => void openSessions.delete(controller);
         const controller: SessionController = createRenderSession(
-          { execute, inference, streamId: ++lastStreamId, onClose },
+          { executeCommand, inference, streamId: ++lastStreamId, onClose },
           options,
         );
         openSessions.add(controller);

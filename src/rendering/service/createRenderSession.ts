@@ -18,7 +18,7 @@ export interface SessionController {
 }
 
 interface SessionDependencies {
-  execute: ExecuteCommand;
+  executeCommand: ExecuteCommand;
   inference: InferenceService;
   streamId: number;
   onClose(): void;
@@ -30,7 +30,7 @@ function pickFrameParameters(request: RenderRequest): FrameParameters {
 }
 
 export function createRenderSession(
-  { execute, inference, streamId, onClose }: SessionDependencies,
+  { executeCommand, inference, streamId, onClose }: SessionDependencies,
   options: RenderSessionOptions,
 ): SessionController {
   const enqueueTask = createTaskQueue();
@@ -41,12 +41,13 @@ export function createRenderSession(
 
   const state: OutputState = createOutputState((views) => {
     hasViews = views.length > 0;
-    if (!closing) execute('setViews', streamId, views).then(scheduleRedraw, state.reportError);
+    if (!closing)
+      executeCommand('setViews', streamId, views).then(scheduleRedraw, state.reportError);
   });
-  const frames = createSessionFrames({ execute, inference, streamId, options }, () => {
+  const frames = createSessionFrames({ executeCommand, inference, streamId, options }, () => {
     state.updateStatus({ isBackgroundOnlyAvailable: false });
   });
-  execute('openStream', streamId, options).catch(state.reportError);
+  executeCommand('openStream', streamId, options).catch(state.reportError);
 
   /** A photo is presented once, but its views and its inference result can arrive later. */
   function scheduleRedraw(): void {
@@ -70,7 +71,7 @@ export function createRenderSession(
     }
     // A frame that precedes the first view is not on screen until the redraw.
     const isVisible = hasViews;
-    const report = await execute('presentFrame', streamId, pickFrameParameters(request));
+    const report = await executeCommand('presentFrame', streamId, pickFrameParameters(request));
     if (isVisible) state.reportFrame(report);
     if (report.needsRedraw) scheduleRedraw();
     frames.startInference(request)?.then(scheduleRedraw, state.reportError);
@@ -98,17 +99,26 @@ export function createRenderSession(
       prefetchFrame: (request) => enqueueTask(() => frames.prefetchFrame(request)),
       renderVideoFrame: (request, { width, height }) =>
         enqueueTask(async () =>
-          execute('renderVideoFrame', streamId, await prepareExport(request), { width, height }),
+          executeCommand('renderVideoFrame', streamId, await prepareExport(request), {
+            width,
+            height,
+          }),
         ),
       encodeImage: (request, { width, height }, format) =>
         enqueueTask(async () =>
-          execute('encodeImage', streamId, await prepareExport(request), { width, height }, format),
+          executeCommand(
+            'encodeImage',
+            streamId,
+            await prepareExport(request),
+            { width, height },
+            format,
+          ),
         ),
       close() {
         clearTimeout(redrawTimer);
         closing ??= enqueueTask(async () => {
           onClose();
-          await Promise.all([frames.close(), execute('closeStream', streamId)]);
+          await Promise.all([frames.close(), executeCommand('closeStream', streamId)]);
         });
         return closing;
       },

@@ -18,7 +18,7 @@ interface LoadedFrame {
 }
 
 interface FramesDependencies {
-  execute: ExecuteCommand;
+  executeCommand: ExecuteCommand;
   inference: InferenceService;
   /** Positive. */
   streamId: number;
@@ -44,7 +44,7 @@ function pickFraming({ framing: { cropRect, isMirrored } }: RenderRequest): Fram
 }
 
 export function createSessionFrames(
-  { execute, inference, streamId, options }: FramesDependencies,
+  { executeCommand, inference, streamId, options }: FramesDependencies,
   onMaskUnavailable: () => void,
 ): SessionFrames {
   const enqueueVisionTask = createTaskQueue();
@@ -73,9 +73,9 @@ export function createSessionFrames(
     const { backgroundOnly } = request.effect;
     const result = await (target.prefetchedInference?.backgroundOnly === backgroundOnly
       ? target.prefetchedInference.result
-      : analyzePicture(await execute('readVisionPicture', streamId), request));
+      : analyzePicture(await executeCommand('readVisionPicture', streamId), request));
     if (isClosed) return;
-    await execute('setVisionResult', streamId, result);
+    await executeCommand('setVisionResult', streamId, result);
     if (result) target.inferredBackgroundOnly = backgroundOnly;
   }
 
@@ -98,7 +98,7 @@ export function createSessionFrames(
     const framing = pickFraming(request);
     // A handle can have methods, which cannot cross threads.
     const { width, height, payload } = frame;
-    await execute(
+    await executeCommand(
       'setFrame',
       targetStreamId,
       isUploaded ? null : { width, height, payload },
@@ -108,7 +108,7 @@ export function createSessionFrames(
   }
 
   async function loadPrefetchedFrame(): Promise<void> {
-    await execute('swapFrames', streamId, prefetchStreamId);
+    await executeCommand('swapFrames', streamId, prefetchStreamId);
     loaded = prefetched;
     prefetched = null;
   }
@@ -124,10 +124,13 @@ export function createSessionFrames(
     async prefetchFrame(request) {
       if ((prefetched ?? loaded)?.frame === request.frame) return;
       if (prefetched) await loadPrefetchedFrame();
-      await (prefetchStreamOpening ??= execute('openStream', prefetchStreamId, options));
+      await (prefetchStreamOpening ??= executeCommand('openStream', prefetchStreamId, options));
       const target = (prefetched = await setFrame(prefetchStreamId, request, false));
       if (!isEffectVisible(request.effect) || !vision.isAvailable()) return;
-      const result = analyzePicture(await execute('readVisionPicture', prefetchStreamId), request);
+      const result = analyzePicture(
+        await executeCommand('readVisionPicture', prefetchStreamId),
+        request,
+      );
       target.prefetchedInference = { backgroundOnly: request.effect.backgroundOnly, result };
     },
     startInference,
@@ -145,7 +148,7 @@ export function createSessionFrames(
     async close() {
       isClosed = true;
       vision.close();
-      if (prefetchStreamOpening) await execute('closeStream', prefetchStreamId);
+      if (prefetchStreamOpening) await executeCommand('closeStream', prefetchStreamId);
     },
   };
 }

@@ -112,9 +112,9 @@ describe('sessions', { timeout: CPU_RENDERING_TIMEOUT_MS }, () => {
 
     const host = createNativeRenderHost(cpuSkia, { viewSizes: new Map(), pendingPictures: [] });
     const { commands } = createRenderEngine(host, 0);
-    const execute = (async (name, ...values) =>
+    const executeCommand = (async (name, ...values) =>
       runCommand(commands, name, values)) as ExecuteCommand;
-    const directFrame = await renderFrame(createRenderCore(execute, inference).service, {
+    const directFrame = await renderFrame(createRenderCore(executeCommand, inference).service, {
       ...request,
       frame: await convertToImageFrame(cpuSkia, request.frame),
     });

@@ -13,10 +13,10 @@ function createFixture() {
     () => ({ postMessage: vi.fn(), terminate: vi.fn() }) as unknown as Worker,
   );
   const getWorker = (): Worker => createWorker.mock.results.at(-1)?.value;
-  const respond = (data: WorkerResponse) =>
+  const sendResponse = (data: WorkerResponse) =>
     getWorker().onmessage?.(new MessageEvent('message', { data }));
   const service = createWebInferenceService({ createWorker, assetBaseUrl: '/vision/' });
-  return { service, createWorker, getWorker, respond };
+  return { service, createWorker, getWorker, sendResponse };
 }
 
 describe('createWebInferenceService', () => {
@@ -35,10 +35,10 @@ describe('createWebInferenceService', () => {
   });
 
   test('delivers each response to its own session', async () => {
-    const { service, respond } = createFixture();
+    const { service, sendResponse } = createFixture();
     const calls = [0, 1].map(() => service.openSession().analyzeFrame(createFaceInput([], 0)));
-    respond({ sessionId: 1, result: RESULT });
-    respond({ sessionId: 0, errorMessage: 'Failed to load model' });
+    sendResponse({ sessionId: 1, result: RESULT });
+    sendResponse({ sessionId: 0, errorMessage: 'Failed to load model' });
     await expect(calls[0]).rejects.toThrow('Failed to load model');
     await expect(calls[1]).resolves.toEqual(RESULT);
   });

@@ -47,11 +47,11 @@ export function createWebRenderService({
   });
   const host = createWebRenderHost(canvasKit, device, viewCanvases);
   const engine = createRenderEngine(host, Math.floor(Math.random() * 2 ** 31));
-  const execute: ExecuteCommand = (name, ...commandArguments) =>
+  const executeCommand: ExecuteCommand = (name, ...commandArguments) =>
     new Promise((resolve) =>
       resolve(Promise.resolve(runCommand(engine.commands, name, commandArguments))),
     );
-  const core = createRenderCore(execute, inference);
+  const core = createRenderCore(executeCommand, inference);
 
   function renderFrame(frame: FrameHandle, camera: CameraState): void {
     const image = (cameraImage = replaceFrame(host, frame, cameraImage));
