@@ -122,7 +122,7 @@ export function analyzeFrame(graphics: GraphicsContext, source: Source): FrameAn
   const { extent } = source;
   const surfaceMapSize = computeSurfaceMapSize(extent);
   const size = scaleSize(surfaceMapSize, 2);
-  const colorMap = resampleSource(graphics, source, { name: 'color', size, isSubmitted: true });
+  const colorMap = resampleSource(graphics, source, { name: 'color', size, shouldSubmit: true });
   const slopeMap = renderProgram(
     graphics,
     { name: 'slope', size: surfaceMapSize },

@@ -72,7 +72,8 @@ export function renderPattern(
   });
   if (isIncremental && !isTargetComplete(owner, name)) {
     onPatternPending();
-    return renderPattern(graphics, lookId, pattern, pictureExtent, { isTile: true });
+    const tileMap = renderPattern(graphics, lookId, pattern, pictureExtent, { isTile: true });
+    return { ...tileMap, filter: 'linear' };
   }
   return {
     ...createPictureTexture(image, isRepeated ? extent : pictureExtent),
@@ -107,7 +108,7 @@ export function prefilterPattern(
   lookId: string,
   patternMap: Texture,
   extent: Size,
-  { size, isTile }: LookOutput,
+  { size, isTile }: Pick<LookOutput, 'size' | 'isTile'>,
 ): Texture {
   const [texelWidth] = patternMap.transform;
   const isReduced = 1 / (texelWidth * getPixelsPerUnit(size)) > MAX_UNFILTERED_REDUCTION;

@@ -49,6 +49,7 @@ export interface VideoWriterOptions {
 
 /** Writes an MP4 file with H.264, AAC and BT.709 tags. */
 export interface VideoWriter {
+  /** The caller may render the next frame as soon as this returns. */
   writeFrame(frame: FrameHandle, timeMs: number): Promise<void>;
   finish(): Promise<void>;
   /** Releases the encoder and the file. The caller deletes the file. */

@@ -11,6 +11,7 @@ import { addAnimatedPhoto, addImportedPhoto, deleteCapture } from './captureThun
 import { FAKE_URI_PREFIX } from '../../../dev/fakes/createFakeFileService';
 import { decodeFakeImage } from '../../../dev/fakes/createFakeRenderService';
 import { addTestCapture } from '../../../tests/support/addTestCapture';
+import { launchTestCamera } from '../../../tests/support/launchTestCamera';
 import { launchTestStore, type TestApp } from '../../../tests/support/launchTestStore';
 
 function editIntensity({ store }: TestApp, captureId: string, intensity: number) {
@@ -75,6 +76,16 @@ describe('thumbnails', () => {
 
     expect(await readThumbnailIntensity(app, id)).toBeNull();
     expect(await readThumbnailIntensity(await app.relaunchStore(), id)).toBe(70);
+  });
+
+  test('renders that of a new photo after Review has had time to open', async () => {
+    const app = await launchTestCamera();
+    await app.holdShutter(0);
+    const [{ id }] = await app.captureRepository.listCaptures(1);
+    expect(await readThumbnailIntensity(app, id)).toBeNull();
+
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(await readThumbnailIntensity(app, id)).toBe(70);
   });
 
   test('includes an edit that is written during rendering', async () => {

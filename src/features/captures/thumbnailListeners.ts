@@ -10,7 +10,7 @@ import { selectCaptureEdits } from './captureEditsSlice';
 import { captureRecordChanged } from './capturesApi';
 
 /** A new capture's thumbnail waits this long, because Review needs the same decoder and GPU first. */
-const REVIEW_OPENING_MS = 700;
+const THUMBNAIL_DELAY_MS = 700;
 
 function renderMissingThumbnail(captureId: string): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services, captureRepository }) => {
@@ -47,7 +47,7 @@ export function addThumbnailListeners(startListening: StartListening): void {
   startListening({
     actionCreator: captureRecordChanged,
     async effect({ payload: captureId }, { delay, dispatch, getState }) {
-      if (selectRecording(getState()).status === 'saving') await delay(REVIEW_OPENING_MS);
+      if (selectRecording(getState()).status === 'saving') await delay(THUMBNAIL_DELAY_MS);
       if (captureId !== null) enqueueThumbnail(captureId, dispatch);
     },
   });

@@ -40,6 +40,9 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
     const captureId = plan.capture.id;
     dispatch(jobAdvanced({ captureId, status: 'rendering' }));
     const stateUpdate = captureRepository.updateCapture(captureId, { exportState: 'exporting' });
+    // A photo renders during this write. A clip would take too long to report its failure.
+    if (plan.type === 'video') await stateUpdate;
+
     const outputPath = getTemporaryPath(services.ids.createId(), plan.type);
     let frameCount = 0;
     const execution = executeExportPlan(services, plan, {
@@ -51,7 +54,6 @@ function renderExport(plan: ExportPlan, signal: AbortSignal): AppThunk<Promise<s
         if (percent !== selectExportProgressPercent(getState())) dispatch(jobProgressed(percent));
       },
     });
-    // Rendering does not wait for the update, but the file may join the capture only after it.
     await Promise.allSettled([stateUpdate, execution]);
     await deleteOnFailure(services.files, outputPath, () => stateUpdate);
     if ((await execution) === 'cancelled') signal.throwIfAborted();

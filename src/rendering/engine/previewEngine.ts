@@ -55,11 +55,9 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
 
   const hasPreviewViews = () => stream.views.length > 0;
 
-  const takeVisionInput = (timeMs: number): VisionInput | null => {
+  const readVisionInput = (timeMs: number): VisionInput | null => {
     if (!isVisionInputRequested || !needsScreenInference(effect) || !hasPreviewViews()) return null;
-    const picture = readVisionPicture(stream);
-    isVisionInputRequested = false;
-    return { ...picture, timeMs, needsPersonMask: effect.backgroundOnly };
+    return { ...readVisionPicture(stream), timeMs, needsPersonMask: effect.backgroundOnly };
   };
 
   return {
@@ -71,10 +69,12 @@ export function createPreviewEngine(host: RenderHost, stream: Stream): PreviewEn
       try {
         setSource(stream, createCameraSource(frame, aspectRatio));
         // Before the frame is drawn, so that the readback does not wait for it.
-        const visionInput = takeVisionInput(timeMs);
+        const visionInput = readVisionInput(timeMs);
         const parameters = { effect, timeMs, tilt, hasWatermark: false };
         const report = presentViews(host, stream, parameters, takeTileUpdate(timeMs));
         presented = { timeMs, tilt };
+        // A draw that throws delivers no input, so the request holds until here.
+        if (visionInput) isVisionInputRequested = false;
         return { ...report, visionInput };
       } finally {
         setSource(stream, null);

@@ -68,7 +68,7 @@ export interface PassTarget {
   /** Limits this call to the next rows of the result for `contentKey`. */
   maxRowCount?: number;
   /** Lets the GPU run the pass while the CPU continues. Other passes wait for the frame's end. */
-  isSubmitted?: boolean;
+  shouldSubmit?: boolean;
 }
 
 export function validateSize(name: string, size: Size, maxDimensionPx: number): void {
@@ -186,7 +186,7 @@ export function isTargetComplete(graphics: GraphicsContext, name: string): boole
 /** Draws offscreen. `graphics` owns the result, which is valid until the target is drawn again. */
 export function renderPass(
   graphics: GraphicsContext,
-  { name, size, contentKey, maxRowCount = Infinity, isSubmitted }: PassTarget,
+  { name, size, contentKey, maxRowCount = Infinity, shouldSubmit }: PassTarget,
   draw: DrawCallback,
 ): SkImage {
   const target = acquireTarget(graphics, name, size);
@@ -207,7 +207,7 @@ export function renderPass(
   } finally {
     canvas.restoreToCount(saveCount);
   }
-  if (isSubmitted) graphics.submitSurface(target.surface);
+  if (shouldSubmit) graphics.submitSurface(target.surface);
   target.image = adoptImage(graphics, target.surface.makeImageSnapshot());
   target.contentKey = contentKey;
   target.drawnRowCount = firstRow + rowCount;

@@ -80,7 +80,7 @@ export function renderAtlas(
 ): Texture[] {
   const rects = entries.map(({ rect }) => addBorder(rect));
   const layout = layOutCells(rects);
-  const image = renderPass(graphics, { name, size: layout.size, isSubmitted: true }, (canvas) => {
+  const image = renderPass(graphics, { name, size: layout.size, shouldSubmit: true }, (canvas) => {
     entries.forEach(({ size, call }, index) => {
       drawInCell(graphics.Skia, canvas, layout.cells[index], rects[index], () => {
         drawProgram(graphics, canvas, size, call);

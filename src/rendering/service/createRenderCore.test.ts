@@ -113,6 +113,20 @@ describe('session', () => {
     expect(listCalls('setFrame')).toHaveLength(2);
   });
 
+  test('redraws an incomplete first frame before it reports hasFrame', async () => {
+    const { core, session, executeCommand } = createFixture();
+    core.attachView(session, { viewId: 1, ...SIZE, tileEffect: null });
+    await vi.runAllTimersAsync();
+    await executeCommand.withImplementation(
+      async () => ({ ...REPORT, needsRedraw: true }),
+      () => session.presentFrame(createRequest({ intensity: 0 })),
+    );
+    expect(session.getStatus().hasFrame).toBe(false);
+
+    await vi.runAllTimersAsync();
+    expect(session.getStatus().hasFrame).toBe(true);
+  });
+
   test('presents a background-only session only after its first mask', async () => {
     const { session, executeCommand } = createFixture();
     await session.presentFrame(createRequest({ backgroundOnly: true }));

@@ -72,7 +72,8 @@ export function createRenderSession(
     // A frame that precedes the first view is not on screen until the redraw.
     const isVisible = hasViews;
     const report = await executeCommand('presentFrame', streamId, pickFrameParameters(request));
-    if (isVisible) state.reportFrame(report);
+    const isReady = state.output.getStatus().hasFrame || !report.needsRedraw;
+    if (isVisible && isReady) state.reportFrame(report);
     if (report.needsRedraw) scheduleRedraw();
     frames.startInference(request)?.then(scheduleRedraw, state.reportError);
   }

@@ -11,7 +11,7 @@ export interface WebGlDevice {
   /** Holds the pixels of the surface from `getOutputSurface`. */
   canvas: OffscreenCanvas;
   assertAvailable(): void;
-  createSurface(width: number, height: number): Surface | null;
+  createSurface(width: number, height: number): Surface;
   /** Resizes `canvas`. The result is valid until the next call. */
   getOutputSurface(size: Size): Surface;
   /** Sends the commands of flushed surfaces to the GPU now, instead of at the end of the task. */

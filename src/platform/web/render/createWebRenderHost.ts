@@ -75,10 +75,8 @@ export function createWebRenderHost(
       ...(JsiSkApi(canvasKit) as unknown as RenderHost['Skia']),
       MakeVertices: createVerticesFactory(canvasKit),
     },
-    createSurface(width, height) {
-      const surface = device.createSurface(width, height);
-      return surface && new JsiSkSurface(canvasKit, surface);
-    },
+    createSurface: (width, height) =>
+      new JsiSkSurface(canvasKit, device.createSurface(width, height)),
     submitSurface(surface) {
       surface.flush();
       device.submitCommands();
@@ -94,7 +92,7 @@ export function createWebRenderHost(
     presentViews: (graphics, layout, draw) =>
       layout.type === 'view' ? presentView(layout, draw) : presentTiles(graphics, layout, draw),
     createVideoPayload(graphics, size, draw) {
-      const image = renderPass(graphics, { name: 'video', size, isSubmitted: true }, draw);
+      const image = renderPass(graphics, { name: 'video', size, shouldSubmit: true }, draw);
       return () => readImage(image).data;
     },
     async encodeImage(graphics, size, draw, format) {
