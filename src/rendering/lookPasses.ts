@@ -26,14 +26,9 @@ export interface LookParameters extends Lighting {
   opacity: number;
 }
 
-export interface ShadingCall extends ProgramCall {
-  /** The resolution relative to the material's. */
-  scale: number;
-}
-
 export interface LookPlan {
   /** The low-resolution calls: the material, then the controls if the look has them. */
-  shadingCalls: ShadingCall[];
+  shadingCalls: ProgramCall[];
   /** `shadingMaps` are the results of `shadingCalls`. The calls cover at least `area`. */
   createFinalCalls(shadingMaps: Texture[], area: ProgramCall['area']): ProgramCall[];
 }
@@ -106,9 +101,8 @@ export function planLook(
   };
   const bodyMap = faceMap && renderBodyMap(graphics, scene, parameters.exposureGain, surfaceInputs);
   return {
-    shadingCalls: listShadingPrograms(look, faceMap !== null).map((program, index) => ({
+    shadingCalls: listShadingPrograms(look, faceMap !== null).map((program) => ({
       ...surfaceInputs,
-      scale: index === 0 ? 1 : (look.controlsScale ?? 1),
       program: declareFaceSlots(program, faces),
       textures: surfaceInputs.textures.concat(bodyMap ?? surfaceMap, patternMap ?? []),
     })),

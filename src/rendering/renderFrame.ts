@@ -11,7 +11,7 @@ import type { DrawCallback, GraphicsContext } from './graphics/graphicsContext';
 import { scaleSize } from './graphics/pictureSpace';
 import { computeLighting, type AnimationLoop } from './lighting';
 import type { LookOutput } from './lookOutput';
-import { planLook, type ShadingCall } from './lookPasses';
+import { planLook } from './lookPasses';
 import { getLookDefinition } from './looks';
 import { createPersonLayer, type PersonLayer } from './personLayer';
 import type { Scene } from './scene';
@@ -33,7 +33,7 @@ export interface RenderParameters {
 }
 
 export interface FramePlan {
-  shadingCalls: ShadingCall[];
+  shadingCalls: ProgramCall[];
   /** `shadingMaps` are the results of `shadingCalls`, at any resolution. */
   createFinalPass(shadingMaps: Texture[]): DrawCallback;
 }
@@ -133,13 +133,11 @@ export function renderFrame(
 ): DrawCallback {
   const { shadingCalls, createFinalPass } = planFrame(graphics, scene, parameters, output);
   const { size } = scene.analysis;
+  const { controlsScale = 1 } = getLookDefinition(parameters.effect.lookId);
+  const sizes = [size, scaleSize(size, controlsScale)];
   return createFinalPass(
     shadingCalls.map((call, index) =>
-      renderProgram(
-        graphics,
-        { name: `shading/${index}`, size: scaleSize(size, call.scale) },
-        call,
-      ),
+      renderProgram(graphics, { name: `shading/${index}`, size: sizes[index] }, call),
     ),
   );
 }

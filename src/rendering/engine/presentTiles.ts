@@ -73,7 +73,7 @@ export function presentTiles(
 
   const shadingSize = scaleSize(scene.analysis.size, SHADING_SCALE);
   const entries = plans.flatMap(({ crop, shadingCalls }) =>
-    shadingCalls.map((call) => ({ call, ...resizeCrop(crop, scaleSize(shadingSize, call.scale)) })),
+    shadingCalls.map((call) => ({ call, ...resizeCrop(crop, shadingSize) })),
   );
   const remainingMaps = renderAtlas(graphics, 'tile/shading', entries);
   host.presentViews(graphics, layout, (canvas) => {
