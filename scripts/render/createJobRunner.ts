@@ -8,7 +8,7 @@ import { launchBundledSite, type BundledSite } from '../browser/launchBundledSit
 const PAGE_ENTRY_PATH = 'scripts/render/page/main.ts';
 
 /** The DevTools protocol copies each message several times, so a file crosses it in parts. */
-const TRANSFER_CHUNK_BYTES = 1 << 21;
+const TRANSFER_CHUNK_BYTES = 1 << 16;
 
 export interface JobRunner extends AsyncDisposable {
   /** Validates and runs one job at a time, and returns its output path. A failure writes nothing. */

@@ -1,6 +1,7 @@
 import { getErrorMessage } from '@/domain/errors';
 import { executeExportPlan } from '@/export/executeExportPlan';
 import { createWebMediaService } from '@/platform/web/media/createWebMediaService';
+import { createObjectUrl, revokeObjectUrl } from '@/platform/web/objectUrls';
 
 import { createJobPlan, type InputFile } from './createJobPlan';
 import { renderContactSheet } from './renderContactSheet';
@@ -43,12 +44,12 @@ async function renderFile(job: RenderJob, inputFile: InputFile): Promise<Uint8Ar
 
 window.renderSelectedFile = async (job) => {
   const blob = fileInput.files![0];
-  const uri = URL.createObjectURL(blob);
+  const uri = createObjectUrl(blob);
   try {
     return { bytes: await renderFile(job, { blob, uri }) };
   } catch (error) {
     return { errorMessage: getErrorMessage(error) };
   } finally {
-    URL.revokeObjectURL(uri);
+    revokeObjectUrl(uri);
   }
 };

@@ -2,6 +2,7 @@ import { AppError } from '@/domain/errors';
 import type { FileService } from '@/services/FileService';
 
 import { getErrorName } from './getErrorName';
+import { createObjectUrl, revokeObjectUrl } from './objectUrls';
 
 /** Separates the app's files from expo-sqlite's, which share the origin private file system. */
 export const APP_DIRECTORY_NAME = 'app';
@@ -61,7 +62,7 @@ export function createWebFileService(
   function revokeObjectUrls(changedPath: string): void {
     for (const [path, objectUrl] of objectUrlsByPath) {
       if (path !== changedPath && !path.startsWith(`${changedPath}/`)) continue;
-      URL.revokeObjectURL(objectUrl);
+      revokeObjectUrl(objectUrl);
       objectUrlsByPath.delete(path);
     }
   }
@@ -112,7 +113,7 @@ export function createWebFileService(
     },
     async getFileUri(path) {
       const file = await readFile(path);
-      const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(file);
+      const objectUrl = objectUrlsByPath.get(path) ?? createObjectUrl(file);
       objectUrlsByPath.set(path, objectUrl);
       return objectUrl;
     },

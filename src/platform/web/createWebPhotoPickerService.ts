@@ -1,10 +1,12 @@
 import type { PhotoPickerService, PickedFile } from '@/services/SharingServices';
 
+import { createObjectUrl, revokeObjectUrl } from './objectUrls';
+
 type DragEventType = 'dragenter' | 'dragover' | 'dragleave' | 'drop';
 
 function createPickedFile(file: File): PickedFile {
-  const uri = URL.createObjectURL(file);
-  return { uri, fileName: file.name, release: () => URL.revokeObjectURL(uri) };
+  const uri = createObjectUrl(file);
+  return { uri, fileName: file.name, release: () => revokeObjectUrl(uri) };
 }
 
 export function createWebPhotoPickerService(

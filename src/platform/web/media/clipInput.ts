@@ -5,7 +5,6 @@ import {
   MATROSKA,
   MP4,
   QTFF,
-  UrlSource,
   WEBM,
   type InputAudioTrack,
   type InputTrack,
@@ -15,8 +14,8 @@ import {
 import type { VideoInfo } from '@/services/MediaService';
 
 import { runDecoder } from './mediaErrors';
+import { resolveBlob } from '../objectUrls';
 
-const MAX_CACHE_BYTES = 8 << 20;
 const DURATION_TOLERANCE_SECONDS = 0.25;
 
 export interface ClipTracks {
@@ -26,20 +25,17 @@ export interface ClipTracks {
   originSeconds: number;
 }
 
-/** Reads `file`, a blob or an object URL, in ranges. A local read that fails is not retried. */
-export function createInput(file: Blob | string): Input {
-  const source =
-    file instanceof Blob
-      ? new BlobSource(file)
-      : new UrlSource(file, { maxCacheSize: MAX_CACHE_BYTES, getRetryDelay: () => null });
-  return new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
+/** Reads `file`, a blob or its URL, in ranges. With `UrlSource`, memory grows with the file. */
+export async function createInput(file: Blob | string): Promise<Input> {
+  const blob = file instanceof Blob ? file : await resolveBlob(file);
+  return new Input({ source: new BlobSource(blob), formats: [MP4, QTFF, WEBM, MATROSKA] });
 }
 
-export function withInput<T>(
+export async function withInput<T>(
   file: Blob | string,
   runTask: (input: Input) => Promise<T>,
 ): Promise<T> {
-  const input = createInput(file);
+  const input = await createInput(file);
   return runTask(input).finally(() => input.dispose());
 }
 

@@ -10,6 +10,7 @@ import type { DecodedPhoto } from '@/services/MediaService';
 
 import { runDecoder } from './mediaErrors';
 import { createCanvasContext } from '../createCanvasContext';
+import { resolveBlob } from '../objectUrls';
 
 const HEADER_LENGTH_BYTES = 1 << 20;
 
@@ -43,10 +44,9 @@ function loadImageElement(blob: Blob): Promise<HTMLImageElement> {
 
 export function openPhotoFile(uri: string): Promise<PhotoFile> {
   return runDecoder(async () => {
-    const response = await fetch(uri);
-    assertPhotoFileSize(Number(response.headers.get('Content-Length')));
     // A slice has no MIME type, which the browser derived from the file's name.
-    const blob = (await response.blob()).slice();
+    const blob = (await resolveBlob(uri)).slice();
+    assertPhotoFileSize(blob.size);
     // The browser reports an image far above the limit as damaged, so the header is checked first.
     const header = await readImageHeader(blob);
     if (header) assertPhotoDimensions(header);

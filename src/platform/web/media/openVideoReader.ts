@@ -53,7 +53,7 @@ async function createVideoReader(input: Input, cropRect: CropRect): Promise<Vide
 
 export function openVideoReader({ uri, cropRect }: VideoReaderOptions): Promise<VideoReader> {
   return runDecoder(async () => {
-    const input = createInput(uri);
+    const input = await createInput(uri);
     try {
       return await createVideoReader(input, cropRect);
     } catch (error) {
