@@ -19,6 +19,11 @@ export function presentViews(
   const isResultStale = stream.visionResult && stream.visionSourceRevision < stream.sourceRevision;
   if (isResultStale && !needsScreenInference(parameters.effect)) setVisionResult(stream, null);
 
+  // Tiles go first, because their readback would otherwise wait for the full view too.
+  const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
+  const readyTiles = selectReadyTiles(stream, tiles);
+  if (includesTiles && readyTiles.length > 0) presentTiles(host, stream, parameters, readyTiles);
+
   let isPatternPending = false;
   for (const view of stream.views) {
     if (view.tileEffect) continue;
@@ -26,9 +31,6 @@ export function presentViews(
     const draw = renderStream(stream, parameters, layout.size, () => (isPatternPending = true));
     host.presentViews(stream.graphics, layout, draw);
   }
-  const tiles = stream.views.filter((view): view is TileView => view.tileEffect !== null);
-  const readyTiles = selectReadyTiles(stream, tiles);
-  if (includesTiles && readyTiles.length > 0) presentTiles(host, stream, parameters, readyTiles);
 
   const presence = parameters.effect.backgroundOnly ? stream.tracking?.personPresence : null;
   return {
