@@ -37,6 +37,13 @@ test('a view has the pattern of a tile until the whole pattern is baked', () => 
   expect(onPatternPending).toHaveBeenCalledTimes(2);
 });
 
+test('the pattern of a tile is magnified without blocks', () => {
+  const pattern: LookPattern = { ...PATTERN, filter: 'nearest' };
+  const output = { isTile: false, onPatternPending: vi.fn() };
+  const { filter } = renderPattern(createCpuHost(skia), 'stripes', pattern, EXTENT, output);
+  expect(filter).toBe('linear');
+});
+
 test('an export completes a pattern that a view has baked in part', () => {
   const host = createCpuHost(skia);
   readPattern(host, vi.fn());

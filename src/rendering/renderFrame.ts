@@ -123,7 +123,7 @@ export function planFrame(
 
 /**
  * Runs the offscreen passes of one frame and returns its final pass, whose pixels depend only on
- * the arguments. The final pass can be drawn under several clips, until the next call.
+ * the arguments once the pattern is baked. It can be drawn under several clips, until the next call.
  */
 export function renderFrame(
   graphics: GraphicsContext,

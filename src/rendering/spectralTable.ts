@@ -1,16 +1,15 @@
 'worklet';
 
-import { clampValue, interpolateLinear } from '@/domain/math';
+import { clampValue } from '@/domain/math';
 import type { RgbColor } from '@/domain/trackingSnapshot';
 
-export const SPECTRAL_TABLE_SIZE = { width: 256, height: 3 };
+export const SPECTRAL_TABLE_SIZE = { width: 256, height: 2 };
 export const MAX_FILM_THICKNESS_NM = 1000;
 export const MAX_OXIDE_THICKNESS_NM = 200;
-export const MIN_WAVELENGTH_NM = 380;
-export const MAX_WAVELENGTH_NM = 720;
 export const FILM_REFRACTIVE_INDEX = 1.33;
 export const OXIDE_REFRACTIVE_INDEX = 2.3;
 
+const MIN_WAVELENGTH_NM = 380;
 const WAVELENGTH_STEP_NM = 10;
 /** CIE standard illuminant D65, at each step from `MIN_WAVELENGTH_NM`. */
 const DAYLIGHT_POWERS = [
@@ -100,8 +99,8 @@ function encodeSrgb(linearValue: number): number {
 }
 
 /**
- * Returns sRGB RGBA pixels. The rows are a water film in air by thickness, oxide on titanium by
- * thickness, and pure light by wavelength. Each row is scaled so that its brightest channel is 1.
+ * Returns sRGB RGBA pixels. The rows are a water film in air and oxide on titanium, both by
+ * thickness. Each row is scaled so that its brightest channel is 1.
  */
 export function createSpectralTable(): Uint8Array {
   const { width, height } = SPECTRAL_TABLE_SIZE;
@@ -113,9 +112,6 @@ export function createSpectralTable(): Uint8Array {
     ),
     fractions.map((x) =>
       computeFilmColor(samples, x * MAX_OXIDE_THICKNESS_NM, OXIDE_REFRACTIVE_INDEX, TITANIUM_INDEX),
-    ),
-    fractions.map((x) =>
-      computeWavelengthColor(interpolateLinear(MIN_WAVELENGTH_NM, MAX_WAVELENGTH_NM, x)),
     ),
   ];
   const pixels = new Uint8Array(width * height * 4).fill(255);

@@ -70,7 +70,7 @@ export const flakes: GlowDefinition = {
     float3 bakeSprite(float2 point, float variantIndex) {
       if (variantIndex < ${FLASH_VARIANT}.0) return bakeFoil(point, variantIndex);
       float radius = length(point);
-      return float3(1.2 * exp(-3.0 * radius) * computeBump(radius));
+      return float3(1.2 * computeHalo(radius, 3.0));
     }
   `,
   createSprites,

@@ -61,7 +61,7 @@ export const glint: GlowDefinition = {
 
     float3 bakeFlash(float2 point) {
       float radius = length(point);
-      return float3(1.3 * computeGaussian(radius / 0.18) + 0.8 * exp(-3.0 * radius) * computeBump(radius));
+      return float3(1.3 * computeGaussian(radius / 0.18) + 0.8 * computeHalo(radius, 3.0));
     }
 
     float3 bakeSprite(float2 point, float variantIndex) {

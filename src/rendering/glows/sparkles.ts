@@ -54,7 +54,7 @@ export const sparkles: GlowDefinition = {
 
     float3 bakeSprite(float2 point, float variantIndex) {
       float radius = length(point);
-      if (variantIndex == ${HALO_VARIANT}.0) return float3(1.15 * exp(-2.4 * radius) * computeBump(radius));
+      if (variantIndex == ${HALO_VARIANT}.0) return float3(1.15 * computeHalo(radius, 2.4));
       float2 folded = abs(point);
       float rays = max(computeRay(folded.x, folded.y), computeRay(folded.y, folded.x));
       return float3(1.2 * rays + computeGaussian(radius / 0.13));

@@ -35,8 +35,8 @@ export function appendSprite(
   { size, faceZones }: { size: Size; faceZones: FaceZone[] },
 ): void {
   const { halfWidth, halfHeight } = sprite;
-  const reach = Math.max(halfWidth, halfHeight);
-  const isNearFace = computeFaceClearance(center.x, center.y, reach, faceZones) < 1;
+  const maxHalfSize = Math.max(halfWidth, halfHeight);
+  const isNearFace = computeFaceClearance(center.x, center.y, maxHalfSize, faceZones) < 1;
   const columnCount = isNearFace ? Math.ceil((2 * halfWidth) / MAX_CELL_SIDE) : 1;
   const rowCount = isNearFace ? Math.ceil((2 * halfHeight) / MAX_CELL_SIDE) : 1;
   const cosine = Math.cos(sprite.rotationRadians);

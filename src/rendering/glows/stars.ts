@@ -56,7 +56,7 @@ export const stars: GlowDefinition = {
     float3 bakeCore(float2 point) {
       float radius = length(point);
       float corona = computeNoise(7.0 * normalizeSafely(point));
-      return float3(computeGaussian(radius / 0.14) + (0.6 + 0.5 * corona) * exp(-2.6 * radius) * computeBump(radius));
+      return float3(computeGaussian(radius / 0.14) + (0.6 + 0.5 * corona) * computeHalo(radius, 2.6));
     }
 
     float3 bakeSprite(float2 point, float variantIndex) {

@@ -54,7 +54,7 @@ export const streaks: GlowDefinition = {
         return float3(profile * computeBump(point.y) * taper * (2.0 - taper));
       }
       float radius = length(point);
-      return float3(computeGaussian(radius / 0.24) + 0.7 * exp(-2.6 * radius) * computeBump(radius));
+      return float3(computeGaussian(radius / 0.24) + 0.7 * computeHalo(radius, 2.6));
     }
   `,
   createSprites,

@@ -1,6 +1,9 @@
 import type { LookDefinition } from './lookDefinition';
-import { METAL_BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/metalLayers';
-import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
+import {
+  METAL_BACKDROP_SKSL,
+  METAL_CONTROLS_SKSL,
+  METAL_LAYERS_SKSL,
+} from '../shaders/metalLayers';
 
 /** Intergrown hopper crystals: square stairwells whose terraces each have their own oxide colour. */
 export const bismuth: LookDefinition = {
@@ -84,13 +87,13 @@ export const bismuth: LookDefinition = {
   },
   controlsScale: 0.5,
   controls: `
-    ${SUBJECT_MODEL_SKSL}
+    ${METAL_CONTROLS_SKSL}
 
     // The side that mirrors the light in r.
     float4 computeControls(Surface surface) {
       Subject subject = findSubject(surface);
       float mirrorSide = computeWave(dot(surface.position - lightDirection.xy, float2(1.7, 1.2)));
-      return float4(mirrorSide, 0, saturate(subject.foregroundWeight - 1.2 * subject.clothingWeight), subject.backdropWeight);
+      return float4(mirrorSide, 0, computeLayerWeights(subject));
     }
   `,
   detail: `

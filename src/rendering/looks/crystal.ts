@@ -58,7 +58,7 @@ export const crystal: LookDefinition = {
 
       // The pavilion behind the facets: radial splinters, each cut across by a chevron. Returns the
       // splinter's phase in x, and its dispersion in y.
-      float2 findSplinter(float2 point) {
+      float2 findPavilionFacet(float2 point) {
         float sector = 36.0 * atan(point.y, point.x + 1e-5) / TAU;
         float tier = 5.0 * length(point) + 2.6 * abs(fract(0.5 * sector) - 0.5);
         float3 random = hashCell(floor(float2(sector, tier))).xyz;
@@ -88,7 +88,7 @@ export const crystal: LookDefinition = {
         }
         float column = mod(floor(sector + 0.5 * tier) - 0.5 * tier + 0.5, SYMMETRY_ORDER);
         float4 random = hashCell(float2(2.0 * column, tier));
-        float2 splinter = findSplinter(point + 0.4 * (random.xy - 0.5));
+        float2 splinter = findPavilionFacet(point + 0.4 * (random.xy - 0.5));
         float sweep = computeWave(1.9 * dot(point, computeDirection(random.w)));
         float fringe = saturate(1.0 - edgeDistance / FRINGE_WIDTH);
         // Neighbouring facets face far apart, so that they never flash together.

@@ -1,6 +1,9 @@
 import type { LookDefinition } from './lookDefinition';
-import { METAL_BACKDROP_SKSL, METAL_LAYERS_SKSL } from '../shaders/metalLayers';
-import { SUBJECT_MODEL_SKSL } from '../shaders/subjectModel';
+import {
+  METAL_BACKDROP_SKSL,
+  METAL_CONTROLS_SKSL,
+  METAL_LAYERS_SKSL,
+} from '../shaders/metalLayers';
 
 /** Crumpled holographic foil: each facet diffracts its own colour and flashes at its own angle. */
 export const foil: LookDefinition = {
@@ -71,14 +74,14 @@ export const foil: LookDefinition = {
   },
   controlsScale: 0.5,
   controls: `
-    ${SUBJECT_MODEL_SKSL}
+    ${METAL_CONTROLS_SKSL}
 
     // The angle of the whole sheet to the light in r, and its hue shift in g.
     float4 computeControls(Surface surface) {
       Subject subject = findSubject(surface);
       float angle = 0.52 + 0.08 * sin(2.0 * dot(surface.position + tilt, float2(1.2, 0.9))) - 0.2 * surface.normal.y;
       float hueShift = 0.5 + 0.45 * computeRipples(0.75 * surface.position, driftPhase).x;
-      return float4(angle, hueShift, saturate(subject.foregroundWeight - 1.2 * subject.clothingWeight), subject.backdropWeight);
+      return float4(angle, hueShift, computeLayerWeights(subject));
     }
   `,
   detail: `

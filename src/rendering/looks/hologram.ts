@@ -25,8 +25,8 @@ export const hologram: LookDefinition = {
       float2 fromLens = position - float2(0, halfExtent.y + 0.06);
       float angle = fromLens.x / min(fromLens.y, -0.01);
       float rays = computeNoise(float2(9.0 * angle + 3.0 * tilt.x, drift.x)) * computeNoise(float2(29.0 * angle, drift.y));
-      float radius = dot(fromLens, fromLens);
-      return computeBump(angle / 1.1) * (0.07 + 0.6 * rays) / (1.0 + 3.5 * radius) + 1.3 / (1.0 + 110.0 * radius);
+      float squaredRadius = dot(fromLens, fromLens);
+      return computeBump(angle / 1.1) * (0.07 + 0.6 * rays) / (1.0 + 3.5 * squaredRadius) + 1.3 / (1.0 + 110.0 * squaredRadius);
     }
 
     Material shadeSurface(Surface surface) {

@@ -25,7 +25,7 @@ export interface LookDefinition {
   pattern?: LookPattern;
   /** Defines `float4 computeControls(Surface surface)`: smooth terms that `detail` reads. */
   controls?: string;
-  /** The resolution of `controls` relative to that of `shading`, on each axis. The default is 1. */
+  /** The resolution of `controls` relative to that of `shading`, on each axis. Tiles always use 1. */
   controlsScale?: number;
   /**
    * Defines `float4 computeSceneControls(float2 position)`, which `controls` can call and must equal

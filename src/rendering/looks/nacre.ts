@@ -61,10 +61,10 @@ export const nacre: LookDefinition = {
 
       Material material = lightSubject(surface, subject, sqrt(ROSE), mix(TEAL, SILVER, 0.5));
       // Clothes are the shell's pale lining.
-      float3 lining = mix(0.2 + computeShellColor(angle + 1.2 * surface.smoothTone),
+      float3 clothingColor = mix(0.2 + computeShellColor(angle + 1.2 * surface.smoothTone),
         0.6 + 0.45 * computeShellColor(huePhase + 0.7 * surface.position.x + 0.3 * surface.normal.x), subject.clothingWeight);
       return mixMaterials(
-        coatSubject(material, surface, subject, lining),
+        coatSubject(material, surface, subject, clothingColor),
         paintSurface(surface, shell * smoothstep(-0.15, 0.85, surface.tone), 0.9),
         subject.coverage);
     }

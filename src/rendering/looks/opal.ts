@@ -54,13 +54,13 @@ export const opal: LookDefinition = {
     Material shadeSurface(Surface surface) {
       Subject subject = findSubject(surface);
       surface.tone = subject.filledTone;
-      float3 cloud = computeRipples(1.2 * surface.position + 0.2 * surface.smoothTone + 7.0, 0.6);
+      float3 ripples = computeRipples(1.2 * surface.position + 0.2 * surface.smoothTone + 7.0, 0.6);
       float2 point = 0.9 * surface.position + 0.008 * surface.normal.xy;
       float2 direction = computeDirection(huePhase + 0.08 * drift.x + 0.3 * surface.smoothTone);
-      float hue = 0.48 + 0.33 * cloud.y;
+      float hue = 0.48 + 0.33 * ripples.y;
       // The stone is a cabochon: milky at its crown, and clearer and deeper toward its girdle.
       float girdle = smoothstep(0.6, 1.35, computeFrameRadius(surface.position - 0.12 * lightDirection.xy));
-      float clarity = smoothstep(-1.0, 0.5, 0.8 * cloud.x + 0.8 * girdle);
+      float clarity = smoothstep(-1.0, 0.5, 0.8 * ripples.x + 0.8 * girdle);
       float milkiness = smoothstep(0.2, 0.85, surface.tone) * (1.0 - 0.5 * girdle * clarity);
       float3 stone = mix(DEEP_COLOR, mix(TRANSMITTED_COLOR, SCATTERED_COLOR, clarity), milkiness);
 
@@ -68,14 +68,14 @@ export const opal: LookDefinition = {
       stone = addFire(stone, samplePattern(0.03 * tilt - 0.4 * point).rg, direction, hue + 0.35, 0.4);
       stone = addFire(stone, samplePattern(point + 0.015 * tilt).rg, direction.yx, hue + 0.12, 0.35 + 0.5 * clarity);
       float2 topLayer = samplePattern(point).ba;
-      stone = addFire(stone, topLayer, direction, hue + 0.2 * cloud.z, 0.3 + 0.7 * clarity * clarity);
+      stone = addFire(stone, topLayer, direction, hue + 0.2 * ripples.z, 0.3 + 0.7 * clarity * clarity);
       float pinfire = smoothstep(0.7, 1.05, rotatePoint(2.0 * topLayer - 1.0, direction).x);
       stone = mix(stone, float3(1.1), 0.25 * surface.highlight + 0.55 * pinfire * clarity);
 
       // Clothes are the milky body alone, because patches of fire would look like stains on them.
-      float3 milk = 0.8 * TRANSMITTED_COLOR + 0.26 * sampleRainbow(0.72 + 0.2 * cloud.y + 0.3 * surface.normal.x + 0.1 * tilt.x);
+      float3 clothingColor = 0.8 * TRANSMITTED_COLOR + 0.26 * sampleRainbow(0.72 + 0.2 * ripples.y + 0.3 * surface.normal.x + 0.1 * tilt.x);
       return mixMaterials(
-        coatSubject(lightSubject(surface, subject, PEACH, AQUA), surface, subject, mix(milk, stone, 0.45 * subject.sceneWeight)),
+        coatSubject(lightSubject(surface, subject, PEACH, AQUA), surface, subject, mix(clothingColor, stone, 0.45 * subject.sceneWeight)),
         paintSurface(surface, stone, 0.75),
         subject.coverage);
     }

@@ -58,7 +58,7 @@ export const pearl: LookDefinition = {
     Material shadeSurface(Surface surface) {
       Subject subject = findSubject(surface);
       float3 shell = shadeShell(surface.position + 0.02 * surface.normal.xy, 1.0 - 0.8 * (1.0 - subject.backdropWeight));
-      float border = smoothstep(0.45, 1.3, length(surface.position / halfExtent)) * (1.0 - 0.6 * (1.0 - subject.backdropWeight));
+      float border = smoothstep(0.45, 1.3, computeFrameRadius(surface.position)) * (1.0 - 0.6 * (1.0 - subject.backdropWeight));
 
       // The backdrop turns to shell. The subject keeps its shading, and hands and fur their colour.
       float skinLikelihood = surfaceMap.eval(surface.position).a;

@@ -11,7 +11,7 @@ import type { LookDefinition } from '../looks/lookDefinition';
 export const COMPOSITE_SKSL = `
   uniform shader sourceMap;
   uniform shader materialMap;
-  uniform float intensity;
+  uniform float lookOpacity;
   ${TINT_RANGE_SKSL}
 
   float3 applyMaterial(float3 source, float4 texel) {
@@ -24,7 +24,7 @@ export const COMPOSITE_SKSL = `
 export const PLAIN_MAIN_SKSL = `
   float4 main(float2 position) {
     float3 source = sourceMap.eval(position).rgb;
-    return float4(mix(source, applyMaterial(source, materialMap.eval(position)), intensity), 1);
+    return float4(mix(source, applyMaterial(source, materialMap.eval(position)), lookOpacity), 1);
   }
 `;
 
@@ -36,7 +36,7 @@ export const FACE_LAYER_MAIN_SKSL = `
 
   float4 main(float2 position) {
     float3 source = sourceMap.eval(position).rgb;
-    float3 color = mix(source, applyMaterial(source, materialMap.eval(position)), intensity);
+    float3 color = mix(source, applyMaterial(source, materialMap.eval(position)), lookOpacity);
     Face face = decodeFace(faceMap.eval(position));
     return float4(saturate(color), 1) * mix(faceDetailFade * face.faceWeight, 1.0, face.featureWeight);
   }
@@ -83,6 +83,6 @@ export function createDetailSksl(
       Detail detail = Detail(position, source, color, float4(0), float4(0));`,
     pattern ? 'detail.pattern = patternMap.eval(position);' : '',
     `detail.controls = ${hasControlsMap ? 'controlsMap.eval' : 'computeSceneControls'}(position);`,
-    'return float4(mix(source, saturate(shadeDetail(detail)), intensity), 1); }',
+    'return float4(mix(source, saturate(shadeDetail(detail)), lookOpacity), 1); }',
   ];
 }

@@ -38,6 +38,11 @@ export const MATH_SKSL = `
     return remainder * remainder;
   }
 
+  // Decays exponentially from 1, and reaches 0 at a radius of 1.
+  float computeHalo(float radius, float decayRate) {
+    return exp(-decayRate * radius) * computeBump(radius);
+  }
+
   // Approximates 0.5 + 0.5 * cos(TAU * turns) within 0.011, at a fraction of the cost.
   float computeWave(float turns) {
     float ramp = abs(fract(turns) - 0.5);

@@ -1,4 +1,5 @@
 import { SUBJECT_LIGHTING_SKSL } from './subjectLighting';
+import { SUBJECT_MODEL_SKSL } from './subjectModel';
 
 /** `SUBJECT_LIGHTING_SKSL`, and the `shading` that `METAL_LAYERS_SKSL` expects. */
 export const METAL_BACKDROP_SKSL = `
@@ -9,6 +10,15 @@ export const METAL_BACKDROP_SKSL = `
     float brightness = mix(0.04, 1.0, smoothstep(0.05, 0.88, subject.filledTone));
     Material metal = paintSurface(surface, float3(brightness), 0.8 * surface.tone);
     return mixMaterials(material, metal, subject.backdropWeight);
+  }
+`;
+
+/** `SUBJECT_MODEL_SKSL`, and the last two `controls` that `METAL_LAYERS_SKSL` expects. */
+export const METAL_CONTROLS_SKSL = `
+  ${SUBJECT_MODEL_SKSL}
+
+  float2 computeLayerWeights(Subject subject) {
+    return float2(saturate(subject.foregroundWeight - 1.2 * subject.clothingWeight), subject.backdropWeight);
   }
 `;
 

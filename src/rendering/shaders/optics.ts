@@ -2,8 +2,6 @@ import {
   FILM_REFRACTIVE_INDEX,
   MAX_FILM_THICKNESS_NM,
   MAX_OXIDE_THICKNESS_NM,
-  MAX_WAVELENGTH_NM,
-  MIN_WAVELENGTH_NM,
   OXIDE_REFRACTIVE_INDEX,
   SPECTRAL_TABLE_SIZE,
 } from '../spectralTable';
@@ -32,12 +30,6 @@ export const OPTICS_SKSL = `
     return sampleSpectralRow(1.0, pathNm / float(${MAX_OXIDE_THICKNESS_NM}));
   }
 
-  // Black outside the visible range.
-  float3 sampleSpectrum(float wavelengthNm) {
-    float rangeNm = float(${MAX_WAVELENGTH_NM - MIN_WAVELENGTH_NM});
-    return sampleSpectralRow(2.0, (wavelengthNm - float(${MIN_WAVELENGTH_NM})) / rangeNm);
-  }
-
   // The spectrum of a broad light source, closed into a cycle: red 0, green 1/3, blue 2/3.
   float3 sampleRainbow(float turns) {
     float3 ramp = abs(2.0 * fract(turns - float3(0.0, 0.345, 0.655)) - 1.0);
@@ -47,17 +39,6 @@ export const OPTICS_SKSL = `
 
   float3 computeHalfVector(float3 light) {
     return normalizeSafely(light + float3(0, 0, 1));
-  }
-
-  // The first two orders of a grating whose lines cross tangent. Stam, "Diffraction Shaders" (1999).
-  float3 computeDiffraction(float3 tangent, float3 light, float spacingNm) {
-    float pathNm = spacingNm * abs(dot(light + float3(0, 0, 1), tangent));
-    return sampleSpectrum(pathNm) + 0.5 * sampleSpectrum(0.5 * pathNm);
-  }
-
-  // Schlick, "An Inexpensive BRDF Model for Physically-based Rendering" (1994).
-  float3 computeFresnel(float3 normalReflectance, float viewCosine) {
-    return mix(normalReflectance, float3(1), raiseSafely(1.0 - viewCosine, 5.0));
   }
 
   // The squared sine of the view angle: a wider rim than Fresnel's, for the shallow image normals.

@@ -102,8 +102,8 @@ export const BODY_SKSL = `
     // The backdrop samples change sides at the neck.
     float neckClearance = min(3.0 * (abs(lateral) + max(head.point.y - 1.3, 0.0)), 1.0);
     float confidence = smoothstep(0.06, 0.62, abs(margin) * (1.0 + outlineError)) * head.dominance * neckClearance;
-    float maxRetreat = 0.85 * lateral * lateral + outlineError;
-    float shift = confidence * (margin > 0.0 ? 0.35 * saturate(2.6 - head.point.y) : -maxRetreat);
+    float maxInwardShift = 0.85 * lateral * lateral + outlineError;
+    float shift = confidence * (margin > 0.0 ? 0.35 * saturate(2.6 - head.point.y) : -maxInwardShift);
     float softness = 0.17 - 0.09 * confidence;
     return head.opacity * smoothstep(-softness, softness, head.torsoDepth + shift);
   }
